@@ -1,0 +1,65 @@
+import * as z from 'zod';
+
+/** Every error code, with its HTTP status. The app shows the translation of the code. */
+export const ERROR_STATUSES = {
+  // General
+  invalid_input: 400,
+  unauthenticated: 401,
+  not_found: 404,
+  request_id_reused: 409,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+
+  // Accounts
+  code_incorrect: 400,
+  code_expired: 400,
+  image_unsupported: 400,
+  profile_required: 403,
+  image_too_large: 413,
+  code_send_limit: 429,
+  code_attempt_limit: 429,
+  mail_unavailable: 503,
+
+  // Clubs
+  membership_required: 403,
+  manager_required: 403,
+
+  // Wallets
+  insufficient_chips: 409,
+  balance_limit: 409,
+  chip_request_open: 409,
+  request_already_resolved: 409,
+
+  // Tables
+
+  // Invites
+
+  // Reviews
+
+  // Events
+
+  // Bookings
+
+  // Tournaments
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]);
+
+const fieldIssueSchema = z.object({
+  /** Dot-separated path of the field, such as `days.0.startAt`. */
+  path: z.string(),
+  /** A `ValidationKey` for input that a person can type; otherwise technical English. */
+  message: z.string(),
+});
+export type FieldIssue = z.infer<typeof fieldIssueSchema>;
+
+export const errorResponseSchema = z.object({
+  code: errorCodeSchema,
+  /** Technical English, for logs and API clients. */
+  message: z.string(),
+  issues: z.array(fieldIssueSchema).optional(),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

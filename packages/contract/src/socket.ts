@@ -1,0 +1,31 @@
+import type {UserNotification} from './notifications';
+
+/** Names of REST resources. The app's query keys start with one of these. */
+export type ResourceName =
+  | 'bookings'
+  | 'clubs'
+  | 'console'
+  | 'events'
+  | 'invites'
+  | 'notifications'
+  | 'requests'
+  | 'tables'
+  | 'tournaments'
+  | 'user'
+  | 'wallets';
+
+/**
+ * The handshake's `auth` object. A refused handshake raises `connect_error` with an error code as
+ * its message: `unauthenticated` and `profile_required` are final, and any other may be retried.
+ */
+export interface SocketAuth {
+  token: string;
+}
+
+export interface ServerToClientEvents {
+  /** Cached copies of the resource are stale. */
+  'resource:changed': (resource: ResourceName) => void;
+  'notification:created': (notification: UserNotification) => void;
+}
+
+export interface ClientToServerEvents {}

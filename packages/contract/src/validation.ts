@@ -1,0 +1,38 @@
+/** Messages of field errors. They are translation keys, so forms and server share one schema. */
+export const VALIDATION_KEYS = [
+  // Text
+  'required',
+  'text_too_long',
+  'text_invalid_characters',
+
+  // Accounts
+  'email_invalid',
+  'code_invalid',
+  'phone_invalid',
+  'adult_required',
+
+  // Chips
+  'amount_invalid',
+  'amount_fractional',
+  'amount_too_small',
+  'amount_too_large',
+
+  // Tables
+
+  // Invites
+
+  // Reviews
+
+  // Clubs
+
+  // Events
+
+  // Bookings
+] as const;
+
+export type ValidationKey = (typeof VALIDATION_KEYS)[number];
+
+/** Builds zod's error option from a type-checked key. */
+export function withMessage(key: ValidationKey): {error: ValidationKey} {
+  return {error: key};
+}
