@@ -1,0 +1,31 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import {Linking} from 'react-native';
+import {createSoundPlayer} from '../createSoundPlayer';
+import type {Platform} from '../types';
+import {haptics} from './haptics';
+import {location} from './location';
+import {photoPicker} from './photoPicker';
+import {share} from './share';
+import {tokenStore} from './tokenStore';
+
+/** The root component's props, passed by MainActivity.kt and AppDelegate.swift. */
+export interface BuildSettings {
+  serverUrl: string;
+  linkDomain: string;
+}
+
+export function createNativePlatform({serverUrl, linkDomain}: BuildSettings): Platform {
+  return {
+    serverUrl: serverUrl.replace(/\/$/, ''),
+    linkPrefixes: ['feltside://', `https://${linkDomain}`],
+    deviceLocale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    tokenStore,
+    location,
+    sounds: createSoundPlayer(),
+    haptics,
+    photoPicker,
+    share,
+    clipboard: {copyText: async text => Clipboard.setString(text)},
+    openSettings: () => Linking.openSettings(),
+  };
+}

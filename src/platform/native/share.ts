@@ -1,0 +1,11 @@
+import {Platform, Share} from 'react-native';
+import type {ShareService} from '../types';
+
+export const share: ShareService = {
+  canShare: true,
+
+  async shareLink({message, url}) {
+    // Android ignores the `url` field.
+    await Share.share(Platform.OS === 'ios' ? {message, url} : {message: `${message}\n${url}`});
+  },
+};
