@@ -1,0 +1,22 @@
+export * from './cards/bestHand';
+export * from './cards/cards';
+export * from './cards/games';
+export * from './cards/handStrength';
+
+export * from './view/applyUpdate';
+export * from './view/betSizing';
+export {getLegalActions, type LegalActions, listPreActions, type RaiseRange} from './view/betting';
+export type * from './view/events';
+export * from './view/limits';
+export {getMySeat, hasLiveHand, isMyTurn, listSeats} from './view/seats';
+export * from './view/table';
+
+export * from './machine/applyCommand';
+export {getNextLineup} from './machine/blinds';
+export type {TableCommand, TableCommandOf} from './machine/commands';
+export type * from './machine/effects';
+export type * from './machine/handRecord';
+export * from './machine/ruleError';
+export {createTableState, getNextDeadline, type TableState} from './machine/state';
+export type {CommandContext} from './machine/step';
+export * from './machine/visibility';
