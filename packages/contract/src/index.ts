@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './clubs';
+export * from './config';
 export * from './errors';
 export * from './events';
 export * from './fields/chips';

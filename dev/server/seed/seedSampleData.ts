@@ -1,0 +1,13 @@
+import {users} from '../../../server/src/accounts/schema';
+import {runTransaction, type Context} from '../../../server/src/context';
+import {seedHomeClubs} from './homeClubs';
+
+/** Fills an empty database. One transaction, so that an interrupted run leaves it empty. */
+export async function seedSampleData(context: Context): Promise<void> {
+  if ((await context.database.$count(users)) > 0) {
+    return;
+  }
+  await runTransaction(context, async transaction => {
+    await seedHomeClubs(transaction);
+  });
+}

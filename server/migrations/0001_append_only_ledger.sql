@@ -1,0 +1,13 @@
+-- Clearing `note` is the only permitted change, because a note can name a deleted account.
+CREATE FUNCTION refuse_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'UPDATE' AND NEW.note IS NULL AND to_jsonb(NEW) - 'note' = to_jsonb(OLD) - 'note' THEN
+    RETURN NEW;
+  END IF;
+  RAISE EXCEPTION 'ledger_entries is append-only: % of entry % refused', TG_OP, OLD.id;
+END;
+$$;
+--> statement-breakpoint
+CREATE TRIGGER ledger_entries_append_only
+  BEFORE UPDATE OR DELETE ON ledger_entries
+  FOR EACH ROW EXECUTE FUNCTION refuse_ledger_change();

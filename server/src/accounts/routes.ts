@@ -1,0 +1,28 @@
+import {accountRoutes} from '@feltside/contract';
+import type {Context} from '../context';
+import {RATE_LIMITS} from '../http/limits';
+import type {Router} from '../http/router';
+import {createAuthSession, revokeAuthSession} from './authSessions';
+import {consumeSignInCode, sendSignInCode} from './signInCodes';
+import {saveProfile} from './users';
+
+export function registerAccountRoutes(router: Router, context: Context): void {
+  router.add(accountRoutes.sendCode, ({body}) => sendSignInCode(context, body), {
+    rateLimit: RATE_LIMITS.signIn,
+  });
+
+  router.add(
+    accountRoutes.signIn,
+    async ({body}) => {
+      await consumeSignInCode(context, body.email, body.code);
+      return createAuthSession(context, body.email);
+    },
+    {rateLimit: RATE_LIMITS.signIn},
+  );
+
+  router.add(accountRoutes.signOut, ({user}) => revokeAuthSession(context, user.authSessionId));
+
+  router.add(accountRoutes.getUser, async ({user}) => user);
+
+  router.add(accountRoutes.saveProfile, ({user, body}) => saveProfile(context, user.id, body));
+}

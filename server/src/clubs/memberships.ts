@@ -1,0 +1,93 @@
+import type {Membership} from '@feltside/contract';
+import {and, eq, type Column, type SQL} from 'drizzle-orm';
+import {getDate} from '../clock';
+import type {Context} from '../context';
+import {publishChange} from '../realtime/publishChange';
+import {RequestError} from '../requestError';
+import {memberships} from './schema';
+
+interface LockOptions {
+  /** Keeps the membership from changing until the transaction ends. */
+  lock?: 'share' | 'update';
+}
+
+/** A join or filter condition: `userId` is an active member of `clubId`. */
+export function matchActiveMember(
+  clubId: Column | string,
+  userId: Column | string,
+): SQL | undefined {
+  return and(
+    eq(memberships.clubId, clubId),
+    eq(memberships.userId, userId),
+    eq(memberships.status, 'active'),
+  );
+}
+
+export async function findMembership(
+  context: Context,
+  clubId: string,
+  userId: string,
+  {lock}: LockOptions = {},
+): Promise<Membership | null> {
+  const query = context.database
+    .select({role: memberships.role, status: memberships.status})
+    .from(memberships)
+    .where(and(eq(memberships.clubId, clubId), eq(memberships.userId, userId)));
+  const [membership] = await (lock ? query.for(lock) : query);
+  return membership ?? null;
+}
+
+export async function requireMember(
+  context: Context,
+  clubId: string,
+  userId: string,
+  options?: LockOptions,
+): Promise<Membership> {
+  const membership = await findMembership(context, clubId, userId, options);
+  if (membership?.status !== 'active') {
+    throw new RequestError(
+      'membership_required',
+      `User ${userId} is not an active member of the club`,
+    );
+  }
+  return membership;
+}
+
+export async function requireManager(
+  context: Context,
+  clubId: string,
+  userId: string,
+): Promise<void> {
+  const membership = await findMembership(context, clubId, userId);
+  if (membership?.status !== 'active' || membership.role !== 'manager') {
+    throw new RequestError('manager_required', `User ${userId} is not a manager of the club`);
+  }
+}
+
+export async function listManagerIds(context: Context, clubId: string): Promise<string[]> {
+  const rows = await context.database
+    .select({userId: memberships.userId})
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.clubId, clubId),
+        eq(memberships.role, 'manager'),
+        eq(memberships.status, 'active'),
+      ),
+    );
+  return rows.map(row => row.userId);
+}
+
+/** Inserts or updates a membership, and invalidates everything that it gives access to. */
+export async function saveMembership(
+  context: Context,
+  values: Omit<typeof memberships.$inferInsert, 'createdAt'>,
+): Promise<void> {
+  await context.database
+    .insert(memberships)
+    .values({...values, createdAt: getDate(context.clock)})
+    .onConflictDoUpdate({target: [memberships.clubId, memberships.userId], set: values});
+  for (const resource of ['clubs', 'events', 'invites', 'tables', 'wallets'] as const) {
+    publishChange(context, [values.userId], resource);
+  }
+}

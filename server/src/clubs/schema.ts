@@ -1,0 +1,60 @@
+import {MEMBER_ROLES, MEMBERSHIP_STATUSES, type OpeningHours} from '@feltside/contract';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {users} from '../accounts/schema';
+import {timestamptz, uuidPrimaryKey} from '../database/columns';
+import {images} from '../images/schema';
+
+export const clubs = pgTable(
+  'clubs',
+  {
+    id: uuidPrimaryKey(),
+    name: text().notNull(),
+    logoId: uuid().references(() => images.id),
+    /** A home or online club has no address and no coordinates. */
+    address: text(),
+    latitude: doublePrecision(),
+    longitude: doublePrecision(),
+    /** `normalizeSearchText` of the name and address. */
+    searchText: text().notNull(),
+    phone: text(),
+    hours: jsonb().$type<OpeningHours>().notNull().default({}),
+    /** An IANA name, such as Europe/Madrid. */
+    timeZone: text().notNull(),
+    country: text().notNull(),
+    currency: text().notNull(),
+    isPrivate: boolean().notNull(),
+    paymentLink: text(),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    createdAt: timestamptz().notNull(),
+    /** A closed club is listed nowhere, and all of its memberships are `removed`. */
+    closedAt: timestamptz(),
+  },
+  table => [index().on(table.logoId)],
+);
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    clubId: uuid()
+      .notNull()
+      .references(() => clubs.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    role: text({enum: MEMBER_ROLES}).notNull(),
+    status: text({enum: MEMBERSHIP_STATUSES}).notNull(),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [primaryKey({columns: [table.clubId, table.userId]}), index().on(table.userId)],
+);

@@ -1,0 +1,47 @@
+import {EVENT_GAMES, EVENT_MODES, EVENT_STATUSES, EVENT_TYPES} from '@feltside/contract';
+import {sql} from 'drizzle-orm';
+import {check, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {clubs} from '../clubs/schema';
+import {amount, timestamptz, uuidPrimaryKey} from '../database/columns';
+
+export const events = pgTable(
+  'events',
+  {
+    id: uuidPrimaryKey(),
+    clubId: uuid()
+      .notNull()
+      .references(() => clubs.id),
+    name: text().notNull(),
+    type: text({enum: EVENT_TYPES}).notNull(),
+    mode: text({enum: EVENT_MODES}).notNull(),
+    game: text({enum: EVENT_GAMES}).notNull(),
+    status: text({enum: EVENT_STATUSES}).notNull(),
+    /** Minor units of `currency` for a live event; chips for an online one. */
+    buyIn: amount().notNull(),
+    currency: text(),
+    startAt: timestamptz().notNull(),
+    seatsTotal: integer().notNull(),
+    seatsTaken: integer().notNull().default(0),
+    startingStack: amount(),
+    blindMinutes: integer(),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [
+    index().on(table.clubId, table.startAt),
+    check('events_seats_in_range', sql`${table.seatsTaken} BETWEEN 0 AND ${table.seatsTotal}`),
+  ],
+);
+
+export const eventDays = pgTable(
+  'event_days',
+  {
+    id: uuidPrimaryKey(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    label: text().notNull(),
+    dayIndex: integer().notNull(),
+    startAt: timestamptz().notNull(),
+  },
+  table => [index().on(table.eventId, table.dayIndex)],
+);

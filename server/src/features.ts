@@ -1,0 +1,28 @@
+import type {FastifyInstance} from 'fastify';
+import {deleteExpiredAuthSessions} from './accounts/authSessions';
+import {registerAccountRoutes} from './accounts/routes';
+import {deleteExpiredSignInCodes} from './accounts/signInCodes';
+import {HOUR_MS} from './clock';
+import type {Context} from './context';
+import {createRouter} from './http/router';
+import {registerSystemRoutes} from './http/systemRoutes';
+import {deleteUnusedImages} from './images/deleteUnusedImages';
+import {registerImageRoutes} from './images/routes';
+import type {SweepTask} from './sweeper';
+import {registerWalletRoutes} from './wallets/routes';
+
+export function registerRoutes(app: FastifyInstance, context: Context): void {
+  const router = createRouter(app, context);
+  registerSystemRoutes(app, router, context);
+  registerAccountRoutes(router, context);
+  registerImageRoutes(app, router, context);
+  registerWalletRoutes(router, context);
+}
+
+export function createSweepTasks(context: Context): SweepTask[] {
+  return [
+    {name: 'auth sessions', intervalMs: HOUR_MS, run: () => deleteExpiredAuthSessions(context)},
+    {name: 'sign-in codes', intervalMs: HOUR_MS, run: () => deleteExpiredSignInCodes(context)},
+    {name: 'unused images', intervalMs: HOUR_MS, run: () => deleteUnusedImages(context)},
+  ];
+}

@@ -1,0 +1,27 @@
+import path from 'node:path';
+import {systemClock} from './clock';
+import {migrateDatabase} from './database/migrate';
+import {createSmtpMailer} from './mail/smtpMailer';
+import {readReleaseSettings, SettingsError} from './settings';
+import {startServer} from './startServer';
+
+// The build puts this bundle in dist/server, beside dist/migrations and dist/web.
+const DIST_DIRECTORY = path.join(__dirname, '..');
+
+async function main(): Promise<void> {
+  const settings = readReleaseSettings(process.env);
+  await migrateDatabase(settings.DATABASE_URL, path.join(DIST_DIRECTORY, 'migrations'));
+  const server = await startServer({
+    settings,
+    clock: systemClock,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    webDirectory: path.join(DIST_DIRECTORY, 'web'),
+  });
+  process.once('SIGTERM', server.stop);
+  process.once('SIGINT', server.stop);
+}
+
+main().catch((error: Error) => {
+  process.stderr.write(`${error instanceof SettingsError ? error.message : error.stack}\n`);
+  process.exit(1);
+});

@@ -1,0 +1,7 @@
+export function getUserRoom(userId: string): string {
+  return `user:${userId}`;
+}
+
+export function getAuthSessionRoom(authSessionId: string): string {
+  return `auth-session:${authSessionId}`;
+}

@@ -1,0 +1,65 @@
+import type {FastifyInstance} from 'fastify';
+import type {Clock} from './clock';
+import type {Context} from './context';
+import {openDatabase} from './database/connection';
+import {createSweepTasks, registerRoutes} from './features';
+import {createApp} from './http/createApp';
+import type {Mailer} from './mail/mailer';
+import {createSocketServer, registerSocketAuthentication} from './realtime/socketServer';
+import type {Settings} from './settings';
+import {startSweeper, type Sweeper} from './sweeper';
+import {registerWebApp} from './web/webApp';
+
+/** What an entry point hands in. */
+export interface ServerParts {
+  settings: Settings;
+  clock: Clock;
+  mailer: Mailer;
+  /** The directory of the web build. */
+  webDirectory: string;
+  /** Adds the entry point's own routes. */
+  registerExtraRoutes?(app: FastifyInstance, context: Context): void;
+}
+
+export interface RunningServer {
+  /** The address that the server listens on, which can differ from PUBLIC_URL. */
+  url: string;
+  context: Context;
+  sweeper: Sweeper;
+  stop(): Promise<void>;
+}
+
+/** The database must already be migrated. */
+export async function startServer(parts: ServerParts): Promise<RunningServer> {
+  const {settings, clock, mailer} = parts;
+  const app = await createApp(settings);
+  const {database, pool} = openDatabase(settings, app.log);
+  const io = createSocketServer(app.server);
+  const context: Context = {
+    settings,
+    database,
+    clock,
+    mailer,
+    logger: app.log,
+    io,
+    afterCommit: callback => callback(),
+  };
+
+  registerSocketAuthentication(context);
+  await registerWebApp(app, parts.webDirectory);
+  registerRoutes(app, context);
+  parts.registerExtraRoutes?.(app, context);
+
+  const url = await app.listen({host: settings.HOST, port: settings.PORT});
+  const sweeper = startSweeper(context, createSweepTasks(context));
+
+  async function stop(): Promise<void> {
+    await sweeper.stop();
+    // Clients reconnect after a closed transport, but not after a server-side disconnect.
+    io.engine.close();
+    await app.close();
+    await pool.end();
+  }
+
+  return {url, context, sweeper, stop};
+}
