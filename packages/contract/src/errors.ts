@@ -32,6 +32,22 @@ export const ERROR_STATUSES = {
   request_already_resolved: 409,
 
   // Tables
+  table_closed: 409,
+  table_full: 409,
+  seat_taken: 409,
+  already_seated: 409,
+  not_seated: 409,
+  buy_in_out_of_range: 409,
+  stale_turn: 409,
+  illegal_action: 409,
+  price_changed: 409,
+  extra_time_unavailable: 409,
+  rebuy_unavailable: 409,
+  stack_at_maximum: 409,
+  top_up_pending: 409,
+  cash_table_only: 409,
+  cash_table_limit: 409,
+  open_table_limit: 409,
 
   // Invites
 

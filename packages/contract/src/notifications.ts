@@ -11,6 +11,9 @@ export const NOTIFICATION_KIND_BY_TYPE = {
   chips_rejected: 'request',
 
   // Tables
+  seat_released: 'change',
+  table_closed: 'change',
+  top_up_cancelled: 'change',
 
   // Joining
 

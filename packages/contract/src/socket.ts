@@ -1,4 +1,5 @@
 import type {UserNotification} from './notifications';
+import type {TableClientEvents, TableServerEvents} from './tableMessages';
 
 /** Names of REST resources. The app's query keys start with one of these. */
 export type ResourceName =
@@ -22,10 +23,10 @@ export interface SocketAuth {
   token: string;
 }
 
-export interface ServerToClientEvents {
+export interface ServerToClientEvents extends TableServerEvents {
   /** Cached copies of the resource are stale. */
   'resource:changed': (resource: ResourceName) => void;
   'notification:created': (notification: UserNotification) => void;
 }
 
-export interface ClientToServerEvents {}
+export type ClientToServerEvents = TableClientEvents;

@@ -18,6 +18,9 @@ export const VALIDATION_KEYS = [
   'amount_too_large',
 
   // Tables
+  'big_blind_below_small_blind',
+  'ante_above_big_blind',
+  'too_many_seats_for_game',
 
   // Invites
 
