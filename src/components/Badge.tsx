@@ -1,0 +1,31 @@
+import {View} from 'react-native';
+import {Icon, type Glyph} from './Icon';
+import {Text} from './Text';
+
+const TONES = {
+  neutral: {surface: 'bg-tonal', color: 'soft'},
+  accent: {surface: 'bg-accent', color: 'on-accent'},
+  violet: {surface: 'bg-violet/15', color: 'link'},
+  success: {surface: 'bg-success/15', color: 'success'},
+  warning: {surface: 'bg-warning/15', color: 'warning'},
+  danger: {surface: 'bg-danger/15', color: 'danger'},
+} as const;
+
+export type BadgeTone = keyof typeof TONES;
+
+interface BadgeProps {
+  label: string;
+  tone?: BadgeTone;
+  icon?: Glyph;
+  className?: string;
+}
+
+export function Badge({label, tone = 'neutral', icon, className = ''}: BadgeProps) {
+  const {surface, color} = TONES[tone];
+  return (
+    <View className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${surface} ${className}`}>
+      {icon && <Icon icon={icon} color={color} size={14} bold />}
+      <Text variant="caption" weight="semibold" color={color} numberOfLines={1}>{label}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import {BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps} from '@gorhom/bottom-sheet';
+import {NavigationContext, useIsFocused} from '@react-navigation/native';
+import {useCallback, useContext, useEffect, useRef, type ReactNode} from 'react';
+import {Keyboard, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useConfirmDiscard} from '../hooks/useConfirm';
+import {useHardwareBack} from '../hooks/useHardwareBack';
+import {SCREEN_MARGIN} from '../theme/layout';
+import {ThemeScope, useTheme} from '../theme/ThemeScope';
+import {SheetBackdrop, SheetBackground, SheetHandle, SheetHeader} from './SheetParts';
+
+const TOP_GAP = 24;
+const TALL_SNAP_POINTS = ['92%'];
+
+interface SheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /**
+   * `content` fits the children, with margins, and scrolls them when they overflow.
+   * `tall` has a fixed height and no margins; its children bring their own BottomSheet scrollable.
+   */
+  size?: 'content' | 'tall';
+  /** Asks before closing, so that typed text is not lost. */
+  isDirty?: boolean;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet. It closes when its screen loses focus; `children` mount only while open. */
+export function Sheet({visible, onClose, title, subtitle, size = 'content', isDirty = false, children}: SheetProps) {
+  const {scheme, colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const confirmDiscard = useConfirmDiscard();
+  const isShown = useIsFocused() && visible;
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  function handleDismiss() {
+    isPresented.current = false;
+    if (visible) {
+      onClose();
+    }
+  }
+
+  useHardwareBack(isShown, requestClose);
+
+  useEffect(() => {
+    if (isShown === isPresented.current) {
+      return;
+    }
+    isPresented.current = isShown;
+    Keyboard.dismiss();
+    if (isShown) {
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }, [isShown]);
+
+  // A new backdropComponent remounts the backdrop, so it reads the latest handler from a ref.
+  const requestCloseRef = useRef(requestClose);
+  useEffect(() => {
+    requestCloseRef.current = requestClose;
+  });
+  const renderBackdrop = useCallback((props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={() => requestCloseRef.current()} />, []);
+
+  const isTall = size === 'tall';
+  // The modal renders in a portal, outside the providers of its screen.
+  const content = (
+    <NavigationContext.Provider value={navigation}>
+      <ThemeScope scheme={scheme} role="dialog" aria-modal aria-label={title} onAccessibilityEscape={requestClose} className={isTall ? 'flex-1' : ''}>
+        <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
+        {isTall ? children : <View className="gap-4 px-5" style={{paddingBottom: insets.bottom + SCREEN_MARGIN}}>{children}</View>}
+      </ThemeScope>
+    </NavigationContext.Provider>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={insets.top + TOP_GAP}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isTall}
+      enablePanDownToClose={!isDirty}
+      keyboardBehavior={isTall ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      backgroundStyle={{backgroundColor: colors.card}}
+      handleComponent={SheetHandle}>
+      {isTall ? content : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>}
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,26 @@
+const {PALETTES} = require('./src/theme/palettes');
+
+const colors = Object.fromEntries(
+  Object.keys(PALETTES.dark).map(token => [token, `rgb(var(--color-${token}) / <alpha-value>)`]),
+);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: {relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}']},
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each weight of Poppins is its own family, so `font-bold` sets the family, not the weight.
+  corePlugins: {fontWeight: false},
+  theme: {
+    colors: {...colors, transparent: 'transparent', white: '#ffffff', black: '#000000'},
+    extend: {
+      borderRadius: {field: '16px', card: '24px', sheet: '32px'},
+      fontFamily: {
+        regular: ['Poppins-Regular', 'sans-serif'],
+        medium: ['Poppins-Medium', 'sans-serif'],
+        semibold: ['Poppins-SemiBold', 'sans-serif'],
+        bold: ['Poppins-Bold', 'sans-serif'],
+      },
+    },
+  },
+};

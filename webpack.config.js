@@ -1,0 +1,101 @@
+const path = require('node:path');
+const CompressionPlugin = require('compression-webpack-plugin');
+const CopyPlugin = require('copy-webpack-plugin');
+const HtmlPlugin = require('html-webpack-plugin');
+const MiniCssExtractPlugin = require('mini-css-extract-plugin');
+const webpack = require('webpack');
+
+/** These packages publish JSX or worklets that still need compiling. */
+const UNCOMPILED_PACKAGES = [
+  '@gorhom',
+  'react-native-css-interop',
+  'react-native-qrcode-svg',
+  'react-native-reanimated',
+  'react-native-toast-message',
+];
+const COMPRESSIBLE_FILES = /\.(js|css|svg|ttf|json)$/;
+
+function createBabelLoader(presets) {
+  return {
+    loader: 'babel-loader',
+    options: {configFile: false, babelrc: false, sourceType: 'unambiguous', presets},
+  };
+}
+
+/**
+ * @param {{entry?: string, outputPath?: string, minimize?: boolean}} env
+ *   Relative paths start at the project root. `minimize` also writes Brotli and gzip copies.
+ * @param {{mode?: 'production' | 'development'}} argv
+ */
+module.exports = (env = {}, {mode = 'production'} = {}) => {
+  const {entry = 'index.web.js', outputPath = 'dist/web', minimize = mode === 'production'} = env;
+  const entryPath = path.resolve(__dirname, entry);
+  const entryName = path.relative(__dirname, entryPath).replace(/\W+/g, '-');
+
+  return {
+    mode,
+    context: __dirname,
+    entry: entryPath,
+    devtool: mode === 'development' && 'cheap-source-map',
+    output: {
+      path: path.resolve(__dirname, outputPath),
+      publicPath: '/',
+      filename: 'static/[name].[contenthash:8].js',
+      assetModuleFilename: 'static/[name].[contenthash:8][ext]',
+      clean: true,
+    },
+    cache: {
+      type: 'filesystem',
+      cacheDirectory: path.join(__dirname, '.cache/webpack'),
+      name: `${entryName}-${mode}${minimize ? '-minimized' : ''}`,
+      buildDependencies: {config: [__filename]},
+    },
+    resolve: {
+      alias: {'react-native$': 'react-native-web'},
+      extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
+    },
+    module: {
+      rules: [
+        // Reanimated calls `require` inside ES modules.
+        {test: /\.m?js$/, type: 'javascript/auto', resolve: {fullySpecified: false}},
+        {
+          test: /\.(js|tsx?)$/,
+          exclude: /node_modules/,
+          use: createBabelLoader(['nativewind/babel', '@babel/preset-typescript']),
+        },
+        {
+          test: /\.js$/,
+          include: UNCOMPILED_PACKAGES.map(name => path.join(__dirname, 'node_modules', name)),
+          use: createBabelLoader(['nativewind/babel']),
+        },
+        {test: /\.css$/, use: [MiniCssExtractPlugin.loader, 'css-loader']},
+        {test: path.join(__dirname, 'global.css'), use: 'postcss-loader'},
+        {test: /\.(png|jpg|ttf|wav|mp3|m4a)$/, type: 'asset/resource'},
+      ],
+    },
+    // Whole-program optimizations are not cached, so they run only in a minimized build.
+    optimization: {
+      minimize,
+      concatenateModules: minimize,
+      innerGraph: minimize,
+      mangleExports: minimize,
+      realContentHash: minimize,
+      usedExports: minimize,
+    },
+    performance: false,
+    stats: 'errors-warnings',
+    plugins: [
+      new webpack.DefinePlugin({
+        __DEV__: mode === 'development',
+        'process.env': `(${JSON.stringify({NODE_ENV: mode, EXPO_OS: 'web'})})`,
+      }),
+      // src/services/i18n.ts imports the locales that the app uses.
+      new webpack.IgnorePlugin({resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/}),
+      new HtmlPlugin({template: 'public/index.html'}),
+      new MiniCssExtractPlugin({filename: 'static/[name].[contenthash:8].css'}),
+      new CopyPlugin({patterns: [{from: 'public', globOptions: {ignore: ['**/index.html']}}]}),
+      minimize && new CompressionPlugin({test: COMPRESSIBLE_FILES, algorithm: 'gzip'}),
+      minimize && new CompressionPlugin({test: COMPRESSIBLE_FILES, algorithm: 'brotliCompress'}),
+    ],
+  };
+};
