@@ -1,7 +1,7 @@
-import Svg, {Path} from 'react-native-svg';
+import Svg, {Path, Rect} from 'react-native-svg';
 import type {GlyphProps} from './Icon';
 
-// Iconsax draws these two only inside a circle or a square.
+// Icons that Iconsax lacks, drawn on its 24-point grid.
 
 function StrokeGlyph({path, color, size}: GlyphProps & {path: string}) {
   return (
@@ -17,4 +17,18 @@ export function CheckGlyph(props: GlyphProps) {
 
 export function CloseGlyph(props: GlyphProps) {
   return <StrokeGlyph {...props} path="M7 7l10 10M17 7L7 17" />;
+}
+
+export function PlayingCardsGlyph({color, size, variant}: GlyphProps) {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" fill="none" stroke={color} strokeWidth={1.5} strokeLinecap="round" strokeLinejoin="round">
+      <Path d="M5.5 5.5l-2 .6a2.2 2.2 0 0 0-1.5 2.7l2.7 9.7" />
+      <Rect x={8} y={3} width={13.5} height={18} rx={3} />
+      {variant === 'Bold' ? (
+        <Path d="M9 3.5h11.5l1 2v13l-1 2H9l-1-2v-13zM14.75 7.5l-3.25 4.5 3.25 4.5L18 12z" fill={color} fillRule="evenodd" stroke="none" />
+      ) : (
+        <Path d="M14.75 8.5l-2.5 3.5 2.5 3.5 2.5-3.5z" />
+      )}
+    </Svg>
+  );
 }

@@ -1,0 +1,38 @@
+import {APP_PATHS} from '@feltside/contract';
+import type {LinkingOptions} from '@react-navigation/native';
+import type {RootStackParams} from '../types/navigation';
+
+export const LINK_CONFIG: LinkingOptions<RootStackParams>['config'] = {
+  // Puts the tabs under every linked screen, so that Back leads into the app.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {Discover: '/discover', Play: '/play', Bookings: '/bookings', Wallets: '/wallets', Profile: '/profile'},
+    },
+
+    // Account
+    SignIn: '/sign-in',
+    CreateProfile: '/welcome',
+
+    // Tables
+    Table: APP_PATHS.table,
+    SessionHands: '/sessions/:sessionId',
+
+    // Invites and notifications
+    Invite: APP_PATHS.invite,
+    Notifications: '/notifications',
+    Requests: APP_PATHS.requests,
+
+    // Clubs and events
+    Club: APP_PATHS.club,
+    Event: APP_PATHS.event,
+
+    // Bookings and wallets
+    Booking: APP_PATHS.booking,
+    Wallet: APP_PATHS.wallet,
+
+    // Console
+    CreateClub: '/new-club',
+    Console: '/clubs/:clubId/console',
+  },
+};

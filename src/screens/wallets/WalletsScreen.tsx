@@ -1,0 +1,7 @@
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../components/Screen';
+
+export function WalletsScreen() {
+  const {t} = useTranslation('common');
+  return <Screen title={t('tabs.wallets')} />;
+}

@@ -1,0 +1,11 @@
+import {create} from 'zustand';
+
+interface ConnectionState {
+  /** The device has a network. */
+  isOnline: boolean;
+  isSocketConnected: boolean;
+  /** The socket's last attempt to connect failed. */
+  isServerUnreachable: boolean;
+}
+
+export const useConnectionStore = create<ConnectionState>(() => ({isOnline: true, isSocketConnected: false, isServerUnreachable: false}));

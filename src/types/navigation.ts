@@ -1,0 +1,47 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Discover: undefined;
+  Play: undefined;
+  Bookings: undefined;
+  Wallets: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  // Account
+  SignIn: undefined;
+  CreateProfile: undefined;
+
+  // Tables
+  Table: {tableId: string};
+  SessionHands: {sessionId: string};
+
+  // Invites and notifications
+  Invite: {code: string};
+  Notifications: undefined;
+  Requests: {clubId: string};
+
+  // Clubs and events
+  Club: {clubId: string};
+  Event: {eventId: string};
+
+  // Bookings and wallets
+  Booking: {bookingId: string};
+  Wallet: {clubId: string};
+
+  // Console
+  CreateClub: undefined;
+  Console: {clubId: string};
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}
