@@ -42,6 +42,7 @@ module.exports = {
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', {zones: [...layerZones, ...boundaryZones]}],
     'no-console': 'error',
+    'react-native/no-inline-styles': 'off',
     'no-void': ['error', {allowAsStatement: true}],
   },
   settings: {'import/ignore': ['node_modules']},

@@ -16,7 +16,11 @@ export function AppFrame({children}: PropsWithChildren) {
       <SafeAreaProvider>
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
         <ThemeScope scheme={scheme} className="flex-1 items-center bg-backdrop">
-          <View className="w-full flex-1 overflow-hidden bg-ground" style={{maxWidth: MAX_COLUMN_WIDTH}}>{children}</View>
+          <View
+            className="w-full flex-1 overflow-hidden bg-ground"
+            style={{maxWidth: MAX_COLUMN_WIDTH}}>
+            {children}
+          </View>
         </ThemeScope>
       </SafeAreaProvider>
     </GestureHandlerRootView>

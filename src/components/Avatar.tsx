@@ -18,11 +18,20 @@ function pickColor(characters: string[]): string | undefined {
 export function Avatar({name, photoUrl, size = 44}: AvatarProps) {
   const characters = Array.from(name.trim());
   return (
-    <View aria-hidden className="items-center justify-center overflow-hidden rounded-full" style={{width: size, height: size, backgroundColor: pickColor(characters)}}>
-      <Text weight="bold" color="on-accent" allowFontScaling={false} style={{fontSize: size * 0.4, lineHeight: size * 0.6}}>
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full"
+      style={{width: size, height: size, backgroundColor: pickColor(characters)}}>
+      <Text
+        weight="bold"
+        color="on-accent"
+        allowFontScaling={false}
+        style={{fontSize: size * 0.4, lineHeight: size * 0.6}}>
         {characters[0]?.toUpperCase()}
       </Text>
-      {!!photoUrl && <Image source={{uri: resolveImageUrl(photoUrl)}} className="absolute inset-0" />}
+      {!!photoUrl && (
+        <Image source={{uri: resolveImageUrl(photoUrl)}} className="absolute inset-0" />
+      )}
     </View>
   );
 }

@@ -6,5 +6,11 @@ import {IconButton} from './IconButton';
 export function BackButton({onPress}: {onPress?: () => void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon={ArrowLeft2} label={t('actions.back')} onPress={onPress ?? navigation.goBack} />;
+  return (
+    <IconButton
+      icon={ArrowLeft2}
+      label={t('actions.back')}
+      onPress={onPress ?? navigation.goBack}
+    />
+  );
 }

@@ -23,9 +23,12 @@ interface BadgeProps {
 export function Badge({label, tone = 'neutral', icon, className = ''}: BadgeProps) {
   const {surface, color} = TONES[tone];
   return (
-    <View className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${surface} ${className}`}>
+    <View
+      className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${surface} ${className}`}>
       {icon && <Icon icon={icon} color={color} size={14} bold />}
-      <Text variant="caption" weight="semibold" color={color} numberOfLines={1}>{label}</Text>
+      <Text variant="caption" weight="semibold" color={color} numberOfLines={1}>
+        {label}
+      </Text>
     </View>
   );
 }

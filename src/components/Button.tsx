@@ -27,7 +27,17 @@ interface ButtonProps extends Omit<PressableProps, 'children' | 'onPress'> {
   loading?: boolean;
 }
 
-export function Button({label, onPress, variant = 'filled', size = 'regular', icon, loading = false, disabled, className = '', ...pressableProps}: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  size = 'regular',
+  icon,
+  loading = false,
+  disabled,
+  className = '',
+  ...pressableProps
+}: ButtonProps) {
   const {surface, color} = VARIANTS[variant];
   return (
     <Touchable
@@ -36,9 +46,19 @@ export function Button({label, onPress, variant = 'filled', size = 'regular', ic
       disabled={disabled || loading}
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${SIZES[size].box} ${surface} ${className}`}>
-      {loading && <View aria-hidden><Spinner color={color} /></View>}
+      {loading && (
+        <View aria-hidden>
+          <Spinner color={color} />
+        </View>
+      )}
       {icon && !loading && <Icon icon={icon} color={color} size={20} />}
-      <Text variant={SIZES[size].text} weight="semibold" color={color} className="shrink text-center">{label}</Text>
+      <Text
+        variant={SIZES[size].text}
+        weight="semibold"
+        color={color}
+        className="shrink text-center">
+        {label}
+      </Text>
     </Touchable>
   );
 }

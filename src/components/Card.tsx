@@ -11,5 +11,9 @@ interface CardProps extends ViewProps {
 
 export function Card({onPress, padding = 'regular', className = '', ...viewProps}: CardProps) {
   const classes = `rounded-card border border-line bg-card ${PADDINGS[padding]} ${className}`;
-  return onPress ? <Touchable {...viewProps} onPress={() => onPress()} className={classes} /> : <View {...viewProps} className={classes} />;
+  return onPress ? (
+    <Touchable {...viewProps} onPress={() => onPress()} className={classes} />
+  ) : (
+    <View {...viewProps} className={classes} />
+  );
 }

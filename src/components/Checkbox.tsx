@@ -15,8 +15,13 @@ export interface CheckboxProps {
 export function Checkbox({label, value, onChange, error}: CheckboxProps) {
   return (
     <View>
-      <Touchable role="checkbox" aria-checked={value} onPress={() => onChange(!value)} className="min-h-11 flex-row items-center gap-3">
-        <View className={`h-6 w-6 items-center justify-center rounded-lg border-2 ${value ? 'border-ink bg-ink' : 'border-soft'}`}>
+      <Touchable
+        role="checkbox"
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+        className="min-h-11 flex-row items-center gap-3">
+        <View
+          className={`h-6 w-6 items-center justify-center rounded-lg border-2 ${value ? 'border-ink bg-ink' : 'border-soft'}`}>
           {value && <Icon icon={CheckGlyph} color="ground" size={18} />}
         </View>
         <Text className="shrink">{label}</Text>

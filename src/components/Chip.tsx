@@ -15,9 +15,15 @@ export function Chip({label, selected, onPress, icon, role = 'checkbox'}: ChipPr
   const color = selected ? 'ground' : 'ink';
   const surface = selected ? 'border-ink bg-ink' : 'border-soft/30 bg-card';
   return (
-    <Touchable role={role} aria-checked={selected} onPress={() => onPress()} className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 ${surface}`}>
+    <Touchable
+      role={role}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 ${surface}`}>
       {icon && <Icon icon={icon} color={color} size={18} bold={selected} />}
-      <Text variant="label" color={color}>{label}</Text>
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

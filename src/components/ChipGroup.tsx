@@ -15,7 +15,13 @@ export function ChipGroup<Value>({options, value, onChange, ...fieldProps}: Chip
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} className="flex-row flex-wrap gap-2">
         {options.map(option => (
-          <Chip key={String(option.value)} role="radio" label={option.label} selected={option.value === value} onPress={() => onChange(option.value)} />
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
         ))}
       </View>
     </Field>

@@ -29,8 +29,15 @@ function ClubTile({size}: {size: number}) {
 /** A club's logo, or the violet tile for a club without one. */
 export function ClubLogo({logoUrl, size = 48}: {logoUrl?: string | null; size?: number}) {
   return (
-    <View aria-hidden className="overflow-hidden bg-tonal" style={{width: size, height: size, borderRadius: size * 0.3}}>
-      {logoUrl ? <Image source={{uri: resolveImageUrl(logoUrl)}} className="absolute inset-0" /> : <ClubTile size={size} />}
+    <View
+      aria-hidden
+      className="overflow-hidden bg-tonal"
+      style={{width: size, height: size, borderRadius: size * 0.3}}>
+      {logoUrl ? (
+        <Image source={{uri: resolveImageUrl(logoUrl)}} className="absolute inset-0" />
+      ) : (
+        <ClubTile size={size} />
+      )}
     </View>
   );
 }

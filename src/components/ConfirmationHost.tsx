@@ -12,8 +12,17 @@ export function ConfirmationHost() {
   }
   const cancel = () => answerConfirmation(false);
   return (
-    <Dialog visible title={pending.title} message={pending.message} scheme={pending.scheme} onClose={cancel}>
-      <Button label={pending.confirmLabel} variant={pending.destructive ? 'danger' : 'filled'} onPress={() => answerConfirmation(true)} />
+    <Dialog
+      visible
+      title={pending.title}
+      message={pending.message}
+      scheme={pending.scheme}
+      onClose={cancel}>
+      <Button
+        label={pending.confirmLabel}
+        variant={pending.destructive ? 'danger' : 'filled'}
+        onPress={() => answerConfirmation(true)}
+      />
       <Button label={pending.cancelLabel ?? t('actions.cancel')} variant="text" onPress={cancel} />
     </Dialog>
   );

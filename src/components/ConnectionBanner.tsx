@@ -12,7 +12,12 @@ export function ConnectionBanner() {
     return null;
   }
   return (
-    <Banner tone="warning" icon={CloudCross} message={t(isOnline ? 'connection.unreachable' : 'connection.offline')}
-      action={isOnline ? {label: t('actions.retry'), onPress: reconnectSocket} : undefined} className="z-10 mx-5 mt-3" />
+    <Banner
+      tone="warning"
+      icon={CloudCross}
+      message={t(isOnline ? 'connection.unreachable' : 'connection.offline')}
+      action={isOnline ? {label: t('actions.retry'), onPress: reconnectSocket} : undefined}
+      className="z-10 mx-5 mt-3"
+    />
   );
 }

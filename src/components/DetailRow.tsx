@@ -5,8 +5,12 @@ import {Text} from './Text';
 export function DetailRow({label, value}: {label: string; value: string}) {
   return (
     <View className="flex-row justify-between gap-4 py-2.5">
-      <Text variant="label" color="soft" className="max-w-[60%]">{label}</Text>
-      <Text variant="label" weight="semibold" className="flex-1 text-right">{value}</Text>
+      <Text variant="label" color="soft" className="max-w-[60%]">
+        {label}
+      </Text>
+      <Text variant="label" weight="semibold" className="flex-1 text-right">
+        {value}
+      </Text>
     </View>
   );
 }

@@ -32,11 +32,25 @@ export function Dialog({visible, onClose, title, message, scheme, children}: Dia
       <ThemeScope scheme={scheme ?? theme.scheme} className="flex-1">
         <KeyboardAvoidingView behavior="padding" className="flex-1 justify-center">
           <Scrim onPress={onClose} />
-          <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} className="mx-6 max-h-[85%] rounded-sheet border border-line bg-card">
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            className="mx-6 max-h-[85%] rounded-sheet border border-line bg-card">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerClassName="gap-2 p-6">
               <View className="gap-2 pb-3">
-                <Text role="heading" variant="heading" className="text-center">{title}</Text>
-                {!!message && <Text color="soft" className="text-center">{message}</Text>}
+                <Text role="heading" variant="heading" className="text-center">
+                  {title}
+                </Text>
+                {!!message && (
+                  <Text color="soft" className="text-center">
+                    {message}
+                  </Text>
+                )}
               </View>
               {children}
             </ScrollView>

@@ -19,8 +19,14 @@ export function EmptyState({icon, title, message, action, children}: EmptyStateP
       <View className="mb-2 h-[72px] w-[72px] items-center justify-center rounded-card bg-violet/15">
         <Icon icon={icon} color="link" size={34} bold />
       </View>
-      <Text role="heading" variant="heading" className="text-center">{title}</Text>
-      {!!message && <Text color="soft" className="text-center">{message}</Text>}
+      <Text role="heading" variant="heading" className="text-center">
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="soft" className="text-center">
+          {message}
+        </Text>
+      )}
       {action && <Button {...action} className="mt-3 min-w-40" />}
       {children}
     </View>

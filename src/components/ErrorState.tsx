@@ -5,5 +5,12 @@ import {EmptyState} from './EmptyState';
 
 export function ErrorState({error, onRetry}: {error: unknown; onRetry: () => void}) {
   const {t} = useTranslation();
-  return <EmptyState icon={CloudCross} title={t('states.loadFailed')} message={translateError(error)} action={{label: t('actions.retry'), onPress: onRetry}} />;
+  return (
+    <EmptyState
+      icon={CloudCross}
+      title={t('states.loadFailed')}
+      message={translateError(error)}
+      action={{label: t('actions.retry'), onPress: onRetry}}
+    />
+  );
 }

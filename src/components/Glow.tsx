@@ -13,7 +13,11 @@ export function Glow({radius = 420}: {radius?: number}) {
         <Svg width={radius} height={radius} viewBox="0 0 100 100">
           <Defs>
             <RadialGradient id={gradientId}>
-              <Stop offset="0" stopColor={colors.violet} stopOpacity={scheme === 'dark' ? 0.4 : 0.28} />
+              <Stop
+                offset="0"
+                stopColor={colors.violet}
+                stopOpacity={scheme === 'dark' ? 0.4 : 0.28}
+              />
               <Stop offset="1" stopColor={colors.violet} stopOpacity={0} />
             </RadialGradient>
           </Defs>

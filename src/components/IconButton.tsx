@@ -21,10 +21,22 @@ interface IconButtonProps extends Omit<PressableProps, 'children' | 'onPress'> {
   badgeCount?: number;
 }
 
-export function IconButton({icon, label, onPress, variant = 'tonal', badgeCount = 0, className = '', ...pressableProps}: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'tonal',
+  badgeCount = 0,
+  className = '',
+  ...pressableProps
+}: IconButtonProps) {
   const {surface, color} = VARIANTS[variant];
   return (
-    <Touchable {...pressableProps} aria-label={label} onPress={() => onPress()} className={`h-11 w-11 items-center justify-center rounded-full ${surface} ${className}`}>
+    <Touchable
+      {...pressableProps}
+      aria-label={label}
+      onPress={() => onPress()}
+      className={`h-11 w-11 items-center justify-center rounded-full ${surface} ${className}`}>
       <Icon icon={icon} color={color} />
       {badgeCount > 0 && (
         <View className="absolute -right-1 -top-1 h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1">

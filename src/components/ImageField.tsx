@@ -31,7 +31,11 @@ export function ImageField({label, imageId, onChange, renderPreview}: ImageField
   const {t} = useTranslation();
   const {photoPicker, openSettings} = usePlatform();
   const [isDenied, setIsDenied] = useState(false);
-  const upload = useMutation({mutationKey: UPLOAD_KEY, mutationFn: uploadImage, onSuccess: image => onChange(image.id)});
+  const upload = useMutation({
+    mutationKey: UPLOAD_KEY,
+    mutationFn: uploadImage,
+    onSuccess: image => onChange(image.id),
+  });
 
   async function pickImage() {
     const result = await photoPicker.pickPhoto();
@@ -45,10 +49,25 @@ export function ImageField({label, imageId, onChange, renderPreview}: ImageField
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
         {renderPreview(getImageUrl(imageId))}
-        <Button label={label} variant="outline" size="small" loading={upload.isPending} onPress={pickImage} className="shrink" />
-        {imageId !== null && <IconButton icon={Trash} label={t('actions.remove')} onPress={() => onChange(null)} />}
+        <Button
+          label={label}
+          variant="outline"
+          size="small"
+          loading={upload.isPending}
+          onPress={pickImage}
+          className="shrink"
+        />
+        {imageId !== null && (
+          <IconButton icon={Trash} label={t('actions.remove')} onPress={() => onChange(null)} />
+        )}
       </View>
-      {isDenied && <Banner tone="warning" message={t('photos.denied')} action={openSettings && {label: t('actions.openSettings'), onPress: openSettings}} />}
+      {isDenied && (
+        <Banner
+          tone="warning"
+          message={t('photos.denied')}
+          action={openSettings && {label: t('actions.openSettings'), onPress: openSettings}}
+        />
+      )}
       <ErrorBanner error={upload.error} />
     </View>
   );

@@ -21,7 +21,17 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({title, subtitle, icon, leading, value, trailing, destructive = false, disabled, onPress}: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  destructive = false,
+  disabled,
+  onPress,
+}: ListRowProps) {
   const color = destructive ? 'danger' : 'ink';
   const content = (
     <>
@@ -32,15 +42,27 @@ export function ListRow({title, subtitle, icon, leading, value, trailing, destru
         </View>
       )}
       <View className="flex-1">
-        <Text weight="semibold" color={color} numberOfLines={2}>{title}</Text>
-        {!!subtitle && <Text variant="detail" color="soft">{subtitle}</Text>}
+        <Text weight="semibold" color={color} numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="detail" color="soft">
+            {subtitle}
+          </Text>
+        )}
       </View>
-      {!!value && <Text variant="label" color="soft" numberOfLines={1} className="max-w-[45%]">{value}</Text>}
+      {!!value && (
+        <Text variant="label" color="soft" numberOfLines={1} className="max-w-[45%]">
+          {value}
+        </Text>
+      )}
       {trailing ?? (onPress && <Icon icon={ArrowRight2} color="soft" size={18} />)}
     </>
   );
   return onPress ? (
-    <Touchable disabled={disabled} onPress={() => onPress()} className={ROW_CLASSES}>{content}</Touchable>
+    <Touchable disabled={disabled} onPress={() => onPress()} className={ROW_CLASSES}>
+      {content}
+    </Touchable>
   ) : (
     <View className={ROW_CLASSES}>{content}</View>
   );

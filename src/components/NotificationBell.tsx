@@ -6,5 +6,11 @@ import {IconButton} from './IconButton';
 export function NotificationBell() {
   const {t} = useTranslation('notifications');
   const navigation = useNavigation();
-  return <IconButton icon={Notification} label={t('title')} onPress={() => navigation.navigate('Notifications')} />;
+  return (
+    <IconButton
+      icon={Notification}
+      label={t('title')}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
 }

@@ -16,7 +16,10 @@ interface ListQuery extends QueryResult<unknown> {
   fetchNextPage?: () => Promise<unknown>;
 }
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData' | 'testID'> {
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'extraData' | 'testID'
+> {
   /** The result of `useInfiniteQuery`, or of `useQuery` for a list with one page. */
   query: ListQuery;
   items: readonly Item[] | undefined;
@@ -34,16 +37,35 @@ function Separator() {
 function NextPageStatus({query}: {query: ListQuery}) {
   const {t} = useTranslation();
   if (query.isFetchingNextPage) {
-    return <View className="py-5"><Spinner /></View>;
+    return (
+      <View className="py-5">
+        <Spinner />
+      </View>
+    );
   }
   if (query.isFetchNextPageError && query.fetchNextPage) {
-    return <Banner tone="danger" message={translateError(query.error)} action={{label: t('actions.retry'), onPress: query.fetchNextPage}} className="mt-3" />;
+    return (
+      <Banner
+        tone="danger"
+        message={translateError(query.error)}
+        action={{label: t('actions.retry'), onPress: query.fetchNextPage}}
+        className="mt-3"
+      />
+    );
   }
   return null;
 }
 
 /** A screen's main list, with its loading, empty and error states, paging and pull to refresh. */
-export function PagedList<Item>({query, items, renderItem, empty, header, skeleton, ...listProps}: PagedListProps<Item>) {
+export function PagedList<Item>({
+  query,
+  items,
+  renderItem,
+  empty,
+  header,
+  skeleton,
+  ...listProps
+}: PagedListProps<Item>) {
   const bottomClearance = useBottomClearance();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -66,7 +88,11 @@ export function PagedList<Item>({query, items, renderItem, empty, header, skelet
       renderItem={({item}) => renderItem(item)}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={<View className={header ? 'gap-4 py-4' : 'h-4'}>{header}</View>}
-      ListEmptyComponent={<QueryState query={query} skeleton={skeleton}>{() => empty}</QueryState>}
+      ListEmptyComponent={
+        <QueryState query={query} skeleton={skeleton}>
+          {() => empty}
+        </QueryState>
+      }
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={loadNextPage}
       onRefresh={refreshList}

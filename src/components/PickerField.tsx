@@ -13,13 +13,30 @@ interface PickerFieldProps extends FieldProps {
 }
 
 /** A field that shows a chosen value and opens its picker on a press. */
-export function PickerField({valueLabel, icon = ArrowDown2, disabled, onPress, ...fieldProps}: PickerFieldProps) {
+export function PickerField({
+  valueLabel,
+  icon = ArrowDown2,
+  disabled,
+  onPress,
+  ...fieldProps
+}: PickerFieldProps) {
   const {t} = useTranslation();
   const text = valueLabel ?? t('actions.choose');
   return (
     <Field {...fieldProps}>
-      <Touchable aria-label={`${fieldProps.label}: ${text}`} disabled={disabled} onPress={() => onPress()} className={getInputBoxClasses({hasError: !!fieldProps.error, isFocused: false})}>
-        <Text variant="subheading" weight="regular" color={valueLabel ? 'ink' : 'soft'} numberOfLines={1} className="flex-1">{text}</Text>
+      <Touchable
+        aria-label={`${fieldProps.label}: ${text}`}
+        disabled={disabled}
+        onPress={() => onPress()}
+        className={getInputBoxClasses({hasError: !!fieldProps.error, isFocused: false})}>
+        <Text
+          variant="subheading"
+          weight="regular"
+          color={valueLabel ? 'ink' : 'soft'}
+          numberOfLines={1}
+          className="flex-1">
+          {text}
+        </Text>
         <Icon icon={icon} color="soft" size={18} />
       </Touchable>
     </Field>

@@ -33,10 +33,36 @@ export function ProfileFields({form: {control}, onCountryChange}: ProfileFieldsP
   const {field: photoField} = useController({control, name: 'photoId'});
   return (
     <>
-      <ImageField label={t(photoField.value ? 'profile.changePhoto' : 'profile.addPhoto')} imageId={photoField.value} onChange={photoField.onChange} renderPreview={photoUrl => <PhotoPreview name={displayName} photoUrl={photoUrl} />} />
-      <FormTextField control={control} name="displayName" label={t('profile.displayName')} hint={t('profile.displayNameHint')} autoComplete="nickname" autoCapitalize="words" autoCorrect={false} />
-      <FormSelect control={control} name="country" label={t('profile.country')} options={countryOptions} onValueChange={onCountryChange} searchable />
-      <FormTextField control={control} name="phone" label={t('profile.phone')} inputMode="tel" autoComplete="tel" />
+      <ImageField
+        label={t(photoField.value ? 'profile.changePhoto' : 'profile.addPhoto')}
+        imageId={photoField.value}
+        onChange={photoField.onChange}
+        renderPreview={photoUrl => <PhotoPreview name={displayName} photoUrl={photoUrl} />}
+      />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('profile.displayName')}
+        hint={t('profile.displayNameHint')}
+        autoComplete="nickname"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormSelect
+        control={control}
+        name="country"
+        label={t('profile.country')}
+        options={countryOptions}
+        onValueChange={onCountryChange}
+        searchable
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('profile.phone')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
     </>
   );
 }

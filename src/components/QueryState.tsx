@@ -21,7 +21,12 @@ interface QueryStateProps<Data> {
 }
 
 /** Renders a query's loading, error, empty or loaded state. Cached data outlasts an outage, but not a refusal. */
-export function QueryState<Data>({query, skeleton = <SkeletonList />, empty, children}: QueryStateProps<Data>) {
+export function QueryState<Data>({
+  query,
+  skeleton = <SkeletonList />,
+  empty,
+  children,
+}: QueryStateProps<Data>) {
   const {data, error, fetchStatus, refetch} = query;
   const isAccessLost = error instanceof ApiError && (error.status === 403 || error.status === 404);
   if (data !== undefined && !isAccessLost) {

@@ -23,16 +23,32 @@ export function Screen({title, scroll = true, footer, children, ...headerProps}:
     <View className="flex-1 bg-ground">
       {title === undefined && <Glow />}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        {title === undefined ? <View style={{height: insets.top}} /> : <ScreenHeader title={title} {...headerProps} />}
+        {title === undefined ? (
+          <View style={{height: insets.top}} />
+        ) : (
+          <ScreenHeader title={title} {...headerProps} />
+        )}
         <ConnectionBanner />
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1" contentContainerClassName="grow">
-            <View className="grow gap-4 px-5 pt-4" style={{paddingBottom: footer ? SCREEN_MARGIN : bottomClearance}}>{children}</View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            className="flex-1"
+            contentContainerClassName="grow">
+            <View
+              className="grow gap-4 px-5 pt-4"
+              style={{paddingBottom: footer ? SCREEN_MARGIN : bottomClearance}}>
+              {children}
+            </View>
           </ScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {!!footer && <View className="gap-2 px-5 pt-3" style={{paddingBottom: bottomClearance}}>{footer}</View>}
+        {!!footer && (
+          <View className="gap-2 px-5 pt-3" style={{paddingBottom: bottomClearance}}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

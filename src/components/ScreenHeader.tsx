@@ -22,13 +22,25 @@ export function ScreenHeader({title, subtitle, actions, headerContent, onBack}: 
   const insets = useSafeAreaInsets();
   const isTabScreen = useIsTabScreen();
   return (
-    <View className="z-10 gap-3 overflow-hidden rounded-b-sheet bg-card px-5 pb-4" style={{paddingTop: insets.top + 14}}>
+    <View
+      className="z-10 gap-3 overflow-hidden rounded-b-sheet bg-card px-5 pb-4"
+      style={{paddingTop: insets.top + 14}}>
       <Glow radius={280} />
       <View className="min-h-11 flex-row items-center gap-3">
         {!isTabScreen && <BackButton onPress={onBack} />}
         <View className="flex-1">
-          {typeof title === 'string' ? <Text role="heading" variant={isTabScreen ? 'title' : 'heading'} numberOfLines={1}>{title}</Text> : title}
-          {!!subtitle && <Text variant="detail" color="soft" numberOfLines={1}>{subtitle}</Text>}
+          {typeof title === 'string' ? (
+            <Text role="heading" variant={isTabScreen ? 'title' : 'heading'} numberOfLines={1}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {!!subtitle && (
+            <Text variant="detail" color="soft" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
         </View>
         <View className="flex-row items-center gap-2">
           {actions}

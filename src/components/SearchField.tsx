@@ -17,10 +17,25 @@ interface SearchFieldProps extends TextInputProps {
 export function SearchField({label, className = '', ...inputProps}: SearchFieldProps) {
   const {t} = useTranslation();
   return (
-    <View className={`min-h-12 flex-row items-center gap-2.5 rounded-full bg-ink/[0.07] pl-4 pr-1 ${className}`}>
+    <View
+      className={`min-h-12 flex-row items-center gap-2.5 rounded-full bg-ink/[0.07] pl-4 pr-1 ${className}`}>
       <Icon icon={SearchNormal1} color="soft" size={18} />
-      <TextInput aria-label={label} placeholder={label} autoCapitalize="none" autoCorrect={false} enterKeyHint="search" {...inputProps} />
-      {inputProps.value !== '' && <IconButton icon={CloseGlyph} variant="plain" label={t('actions.clear')} onPress={() => inputProps.onChangeText('')} />}
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          icon={CloseGlyph}
+          variant="plain"
+          label={t('actions.clear')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
     </View>
   );
 }

@@ -12,7 +12,9 @@ export function Section({title, action, children}: SectionProps) {
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3 pt-1">
-        <Text role="heading" variant="subheading" className="flex-1">{title}</Text>
+        <Text role="heading" variant="subheading" className="flex-1">
+          {title}
+        </Text>
         {action}
       </View>
       {children}

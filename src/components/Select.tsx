@@ -12,12 +12,30 @@ export interface SelectProps<Value> extends FieldProps {
   disabled?: boolean;
 }
 
-export function Select<Value>({options, value, onChange, searchable, ...fieldProps}: SelectProps<Value>) {
+export function Select<Value>({
+  options,
+  value,
+  onChange,
+  searchable,
+  ...fieldProps
+}: SelectProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PickerField {...fieldProps} valueLabel={options.find(option => option.value === value)?.label} onPress={() => setIsOpen(true)} />
-      <SelectSheet visible={isOpen} onClose={() => setIsOpen(false)} title={fieldProps.label} options={options} value={value} onChange={onChange} searchable={searchable} />
+      <PickerField
+        {...fieldProps}
+        valueLabel={options.find(option => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <SelectSheet
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={fieldProps.label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        searchable={searchable}
+      />
     </>
   );
 }

@@ -1,4 +1,8 @@
-import {BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps} from '@gorhom/bottom-sheet';
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import {NavigationContext, useIsFocused} from '@react-navigation/native';
 import {useCallback, useContext, useEffect, useRef, type ReactNode} from 'react';
 import {Keyboard, View} from 'react-native';
@@ -28,7 +32,15 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet. It closes when its screen loses focus; `children` mount only while open. */
-export function Sheet({visible, onClose, title, subtitle, size = 'content', isDirty = false, children}: SheetProps) {
+export function Sheet({
+  visible,
+  onClose,
+  title,
+  subtitle,
+  size = 'content',
+  isDirty = false,
+  children,
+}: SheetProps) {
   const {scheme, colors} = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -70,15 +82,32 @@ export function Sheet({visible, onClose, title, subtitle, size = 'content', isDi
   useEffect(() => {
     requestCloseRef.current = requestClose;
   });
-  const renderBackdrop = useCallback((props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={() => requestCloseRef.current()} />, []);
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} onPress={() => requestCloseRef.current()} />
+    ),
+    [],
+  );
 
   const isTall = size === 'tall';
   // The modal renders in a portal, outside the providers of its screen.
   const content = (
     <NavigationContext.Provider value={navigation}>
-      <ThemeScope scheme={scheme} role="dialog" aria-modal aria-label={title} onAccessibilityEscape={requestClose} className={isTall ? 'flex-1' : ''}>
+      <ThemeScope
+        scheme={scheme}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        className={isTall ? 'flex-1' : ''}>
         <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
-        {isTall ? children : <View className="gap-4 px-5" style={{paddingBottom: insets.bottom + SCREEN_MARGIN}}>{children}</View>}
+        {isTall ? (
+          children
+        ) : (
+          <View className="gap-4 px-5" style={{paddingBottom: insets.bottom + SCREEN_MARGIN}}>
+            {children}
+          </View>
+        )}
       </ThemeScope>
     </NavigationContext.Provider>
   );
@@ -101,7 +130,11 @@ export function Sheet({visible, onClose, title, subtitle, size = 'content', isDi
       backgroundComponent={SheetBackground}
       backgroundStyle={{backgroundColor: colors.card}}
       handleComponent={SheetHandle}>
-      {isTall ? content : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>}
+      {isTall ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }

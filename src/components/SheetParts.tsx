@@ -9,7 +9,10 @@ import {Text} from './Text';
 
 // The library's own backdrop, background and handle have untranslated labels and slider roles.
 
-export function SheetBackdrop({animatedIndex, onPress}: BottomSheetBackdropProps & {onPress: () => void}) {
+export function SheetBackdrop({
+  animatedIndex,
+  onPress,
+}: BottomSheetBackdropProps & {onPress: () => void}) {
   const fadeStyle = useAnimatedStyle(() => ({opacity: clamp(animatedIndex.value + 1, 0, 1)}));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
@@ -41,8 +44,14 @@ export function SheetHeader({title, subtitle, onClose}: SheetHeaderProps) {
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3">
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={2}>{title}</Text>
-        {!!subtitle && <Text variant="detail" color="soft">{subtitle}</Text>}
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="detail" color="soft">
+            {subtitle}
+          </Text>
+        )}
       </View>
       <IconButton icon={CloseGlyph} label={t('actions.close')} onPress={onClose} />
     </View>

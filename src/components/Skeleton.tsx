@@ -1,7 +1,12 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Animated, {useAnimatedStyle, useSharedValue, withRepeat, withTiming} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import {Card} from './Card';
 
 /** A pulsing block, sized and rounded by `className`. Reanimated stills it under reduced motion. */

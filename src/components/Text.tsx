@@ -2,7 +2,12 @@ import {Text as NativeText, type TextProps as NativeTextProps} from 'react-nativ
 import type {ColorToken} from '../theme/palettes';
 import {useTheme} from '../theme/ThemeScope';
 
-const WEIGHTS = {regular: 'font-regular', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold'};
+const WEIGHTS = {
+  regular: 'font-regular',
+  medium: 'font-medium',
+  semibold: 'font-semibold',
+  bold: 'font-bold',
+};
 
 const VARIANTS = {
   display: {size: 'text-[28px] leading-[36px]', weight: 'bold'},
@@ -21,7 +26,14 @@ export interface TextProps extends NativeTextProps {
   color?: ColorToken;
 }
 
-export function Text({variant = 'body', weight = VARIANTS[variant].weight, color = 'ink', className = '', style, ...textProps}: TextProps) {
+export function Text({
+  variant = 'body',
+  weight = VARIANTS[variant].weight,
+  color = 'ink',
+  className = '',
+  style,
+  ...textProps
+}: TextProps) {
   const {colors} = useTheme();
   return (
     <NativeText

@@ -9,15 +9,34 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   trailing?: ReactNode;
 }
 
-export function TextField({label, hint, error, className, icon, trailing, onFocus, onBlur, ...inputProps}: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error} className={className}>
       <View className={getInputBoxClasses({hasError: !!error, isFocused})}>
         {icon && <Icon icon={icon} color="soft" size={20} />}
-        <TextInput aria-label={label} accessibilityHint={error ?? hint} {...inputProps}
-          onFocus={event => { setIsFocused(true); onFocus?.(event); }}
-          onBlur={event => { setIsFocused(false); onBlur?.(event); }}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
         />
         {trailing}
       </View>

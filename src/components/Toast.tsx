@@ -31,10 +31,17 @@ function ToastCard({message, title, tone = 'info', onPress}: ToastOptions) {
 
   return (
     <ThemeScope scheme="dark" role="alert" className="max-w-full px-5">
-      <Touchable onPress={handlePress} style={FLOATING_SHADOW} className="min-h-12 flex-row items-center gap-3 rounded-card border border-soft/30 bg-tonal py-2.5 pl-4 pr-5">
+      <Touchable
+        onPress={handlePress}
+        style={FLOATING_SHADOW}
+        className="min-h-12 flex-row items-center gap-3 rounded-card border border-soft/30 bg-tonal py-2.5 pl-4 pr-5">
         <Icon {...TONES[tone]} bold />
         <View className="shrink">
-          {!!title && <Text variant="label" weight="semibold">{title}</Text>}
+          {!!title && (
+            <Text variant="label" weight="semibold">
+              {title}
+            </Text>
+          )}
           <Text variant={title ? 'detail' : 'label'}>{message}</Text>
         </View>
       </Touchable>
@@ -44,7 +51,8 @@ function ToastCard({message, title, tone = 'info', onPress}: ToastOptions) {
 
 const TOAST_CONFIG: ToastConfig = {
   // The library leaves a hidden toast mounted off screen, where screen readers would still find it.
-  card: ({isVisible, props}: ToastConfigParams<ToastOptions>) => isVisible && <ToastCard {...props} />,
+  card: ({isVisible, props}: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastCard {...props} />,
 };
 
 export function ToastHost() {

@@ -1,6 +1,12 @@
 import type {Profile, User} from '@feltside/contract';
 import {useMutation, useQuery} from '@tanstack/react-query';
-import {createSession, fetchUser, revokeSession, saveProfile, sendSignInCode} from '../services/accounts';
+import {
+  createSession,
+  fetchUser,
+  revokeSession,
+  saveProfile,
+  sendSignInCode,
+} from '../services/accounts';
 import {queryClient} from '../services/queryClient';
 import {endSession, startSession, updateSessionUser, useSessionStore} from '../store/session';
 import {useLanguage} from './useLanguage';

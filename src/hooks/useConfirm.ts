@@ -12,5 +12,12 @@ export function useConfirm(): (options: ConfirmationOptions) => Promise<boolean>
 export function useConfirmDiscard(): () => Promise<boolean> {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  return () => confirm({title: t('discard.title'), message: t('discard.message'), confirmLabel: t('discard.confirm'), cancelLabel: t('discard.cancel'), destructive: true});
+  return () =>
+    confirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      destructive: true,
+    });
 }

@@ -14,5 +14,9 @@ export function useDiscardGuard(isDirty: boolean): {allowLeaving: () => void} {
     }
   });
 
-  return {allowLeaving: () => { isLeavingAllowed.current = true; }};
+  return {
+    allowLeaving: () => {
+      isLeavingAllowed.current = true;
+    },
+  };
 }

@@ -6,7 +6,10 @@ import {ApiError} from '../services/apiError';
  * Validates `form`, then runs `save`. The server's field issues go to their fields; any other
  * failure is returned as `error`, for an ErrorBanner.
  */
-export function useFormSubmit<Input extends FieldValues, Output>(form: UseFormReturn<Input, unknown, Output>, save: (values: Output) => Promise<unknown>) {
+export function useFormSubmit<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+  save: (values: Output) => Promise<unknown>,
+) {
   const [error, setError] = useState<Error | null>(null);
   const {isSubmitting} = form.formState;
 

@@ -30,12 +30,21 @@ export function useCountryOptions(): Option<string>[] {
   const names = useCountryNames();
   return useMemo(() => {
     const collator = new Intl.Collator(language);
-    const options = names ? COUNTRY_CODES.map(code => ({value: code, label: names[code] ?? code})) : [];
+    const options = names
+      ? COUNTRY_CODES.map(code => ({value: code, label: names[code] ?? code}))
+      : [];
     return options.sort((first, second) => collator.compare(first.label, second.label));
   }, [names, language]);
 }
 
 export function useCurrencyOptions(): Option<string>[] {
   const language = useLanguage();
-  return useMemo(() => CURRENCY_CODES.map(code => ({value: code, label: `${code} · ${getCurrencyName(code, language)}`})), [language]);
+  return useMemo(
+    () =>
+      CURRENCY_CODES.map(code => ({
+        value: code,
+        label: `${code} · ${getCurrencyName(code, language)}`,
+      })),
+    [language],
+  );
 }

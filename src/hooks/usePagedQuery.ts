@@ -8,7 +8,10 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 }
 
 /** Queries a cursor-paged route. `data` is the items of all loaded pages. */
-export function usePagedQuery<Item>(queryKey: QueryKey, fetchPage: (cursor: Cursor) => Promise<Page<Item>>) {
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
+) {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, Cursor>({
     queryKey,
     queryFn: ({pageParam}) => fetchPage(pageParam),

@@ -7,7 +7,11 @@ import {usePreferencesStore} from '../store/preferences';
 import {endSession, persistToken, restoreSession, useSessionStore} from '../store/session';
 
 export function configureServices({serverUrl}: Platform): void {
-  const options = {serverUrl, getToken: () => useSessionStore.getState().token, onUnauthenticated: endSession};
+  const options = {
+    serverUrl,
+    getToken: () => useSessionStore.getState().token,
+    onUnauthenticated: endSession,
+  };
   configureApiClient(options);
   configureSocket(options);
 }
@@ -29,11 +33,12 @@ export function useStartup(platform: Platform): boolean {
   useEffect(() => persistToken(platform.tokenStore), [platform]);
 
   useEffect(
-    () => usePreferencesStore.subscribe((preferences, previousPreferences) => {
-      if (preferences.language !== previousPreferences.language) {
-        void applyPreferredLanguage(platform);
-      }
-    }),
+    () =>
+      usePreferencesStore.subscribe((preferences, previousPreferences) => {
+        if (preferences.language !== previousPreferences.language) {
+          void applyPreferredLanguage(platform);
+        }
+      }),
     [platform],
   );
 

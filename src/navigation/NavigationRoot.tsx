@@ -9,9 +9,22 @@ export function NavigationRoot({children}: PropsWithChildren) {
   const {linkPrefixes} = usePlatform();
   const {scheme, colors} = useTheme();
   const linking = useMemo(() => ({prefixes: linkPrefixes, config: LINK_CONFIG}), [linkPrefixes]);
-  const theme = useMemo<Theme>(() => ({...DefaultTheme, dark: scheme === 'dark', colors: {...DefaultTheme.colors, background: colors.ground}}), [scheme, colors]);
+  const theme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {...DefaultTheme.colors, background: colors.ground},
+    }),
+    [scheme, colors],
+  );
   return (
     // Platform.setPageTitle owns the document's title.
-    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={{enabled: false}}>{children}</NavigationContainer>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{enabled: false}}>
+      {children}
+    </NavigationContainer>
   );
 }

@@ -9,57 +9,82 @@ import {renderScreenBoundary} from './ScreenBoundary';
 import {TabNavigator} from './TabNavigator';
 
 // Account
-const CreateProfileScreen = lazyScreen(async () => (await import('../screens/auth/CreateProfileScreen')).CreateProfileScreen);
+const CreateProfileScreen = lazyScreen(
+  async () => (await import('../screens/auth/CreateProfileScreen')).CreateProfileScreen,
+);
 
 // Tables
-const SessionHandsScreen = lazyScreen(async () => (await import('../screens/history/SessionHandsScreen')).SessionHandsScreen);
+const SessionHandsScreen = lazyScreen(
+  async () => (await import('../screens/history/SessionHandsScreen')).SessionHandsScreen,
+);
 
 // Invites and notifications
-const NotificationsScreen = lazyScreen(async () => (await import('../screens/notifications/NotificationsScreen')).NotificationsScreen);
-const RequestsScreen = lazyScreen(async () => (await import('../screens/requests/RequestsScreen')).RequestsScreen);
+const NotificationsScreen = lazyScreen(
+  async () => (await import('../screens/notifications/NotificationsScreen')).NotificationsScreen,
+);
+const RequestsScreen = lazyScreen(
+  async () => (await import('../screens/requests/RequestsScreen')).RequestsScreen,
+);
 
 // Clubs and events
 const ClubScreen = lazyScreen(async () => (await import('../screens/clubs/ClubScreen')).ClubScreen);
-const EventScreen = lazyScreen(async () => (await import('../screens/events/EventScreen')).EventScreen);
+const EventScreen = lazyScreen(
+  async () => (await import('../screens/events/EventScreen')).EventScreen,
+);
 
 // Bookings and wallets
-const BookingScreen = lazyScreen(async () => (await import('../screens/bookings/BookingScreen')).BookingScreen);
-const WalletScreen = lazyScreen(async () => (await import('../screens/wallets/WalletScreen')).WalletScreen);
+const BookingScreen = lazyScreen(
+  async () => (await import('../screens/bookings/BookingScreen')).BookingScreen,
+);
+const WalletScreen = lazyScreen(
+  async () => (await import('../screens/wallets/WalletScreen')).WalletScreen,
+);
 
 // Console
-const CreateClubScreen = lazyScreen(async () => (await import('../screens/console/CreateClubScreen')).CreateClubScreen);
-const ConsoleScreen = lazyScreen(async () => (await import('../screens/console/ConsoleScreen')).ConsoleScreen);
+const CreateClubScreen = lazyScreen(
+  async () => (await import('../screens/console/CreateClubScreen')).CreateClubScreen,
+);
+const ConsoleScreen = lazyScreen(
+  async () => (await import('../screens/console/ConsoleScreen')).ConsoleScreen,
+);
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator() {
   const isSignedIn = useSessionStore(state => state.user !== null);
   const hasProfile = useSessionStore(state => Boolean(state.user?.profile));
-  return (<Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{headerShown: false}}>
-{!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
-{isSignedIn && !hasProfile && <Stack.Screen name="CreateProfile" component={CreateProfileScreen} />}
-{hasProfile && (<>
-<Stack.Screen name="Tabs" component={TabNavigator} />
+  return (
+    <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{headerShown: false}}>
+      {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {isSignedIn && !hasProfile && (
+        <Stack.Screen name="CreateProfile" component={CreateProfileScreen} />
+      )}
+      {hasProfile && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
 
-{/* Tables */}
-<Stack.Screen name="Table" component={TableScreen} />
-<Stack.Screen name="SessionHands" component={SessionHandsScreen} />
+          {/* Tables */}
+          <Stack.Screen name="Table" component={TableScreen} />
+          <Stack.Screen name="SessionHands" component={SessionHandsScreen} />
 
-{/* Invites and notifications */}
-<Stack.Screen name="Invite" component={InviteScreen} />
-<Stack.Screen name="Notifications" component={NotificationsScreen} />
-<Stack.Screen name="Requests" component={RequestsScreen} />
+          {/* Invites and notifications */}
+          <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="Requests" component={RequestsScreen} />
 
-{/* Clubs and events */}
-<Stack.Screen name="Club" component={ClubScreen} />
-<Stack.Screen name="Event" component={EventScreen} />
+          {/* Clubs and events */}
+          <Stack.Screen name="Club" component={ClubScreen} />
+          <Stack.Screen name="Event" component={EventScreen} />
 
-{/* Bookings and wallets */}
-<Stack.Screen name="Booking" component={BookingScreen} />
-<Stack.Screen name="Wallet" component={WalletScreen} />
+          {/* Bookings and wallets */}
+          <Stack.Screen name="Booking" component={BookingScreen} />
+          <Stack.Screen name="Wallet" component={WalletScreen} />
 
-{/* Console */}
-<Stack.Screen name="CreateClub" component={CreateClubScreen} />
-<Stack.Screen name="Console" component={ConsoleScreen} />
-</>)}</Stack.Navigator>);
+          {/* Console */}
+          <Stack.Screen name="CreateClub" component={CreateClubScreen} />
+          <Stack.Screen name="Console" component={ConsoleScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
 }

@@ -25,7 +25,11 @@ class ScreenBoundary extends Component<PropsWithChildren, BoundaryState> {
         </Screen>
       );
     }
-    const spinner = <View className="flex-1 justify-center"><Spinner /></View>;
+    const spinner = (
+      <View className="flex-1 justify-center">
+        <Spinner />
+      </View>
+    );
     return <Suspense fallback={spinner}>{this.props.children}</Suspense>;
   }
 }
@@ -41,5 +45,9 @@ function MountOnFocus({children}: PropsWithChildren) {
 }
 
 export function renderScreenBoundary({children}: {children: ReactElement}) {
-  return <ScreenBoundary><MountOnFocus>{children}</MountOnFocus></ScreenBoundary>;
+  return (
+    <ScreenBoundary>
+      <MountOnFocus>{children}</MountOnFocus>
+    </ScreenBoundary>
+  );
 }

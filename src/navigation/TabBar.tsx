@@ -23,14 +23,31 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const selectedName = state.routes[state.index]?.name;
   return (
-    <View role="tablist" className="absolute inset-x-4 flex-row items-center rounded-full border border-line bg-card px-2" style={[FLOATING_SHADOW, {height: TAB_BAR_HEIGHT, bottom: insets.bottom + TAB_BAR_OFFSET}]}>
+    <View
+      role="tablist"
+      className="absolute inset-x-4 flex-row items-center rounded-full border border-line bg-card px-2"
+      style={[FLOATING_SHADOW, {height: TAB_BAR_HEIGHT, bottom: insets.bottom + TAB_BAR_OFFSET}]}>
       {TABS.map(({name, icon, labelKey}) => {
         const isSelected = name === selectedName;
         return (
-          <Touchable key={name} role="tab" aria-label={t(labelKey)} aria-selected={isSelected} onPress={() => navigation.navigate(name)}
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={t(labelKey)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
             className={`h-12 min-w-11 flex-row items-center justify-center gap-2 rounded-full ${isSelected ? 'shrink bg-ink px-4' : 'flex-1'}`}>
             <Icon icon={icon} color={isSelected ? 'ground' : 'soft'} bold={isSelected} />
-            {isSelected && <Text variant="label" weight="semibold" color="ground" numberOfLines={1} className="shrink">{t(labelKey)}</Text>}
+            {isSelected && (
+              <Text
+                variant="label"
+                weight="semibold"
+                color="ground"
+                numberOfLines={1}
+                className="shrink">
+                {t(labelKey)}
+              </Text>
+            )}
           </Touchable>
         );
       })}

@@ -5,10 +5,18 @@ import {lazyScreen} from './lazyScreen';
 import {renderScreenBoundary} from './ScreenBoundary';
 import {TabBar} from './TabBar';
 
-const DiscoverScreen = lazyScreen(async () => (await import('../screens/discover/DiscoverScreen')).DiscoverScreen);
-const BookingsScreen = lazyScreen(async () => (await import('../screens/bookings/BookingsScreen')).BookingsScreen);
-const WalletsScreen = lazyScreen(async () => (await import('../screens/wallets/WalletsScreen')).WalletsScreen);
-const ProfileScreen = lazyScreen(async () => (await import('../screens/account/ProfileScreen')).ProfileScreen);
+const DiscoverScreen = lazyScreen(
+  async () => (await import('../screens/discover/DiscoverScreen')).DiscoverScreen,
+);
+const BookingsScreen = lazyScreen(
+  async () => (await import('../screens/bookings/BookingsScreen')).BookingsScreen,
+);
+const WalletsScreen = lazyScreen(
+  async () => (await import('../screens/wallets/WalletsScreen')).WalletsScreen,
+);
+const ProfileScreen = lazyScreen(
+  async () => (await import('../screens/account/ProfileScreen')).ProfileScreen,
+);
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -17,11 +25,16 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
-  return (<Tab.Navigator tabBar={renderTabBar} screenLayout={renderScreenBoundary} screenOptions={{headerShown: false}}>
-<Tab.Screen name="Discover" component={DiscoverScreen} />
-<Tab.Screen name="Play" component={PlayScreen} />
-<Tab.Screen name="Bookings" component={BookingsScreen} />
-<Tab.Screen name="Wallets" component={WalletsScreen} />
-<Tab.Screen name="Profile" component={ProfileScreen} />
-</Tab.Navigator>);
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenBoundary}
+      screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
+      <Tab.Screen name="Play" component={PlayScreen} />
+      <Tab.Screen name="Bookings" component={BookingsScreen} />
+      <Tab.Screen name="Wallets" component={WalletsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
 }

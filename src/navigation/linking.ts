@@ -7,7 +7,13 @@ export const LINK_CONFIG: LinkingOptions<RootStackParams>['config'] = {
   initialRouteName: 'Tabs',
   screens: {
     Tabs: {
-      screens: {Discover: '/discover', Play: '/play', Bookings: '/bookings', Wallets: '/wallets', Profile: '/profile'},
+      screens: {
+        Discover: '/discover',
+        Play: '/play',
+        Bookings: '/bookings',
+        Wallets: '/wallets',
+        Profile: '/profile',
+      },
     },
 
     // Account

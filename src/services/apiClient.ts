@@ -1,4 +1,10 @@
-import {buildPath, errorResponseSchema, type RouteDefinition, type RouteInput, type RouteResponse} from '@feltside/contract';
+import {
+  buildPath,
+  errorResponseSchema,
+  type RouteDefinition,
+  type RouteInput,
+  type RouteResponse,
+} from '@feltside/contract';
 import axios, {AxiosError} from 'axios';
 import {ApiError} from './apiError';
 
@@ -17,9 +23,14 @@ interface RequestParts {
   body?: unknown;
 }
 
-type RouteArguments<Route extends RouteDefinition> = keyof RouteInput<Route> extends never ? [] : [input: RouteInput<Route>];
+type RouteArguments<Route extends RouteDefinition> = keyof RouteInput<Route> extends never
+  ? []
+  : [input: RouteInput<Route>];
 
-export const httpClient = axios.create({timeout: REQUEST_TIMEOUT_MS, transitional: {clarifyTimeoutError: true}});
+export const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: {clarifyTimeoutError: true},
+});
 
 function convertToApiError(error: AxiosError): ApiError {
   const reply = errorResponseSchema.safeParse(error.response?.data);
@@ -32,7 +43,11 @@ function convertToApiError(error: AxiosError): ApiError {
   return new ApiError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
 }
 
-export function configureApiClient({serverUrl, getToken, onUnauthenticated}: ApiClientOptions): void {
+export function configureApiClient({
+  serverUrl,
+  getToken,
+  onUnauthenticated,
+}: ApiClientOptions): void {
   httpClient.defaults.baseURL = serverUrl;
   const {request, response} = httpClient.interceptors;
   request.clear();
@@ -53,7 +68,10 @@ export function configureApiClient({serverUrl, getToken, onUnauthenticated}: Api
 }
 
 /** Calls a route of the contract. Rejects with an ApiError. */
-export function callRoute<Route extends RouteDefinition>(route: Route, ...input: RouteArguments<Route>): Promise<RouteResponse<Route>>;
+export function callRoute<Route extends RouteDefinition>(
+  route: Route,
+  ...input: RouteArguments<Route>
+): Promise<RouteResponse<Route>>;
 export async function callRoute(route: RouteDefinition, input: object = {}): Promise<unknown> {
   const {params, query, body}: RequestParts = input;
   const response = await httpClient.request({
@@ -67,7 +85,10 @@ export async function callRoute(route: RouteDefinition, input: object = {}): Pro
   return route.response && response.data;
 }
 
-export async function uploadToRoute<Route extends RouteDefinition>(route: Route, formData: FormData): Promise<RouteResponse<Route>> {
+export async function uploadToRoute<Route extends RouteDefinition>(
+  route: Route,
+  formData: FormData,
+): Promise<RouteResponse<Route>> {
   const response = await httpClient.postForm(route.path, formData, {timeout: UPLOAD_TIMEOUT_MS});
   return response.data;
 }

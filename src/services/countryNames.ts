@@ -7,9 +7,14 @@ const COUNTRY_NAME_FILES = {
 };
 
 /** Country names by ISO code. Hermes has no Intl.DisplayNames. */
-export async function loadCountryNames(language: Language): Promise<Record<string, string | undefined>> {
+export async function loadCountryNames(
+  language: Language,
+): Promise<Record<string, string | undefined>> {
   const file = await COUNTRY_NAME_FILES[language]();
   return Object.fromEntries(
-    Object.entries(file.default.countries).map(([code, names]) => [code, Array.isArray(names) ? names[0] : names]),
+    Object.entries(file.default.countries).map(([code, names]) => [
+      code,
+      Array.isArray(names) ? names[0] : names,
+    ]),
   );
 }

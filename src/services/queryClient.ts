@@ -36,7 +36,9 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
 
 /** Refetches every query whose key starts with one of `resources`. */
 export async function invalidateResources(...resources: ResourceName[]): Promise<void> {
-  await Promise.all(resources.map(resource => queryClient.invalidateQueries({queryKey: [resource]})));
+  await Promise.all(
+    resources.map(resource => queryClient.invalidateQueries({queryKey: [resource]})),
+  );
 }
 
 export async function clearQueryCache(): Promise<void> {

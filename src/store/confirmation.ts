@@ -22,7 +22,12 @@ export function answerConfirmation(isConfirmed: boolean): void {
 }
 
 /** One confirmation is open at a time: a new one cancels the pending one. */
-export function requestConfirmation(options: ConfirmationOptions, scheme: ColorScheme): Promise<boolean> {
+export function requestConfirmation(
+  options: ConfirmationOptions,
+  scheme: ColorScheme,
+): Promise<boolean> {
   answerConfirmation(false);
-  return new Promise(resolve => useConfirmationStore.setState({pending: {...options, scheme, resolve}}));
+  return new Promise(resolve =>
+    useConfirmationStore.setState({pending: {...options, scheme, resolve}}),
+  );
 }

@@ -8,4 +8,8 @@ interface ConnectionState {
   isServerUnreachable: boolean;
 }
 
-export const useConnectionStore = create<ConnectionState>(() => ({isOnline: true, isSocketConnected: false, isServerUnreachable: false}));
+export const useConnectionStore = create<ConnectionState>(() => ({
+  isOnline: true,
+  isSocketConnected: false,
+  isServerUnreachable: false,
+}));

@@ -14,10 +14,21 @@ export interface Preferences {
   currencyDisplay: 'symbol' | 'code';
 }
 
-const DEFAULT_PREFERENCES: Preferences = {theme: 'system', language: null, soundsEnabled: true, fourColorDeck: true, autoSwitch: false, currencyDisplay: 'symbol'};
+const DEFAULT_PREFERENCES: Preferences = {
+  theme: 'system',
+  language: null,
+  soundsEnabled: true,
+  fourColorDeck: true,
+  autoSwitch: false,
+  currencyDisplay: 'symbol',
+};
 
 export const usePreferencesStore = create<Preferences>()(
-  persist(() => DEFAULT_PREFERENCES, {name: 'feltside.preferences', storage: createJSONStorage(() => AsyncStorage), skipHydration: true}),
+  persist(() => DEFAULT_PREFERENCES, {
+    name: 'feltside.preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
 );
 
 export function updatePreferences(changes: Partial<Preferences>): void {

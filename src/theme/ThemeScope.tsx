@@ -8,7 +8,10 @@ function convertHexToChannels(hex: string): string {
 }
 
 function createVariables(palette: Palette) {
-  const entries = Object.entries(palette).map(([token, hex]) => [`--color-${token}`, convertHexToChannels(hex)]);
+  const entries = Object.entries(palette).map(([token, hex]) => [
+    `--color-${token}`,
+    convertHexToChannels(hex),
+  ]);
   return vars(Object.fromEntries(entries));
 }
 

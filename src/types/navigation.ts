@@ -38,7 +38,10 @@ export type RootStackParams = {
   Console: {clubId: string};
 };
 
-export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
 
 declare global {
   namespace ReactNavigation {

@@ -13,7 +13,9 @@ function getSeparators(): {group: string; decimal: string} {
 
 /** `1,480`. Chips have no currency sign. */
 export function formatChips(amount: number): string {
-  return String(amount).replace(/\B(?=(\d{3})+$)/g, getSeparators().group).replace('-', '−');
+  return String(amount)
+    .replace(/\B(?=(\d{3})+$)/g, getSeparators().group)
+    .replace('-', '−');
 }
 
 /** `+650` or `−400`. */

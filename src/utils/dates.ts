@@ -27,7 +27,9 @@ export function formatDay(instant: Instant, utcOffset: UtcOffset = null): string
     case 1:
       return i18next.t('dates.tomorrow');
     default:
-      return day.format(i18next.t(day.year() === today.year() ? 'dates.dayFormat' : 'dates.dayWithYearFormat'));
+      return day.format(
+        i18next.t(day.year() === today.year() ? 'dates.dayFormat' : 'dates.dayWithYearFormat'),
+      );
   }
 }
 

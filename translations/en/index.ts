@@ -17,4 +17,23 @@ import table from './table.json';
 import tournaments from './tournaments.json';
 import wallets from './wallets.json';
 
-export default {account, auth, bookings, bubbles, clubs, common, console, discover, errors, events, history, invites, notifications, play, requests, table, tournaments, wallets};
+export default {
+  account,
+  auth,
+  bookings,
+  bubbles,
+  clubs,
+  common,
+  console,
+  discover,
+  errors,
+  events,
+  history,
+  invites,
+  notifications,
+  play,
+  requests,
+  table,
+  tournaments,
+  wallets,
+};

@@ -29,4 +29,7 @@ export interface ServerToClientEvents extends TableServerEvents {
   'notification:created': (notification: UserNotification) => void;
 }
 
-export type ClientToServerEvents = TableClientEvents;
+export interface ClientToServerEvents extends TableClientEvents {
+  /** Acknowledged immediately, so that a client can tell a live connection from a dead one. */
+  'connection:check': (acknowledge: () => void) => void;
+}

@@ -48,5 +48,10 @@ export function registerSocketAuthentication(context: Context): void {
       getUserRoom(socket.data.userId),
       getAuthSessionRoom(socket.data.authSessionId),
     ]);
+    socket.on('connection:check', acknowledge => {
+      if (typeof acknowledge === 'function') {
+        acknowledge();
+      }
+    });
   });
 }

@@ -1,6 +1,11 @@
 import type {HapticKind, Haptics} from '../types';
 
-const VIBRATION_PATTERNS: Record<HapticKind, number[]> = {selection: [8], impact: [20], success: [15, 60, 25], warning: [40, 60, 40]};
+const VIBRATION_PATTERNS: Record<HapticKind, number[]> = {
+  selection: [8],
+  impact: [20],
+  success: [15, 60, 25],
+  warning: [40, 60, 40],
+};
 
 export const haptics: Haptics = {
   trigger(kind) {

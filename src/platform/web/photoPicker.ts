@@ -4,7 +4,13 @@ function createResult(file: File | undefined): PhotoPickerResult {
   if (!file) {
     return {status: 'cancelled'};
   }
-  return {status: 'picked', photo: {uri: URL.createObjectURL(file), appendTo: (formData, fieldName) => formData.append(fieldName, file)}};
+  return {
+    status: 'picked',
+    photo: {
+      uri: URL.createObjectURL(file),
+      appendTo: (formData, fieldName) => formData.append(fieldName, file),
+    },
+  };
 }
 
 export const photoPicker: PhotoPicker = {

@@ -1,4 +1,9 @@
-import {COUNTRY_CODES, profileInputSchema, type Language, type ProfileInput} from '@feltside/contract';
+import {
+  COUNTRY_CODES,
+  profileInputSchema,
+  type Language,
+  type ProfileInput,
+} from '@feltside/contract';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -33,7 +38,10 @@ export function CreateProfileScreen() {
   const confirmDiscard = useConfirmDiscard();
   const saveProfile = useSaveProfile();
   const signOut = useSignOut();
-  const form = useForm({resolver: zodResolver(profileInputSchema), defaultValues: createDefaultValues(deviceLocale, language)});
+  const form = useForm({
+    resolver: zodResolver(profileInputSchema),
+    defaultValues: createDefaultValues(deviceLocale, language),
+  });
   const {isDirty} = form.formState;
   const {submit, isSubmitting, error} = useFormSubmit(form, saveProfile.mutateAsync);
 
@@ -45,12 +53,34 @@ export function CreateProfileScreen() {
 
   return (
     <Screen title={t('profile.title')} subtitle={user?.email} onBack={returnToSignIn}>
-      <ProfileFields form={form} onCountryChange={country => form.setValue('currency', suggestCurrency(country), {shouldValidate: true})} />
-      <FormSelect control={form.control} name="language" label={t('profile.language')} options={LANGUAGE_OPTIONS} onValueChange={value => updatePreferences({language: value})} />
-      <FormSelect control={form.control} name="currency" label={t('profile.currency')} options={currencyOptions} searchable />
+      <ProfileFields
+        form={form}
+        onCountryChange={country =>
+          form.setValue('currency', suggestCurrency(country), {shouldValidate: true})
+        }
+      />
+      <FormSelect
+        control={form.control}
+        name="language"
+        label={t('profile.language')}
+        options={LANGUAGE_OPTIONS}
+        onValueChange={value => updatePreferences({language: value})}
+      />
+      <FormSelect
+        control={form.control}
+        name="currency"
+        label={t('profile.currency')}
+        options={currencyOptions}
+        searchable
+      />
       <FormCheckbox control={form.control} name="isAdult" label={t('profile.isAdult')} />
       <ErrorBanner error={error} />
-      <Button label={t('common:actions.continue')} loading={isSubmitting} disabled={isUploadingPhoto} onPress={submit} />
+      <Button
+        label={t('common:actions.continue')}
+        loading={isSubmitting}
+        disabled={isUploadingPhoto}
+        onPress={submit}
+      />
     </Screen>
   );
 }

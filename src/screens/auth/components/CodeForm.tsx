@@ -39,19 +39,42 @@ export function CodeForm({email}: {email: string}) {
   return (
     <>
       <View className="gap-2 pt-4">
-        <Text role="heading" variant="display">{t('code.title')}</Text>
+        <Text role="heading" variant="display">
+          {t('code.title')}
+        </Text>
         <Text color="soft">{t('code.message', {email})}</Text>
       </View>
-      <FormTextField control={form.control} name="code" label={t('code.label')} inputMode="numeric" autoComplete="one-time-code" autoFocus style={styles.code} onValueChange={submitIfComplete} onSubmitEditing={submit} />
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('code.label')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={styles.code}
+        onValueChange={submitIfComplete}
+        onSubmitEditing={submit}
+      />
       <ErrorBanner error={signIn.error ?? sendCode.error} />
       <View className="gap-2">
         <Button label={t('code.submit')} loading={isSubmitting} onPress={submit} />
-        <Button label={t('code.resend')} variant="text" loading={sendCode.isPending} onPress={resendCode} />
+        <Button
+          label={t('code.resend')}
+          variant="text"
+          loading={sendCode.isPending}
+          onPress={resendCode}
+        />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  code: {minHeight: 64, fontFamily: 'Poppins-SemiBold', fontSize: 28, letterSpacing: 10, textAlign: 'center'},
+  code: {
+    minHeight: 64,
+    fontFamily: 'Poppins-SemiBold',
+    fontSize: 28,
+    letterSpacing: 10,
+    textAlign: 'center',
+  },
 });

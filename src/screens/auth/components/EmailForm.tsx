@@ -21,7 +21,10 @@ interface EmailFormProps {
 export function EmailForm({defaultEmail, onCodeSent}: EmailFormProps) {
   const {t} = useTranslation('auth');
   const sendCode = useSendSignInCode();
-  const form = useForm({resolver: zodResolver(emailFormSchema), defaultValues: {email: defaultEmail}});
+  const form = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: {email: defaultEmail},
+  });
   const {submit, isSubmitting, error} = useFormSubmit(form, async ({email}) => {
     await sendCode.mutateAsync(email);
     onCodeSent(email);
@@ -30,10 +33,24 @@ export function EmailForm({defaultEmail, onCodeSent}: EmailFormProps) {
   return (
     <>
       <View className="gap-2">
-        <Text role="heading" variant="display">{t('email.title')}</Text>
+        <Text role="heading" variant="display">
+          {t('email.title')}
+        </Text>
         <Text color="soft">{t('email.message')}</Text>
       </View>
-      <FormTextField control={form.control} name="email" label={t('email.label')} placeholder={t('email.placeholder')} icon={Sms} inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} enterKeyHint="send" onSubmitEditing={submit} />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('email.label')}
+        placeholder={t('email.placeholder')}
+        icon={Sms}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
       <ErrorBanner error={error} />
       <Button label={t('email.submit')} loading={isSubmitting} onPress={submit} />
     </>

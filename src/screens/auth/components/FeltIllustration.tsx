@@ -1,16 +1,14 @@
 import {View} from 'react-native';
 import Svg, {Circle, Defs, G, Path, RadialGradient, Rect, Stop, Text} from 'react-native-svg';
+import {SPADE_PATH} from '../../../assets/spadePath';
 import {PALETTES} from '../../../theme/palettes';
 
 const COLORS = PALETTES.dark;
 
-const SPADE = {
-  color: COLORS.ground,
-  path: 'M0-15C5-8 14-4 14 4c0 7-9 9-12 4 0 3 1 5 3 7H-5c2-2 3-4 3-7-3 5-12 3-12-4 0-8 9-12 14-19z',
-};
+const SPADE = {color: COLORS.ground, path: SPADE_PATH};
 const HEART = {
   color: '#dc2f45',
-  path: 'M0 14C-5 8-14 2-14-6c0-9 11-11 14-3 3-8 14-6 14 3 0 8-9 14-14 20z',
+  path: 'M0 47C-17 27-47 7-47-20c0-30 37-37 47-10 10-27 47-20 47 10 0 27-30 47-47 67z',
 };
 
 function HoleCard({rank, suit, transform}: {rank: string; suit: typeof SPADE; transform: string}) {
@@ -18,8 +16,10 @@ function HoleCard({rank, suit, transform}: {rank: string; suit: typeof SPADE; tr
     <G transform={transform}>
       <Rect x={-38} y={-47} width={74} height={102} rx={12} fill="black" opacity={0.2} />
       <Rect x={-36} y={-50} width={72} height={100} rx={11} fill="white" />
-      <Text x={-27} y={-17} fontFamily="Poppins-Bold" fontSize={32} fill={suit.color}>{rank}</Text>
-      <Path d={suit.path} fill={suit.color} transform="translate(6 20) scale(1.3)" />
+      <Text x={-27} y={-17} fontFamily="Poppins-Bold" fontSize={32} fill={suit.color}>
+        {rank}
+      </Text>
+      <Path d={suit.path} fill={suit.color} transform="translate(6 20) scale(0.4)" />
     </G>
   );
 }
@@ -47,8 +47,26 @@ export function FeltIllustration() {
               <Stop offset="1" stopColor={COLORS['felt-edge']} />
             </RadialGradient>
           </Defs>
-          <Rect x={6} y={8} width={328} height={184} rx={92} fill="url(#signInFelt)" stroke={COLORS.line} strokeWidth={10} />
-          <Rect x={24} y={26} width={292} height={148} rx={74} fill="none" stroke="white" strokeOpacity={0.12} />
+          <Rect
+            x={6}
+            y={8}
+            width={328}
+            height={184}
+            rx={92}
+            fill="url(#signInFelt)"
+            stroke={COLORS.line}
+            strokeWidth={10}
+          />
+          <Rect
+            x={24}
+            y={26}
+            width={292}
+            height={148}
+            rx={74}
+            fill="none"
+            stroke="white"
+            strokeOpacity={0.12}
+          />
           <HoleCard rank="A" suit={SPADE} transform="translate(142 100) rotate(-10)" />
           <HoleCard rank="K" suit={HEART} transform="translate(200 101) rotate(9)" />
           <PokerChip x={62} y={92} color={COLORS.violet} />

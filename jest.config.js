@@ -1,0 +1,27 @@
+const ES_MODULE_PACKAGES = [
+  '@gorhom',
+  '@hookform',
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  'expo',
+  'iconsax',
+  'nativewind',
+  'react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev/app'],
+  cacheDirectory: '<rootDir>/.cache/jest',
+  // The first test of a file also compiles React Native's lazily required modules.
+  testTimeout: 60_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/app/setUp.js'],
+  moduleNameMapper: {'\\.css$': '<rootDir>/test/support/app/emptyModule.js'},
+  transform: {'\\.wav$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+};

@@ -1,0 +1,25 @@
+import {createSoundPlayer} from '../createSoundPlayer';
+import type {Platform} from '../types';
+import {haptics} from './haptics';
+import {locationService} from './location';
+import {photoPicker} from './photoPicker';
+import {shareService} from './share';
+import {tokenStore} from './tokenStore';
+
+export function createWebPlatform(): Platform {
+  return {
+    serverUrl: window.location.origin,
+    linkPrefixes: [window.location.origin],
+    deviceLocale: navigator.language,
+    tokenStore,
+    location: locationService,
+    sounds: createSoundPlayer(),
+    haptics,
+    photoPicker,
+    share: shareService,
+    clipboard: {copyText: async text => navigator.clipboard.writeText(text)},
+    setPageTitle(title) {
+      document.title = title ?? 'Feltside';
+    },
+  };
+}

@@ -1,0 +1,36 @@
+/* eslint-env jest */
+require('@shopify/flash-list/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+// The library's mock modal always renders its children; this one does so only while presented.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+  class BottomSheetModal extends libraryMock.BottomSheetModal {
+    state = {isPresented: false};
+    present() {
+      this.setState({isPresented: true});
+    }
+    dismiss() {
+      this.setState({isPresented: false}, this.props.onDismiss);
+    }
+    render() {
+      return this.state.isPresented ? this.props.children : null;
+    }
+  }
+  return {...libraryMock, BottomSheetModal, __esModule: true};
+});
