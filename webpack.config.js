@@ -60,7 +60,8 @@ module.exports = (env = {}, {mode = 'production'} = {}) => {
         {test: /\.m?js$/, type: 'javascript/auto', resolve: {fullySpecified: false}},
         {
           test: /\.(js|tsx?)$/,
-          exclude: /node_modules/,
+          // Expo publishes TypeScript, so only JavaScript is excluded.
+          exclude: /node_modules.*\.js$/,
           use: createBabelLoader(['nativewind/babel', '@babel/preset-typescript']),
         },
         {
@@ -68,6 +69,8 @@ module.exports = (env = {}, {mode = 'production'} = {}) => {
           include: UNCOMPILED_PACKAGES.map(name => path.join(__dirname, 'node_modules', name)),
           use: createBabelLoader(['nativewind/babel']),
         },
+        // This barrel installs the `expo` global, and webpack would skip it as free of side effects.
+        {test: /expo-modules-core[\\/]src[\\/]index\.ts$/, sideEffects: true},
         {test: /\.css$/, use: [MiniCssExtractPlugin.loader, 'css-loader']},
         {test: path.join(__dirname, 'global.css'), use: 'postcss-loader'},
         {test: /\.(png|jpg|ttf|wav|mp3|m4a)$/, type: 'asset/resource'},

@@ -31,7 +31,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet. It closes when its screen loses focus; `children` mount only while open. */
+/**
+ * A modal bottom sheet. It closes when its screen loses focus; `children` mount only while open.
+ * Props reach `children` one render late, so a text input's state must live in a child component
+ * or in react-hook-form. Otherwise fast typing loses characters.
+ */
 export function Sheet({
   visible,
   onClose,
@@ -121,6 +125,9 @@ export function Sheet({
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enablePanDownToClose={!isDirty}
+      // Over-drag pads the sheet below the screen, and focusing a field scrolls that padding in.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       accessible={false}
