@@ -11,3 +11,7 @@ $$;
 CREATE TRIGGER ledger_entries_append_only
   BEFORE UPDATE OR DELETE ON ledger_entries
   FOR EACH ROW EXECUTE FUNCTION refuse_ledger_change();
+--> statement-breakpoint
+-- A table's row is rewritten on every action. Free space in its page keeps that update heap-only,
+-- and the higher TOAST target keeps the state inline and uncompressed.
+ALTER TABLE tables SET (fillfactor = 50, toast_tuple_target = 8160);

@@ -4,6 +4,7 @@ import type {Database, Transaction} from './database/connection';
 import type {Mailer} from './mail/mailer';
 import type {SocketServer} from './realtime/socketTypes';
 import type {Settings} from './settings';
+import type {TableRuntime} from './tables/runtime';
 
 /** The dependencies that every feature receives. */
 export interface Context {
@@ -13,6 +14,7 @@ export interface Context {
   mailer: Mailer;
   logger: FastifyBaseLogger;
   io: SocketServer;
+  tables: TableRuntime;
   /** Defers `callback` until the enclosing transaction commits. Outside one, runs it at once. */
   afterCommit(callback: () => void): void;
 }

@@ -9,6 +9,9 @@ import {registerSystemRoutes} from './http/systemRoutes';
 import {deleteUnusedImages} from './images/deleteUnusedImages';
 import {registerImageRoutes} from './images/routes';
 import type {SweepTask} from './sweeper';
+import {createDeadlineSweep} from './tables/deadlineSweep';
+import {createRepairPolls} from './tables/repairPolls';
+import {registerTableRoutes} from './tables/routes';
 import {registerWalletRoutes} from './wallets/routes';
 
 export function registerRoutes(app: FastifyInstance, context: Context): void {
@@ -17,10 +20,13 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
   registerAccountRoutes(router, context);
   registerImageRoutes(app, router, context);
   registerWalletRoutes(router, context);
+  registerTableRoutes(router, context);
 }
 
 export function createSweepTasks(context: Context): SweepTask[] {
   return [
+    createDeadlineSweep(context),
+    ...createRepairPolls(context),
     {name: 'auth sessions', intervalMs: HOUR_MS, run: () => deleteExpiredAuthSessions(context)},
     {name: 'sign-in codes', intervalMs: HOUR_MS, run: () => deleteExpiredSignInCodes(context)},
     {name: 'unused images', intervalMs: HOUR_MS, run: () => deleteUnusedImages(context)},

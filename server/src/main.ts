@@ -4,6 +4,7 @@ import {migrateDatabase} from './database/migrate';
 import {createSmtpMailer} from './mail/smtpMailer';
 import {readReleaseSettings, SettingsError} from './settings';
 import {startServer} from './startServer';
+import {shuffleDeckSecurely} from './tables/shuffle';
 
 // The build puts this bundle in dist/server, beside dist/migrations and dist/web.
 const DIST_DIRECTORY = path.join(__dirname, '..');
@@ -14,6 +15,7 @@ async function main(): Promise<void> {
   const server = await startServer({
     settings,
     clock: systemClock,
+    shuffleDeck: shuffleDeckSecurely,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     webDirectory: path.join(DIST_DIRECTORY, 'web'),
   });

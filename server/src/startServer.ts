@@ -5,9 +5,13 @@ import {openDatabase} from './database/connection';
 import {createSweepTasks, registerRoutes} from './features';
 import {createApp} from './http/createApp';
 import type {Mailer} from './mail/mailer';
+import {attachRedisAdapter} from './realtime/redisAdapter';
 import {createSocketServer, registerSocketAuthentication} from './realtime/socketServer';
 import type {Settings} from './settings';
 import {startSweeper, type Sweeper} from './sweeper';
+import {createTableRuntime, drainTableQueues, type ShuffleDeck} from './tables/runtime';
+import {registerTableSockets} from './tables/socketHandlers';
+import {settleTournamentHand} from './tournaments/settleTournamentHand';
 import {registerWebApp} from './web/webApp';
 
 /** What an entry point hands in. */
@@ -15,6 +19,7 @@ export interface ServerParts {
   settings: Settings;
   clock: Clock;
   mailer: Mailer;
+  shuffleDeck: ShuffleDeck;
   /** The directory of the web build. */
   webDirectory: string;
   /** Adds the entry point's own routes. */
@@ -35,6 +40,9 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const app = await createApp(settings);
   const {database, pool} = openDatabase(settings, app.log);
   const io = createSocketServer(app.server);
+  const disconnectRedis = settings.REDIS_URL
+    ? attachRedisAdapter(io, settings.REDIS_URL, app.log)
+    : undefined;
   const context: Context = {
     settings,
     database,
@@ -42,10 +50,12 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     mailer,
     logger: app.log,
     io,
+    tables: createTableRuntime({shuffleDeck: parts.shuffleDeck, settleTournamentHand}),
     afterCommit: callback => callback(),
   };
 
   registerSocketAuthentication(context);
+  registerTableSockets(context);
   await registerWebApp(app, parts.webDirectory);
   registerRoutes(app, context);
   parts.registerExtraRoutes?.(app, context);
@@ -58,6 +68,8 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     // Clients reconnect after a closed transport, but not after a server-side disconnect.
     io.engine.close();
     await app.close();
+    await drainTableQueues(context.tables);
+    disconnectRedis?.();
     await pool.end();
   }
 

@@ -1,5 +1,5 @@
 import {
-  applyCommand,
+  applyCommands,
   type Card,
   createTableState,
   getLegalActions,
@@ -87,7 +87,7 @@ export class TableDriver {
   }
 
   apply(command: TableCommand) {
-    const transition = applyCommand(this.state, command, {
+    const transition = applyCommands(this.state, [command], {
       now: this.now,
       shuffleDeck: () => [...this.deck],
     });

@@ -20,3 +20,14 @@ export function stackDeck({holeCards, board = ''}: StackedDeal): Card[] {
   }
   return deck;
 }
+
+/** A shuffle that deals each table's queued decks in order, and uses `fallback` after them. */
+export function createStackedShuffle(fallback: () => Card[]) {
+  const decksByTableId = new Map<string, Card[][]>();
+  return {
+    shuffleDeck: (tableId: string) => decksByTableId.get(tableId)?.shift() ?? fallback(),
+    queueDeal(tableId: string, deal: StackedDeal) {
+      decksByTableId.set(tableId, [...(decksByTableId.get(tableId) ?? []), stackDeck(deal)]);
+    },
+  };
+}

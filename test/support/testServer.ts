@@ -1,13 +1,24 @@
 import {randomUUID} from 'node:crypto';
 import path from 'node:path';
+import {getNextDeadline, type PublicTable} from '@feltside/poker';
 import {createApiClient} from '../../dev/server/apiClient';
 import {dropDatabase, prepareDatabase} from '../../dev/server/localDatabase';
 import {createOutbox} from '../../dev/server/outbox';
-import {seedClub, seedEvent, seedMember, seedUser} from '../../dev/server/seed/factories';
+import {
+  seedClub,
+  seedEvent,
+  seedMember,
+  seedTable,
+  seedUser,
+} from '../../dev/server/seed/factories';
 import {createAuthSession} from '../../server/src/accounts/authSessions';
 import {readServerSettings} from '../../server/src/settings';
 import {startServer, type ServerParts} from '../../server/src/startServer';
+import {shuffleDeckSecurely} from '../../server/src/tables/shuffle';
+import {loadTable} from '../../server/src/tables/tableStore';
 import {findFreePort} from './findFreePort';
+import {createStackedShuffle} from './stackedDeck';
+import {TablePlayer} from './TablePlayer';
 import {createTestClock} from './testClock';
 import {createTestDatabaseUrl} from './testDatabase';
 
@@ -31,10 +42,13 @@ export async function startTestServer({environment, ...partOverrides}: TestServe
   });
   const clock = createTestClock();
   const outbox = createOutbox();
+  const {shuffleDeck, queueDeal} = createStackedShuffle(shuffleDeckSecurely);
+  const players: TablePlayer[] = [];
   const parts = {
     settings,
     clock,
     mailer: outbox,
+    shuffleDeck,
     webDirectory: path.join(__dirname, '../../public'),
     ...partOverrides,
   };
@@ -77,6 +91,39 @@ export async function startTestServer({environment, ...partOverrides}: TestServe
 
     createEvent: (club, values = {}) => seedEvent(running.context, club, values),
 
+    /** An open cash table: 5/10 Hold'em with six seats, unless `values` say otherwise. */
+    createTable: (club, values = {}) => seedTable(running.context, club.id, values),
+
+    /** Fixes the cards of a table's next hand. Further calls fix the hands after it. */
+    queueDeal,
+
+    /** Opens a socket as `user`. It reconnects after a restart, and `stop` closes it. */
+    async connectPlayer(user, nodeUrl = url) {
+      const player = new TablePlayer(nodeUrl, user.token);
+      players.push(player);
+      await player.connect();
+      return player;
+    },
+
+    /**
+     * Advances the clock through the table's deadlines until `predicate` holds for its public state
+     * and every connected player has received the updates.
+     */
+    async advanceTableUntil(tableId: string, predicate: (table: PublicTable) => unknown) {
+      let {state} = await loadTable(running.context, tableId);
+      while (!predicate(state.table)) {
+        const deadline = getNextDeadline(state);
+        if (deadline === null) {
+          throw new Error(`Table ${tableId} has no deadline, and predicate does not hold`);
+        }
+        clock.advance(Math.max(0, deadline - clock.now()));
+        await running.sweeper.runAll();
+        ({state} = await loadTable(running.context, tableId));
+      }
+      const viewers = players.filter(({socket, views}) => socket.connected && views.has(tableId));
+      await Promise.all(viewers.map(player => player.flushMessages()));
+    },
+
     /** Advances the clock, then processes every deadline that has passed. */
     async advanceClock(durationMs: number) {
       clock.advance(durationMs);
@@ -91,6 +138,7 @@ export async function startTestServer({environment, ...partOverrides}: TestServe
     },
 
     async stop() {
+      players.forEach(player => player.socket.disconnect());
       await running.stop();
       await dropDatabase(settings.DATABASE_URL);
     },

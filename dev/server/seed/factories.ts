@@ -1,4 +1,11 @@
-import type {Membership, ProfileInput, User} from '@feltside/contract';
+import {
+  openTableSchema,
+  type Membership,
+  type OpenTableInput,
+  type ProfileInput,
+  type TableSummary,
+  type User,
+} from '@feltside/contract';
 import {findOrCreateUser, saveProfile} from '../../../server/src/accounts/users';
 import {DAY_MS, getDate} from '../../../server/src/clock';
 import {createClub, type ClubRow, type ClubValues} from '../../../server/src/clubs/clubs';
@@ -7,6 +14,7 @@ import {runTransaction, type Context} from '../../../server/src/context';
 import {getOnlyRow} from '../../../server/src/database/rows';
 import type {EventRow} from '../../../server/src/events/eventSummary';
 import {events} from '../../../server/src/events/schema';
+import {openCashTable} from '../../../server/src/tables/cashTables';
 import {moveChips} from '../../../server/src/wallets/ledger';
 
 // Rows with plausible defaults, for the sample data and for tests.
@@ -87,4 +95,14 @@ export async function seedEvent(
     })
     .returning();
   return getOnlyRow(rows);
+}
+
+export function seedTable(
+  context: Context,
+  clubId: string,
+  values: Partial<OpenTableInput> = {},
+): Promise<TableSummary> {
+  const defaults = {name: 'Main Game', game: 'holdem', smallBlind: 5, bigBlind: 10, maxSeats: 6};
+  const request = openTableSchema.parse({...defaults, ...values});
+  return runTransaction(context, transaction => openCashTable(transaction, clubId, request));
 }

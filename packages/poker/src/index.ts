@@ -11,7 +11,7 @@ export * from './view/limits';
 export {getMySeat, hasLiveHand, isMyTurn, listSeats} from './view/seats';
 export * from './view/table';
 
-export * from './machine/applyCommand';
+export * from './machine/applyCommands';
 export {getNextLineup} from './machine/blinds';
 export type {TableCommand, TableCommandOf} from './machine/commands';
 export type * from './machine/effects';

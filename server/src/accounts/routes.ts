@@ -1,7 +1,8 @@
 import {accountRoutes} from '@feltside/contract';
-import type {Context} from '../context';
+import {runTransaction, type Context} from '../context';
 import {RATE_LIMITS} from '../http/limits';
 import type {Router} from '../http/router';
+import {refreshSeatedProfile} from '../tables/userSeats';
 import {createAuthSession, revokeAuthSession} from './authSessions';
 import {consumeSignInCode, sendSignInCode} from './signInCodes';
 import {saveProfile} from './users';
@@ -24,5 +25,11 @@ export function registerAccountRoutes(router: Router, context: Context): void {
 
   router.add(accountRoutes.getUser, async ({user}) => user);
 
-  router.add(accountRoutes.saveProfile, ({user, body}) => saveProfile(context, user.id, body));
+  router.add(accountRoutes.saveProfile, ({user, body}) =>
+    runTransaction(context, async transaction => {
+      const savedUser = await saveProfile(transaction, user.id, body);
+      await refreshSeatedProfile(transaction, user.id);
+      return savedUser;
+    }),
+  );
 }

@@ -1,5 +1,5 @@
 import type {Membership} from '@feltside/contract';
-import {and, eq, type Column, type SQL} from 'drizzle-orm';
+import {and, eq, inArray, type Column, type SQL} from 'drizzle-orm';
 import {getDate} from '../clock';
 import type {Context} from '../context';
 import {publishChange} from '../realtime/publishChange';
@@ -73,6 +73,25 @@ export async function listManagerIds(context: Context, clubId: string): Promise<
         eq(memberships.clubId, clubId),
         eq(memberships.role, 'manager'),
         eq(memberships.status, 'active'),
+      ),
+    );
+  return rows.map(row => row.userId);
+}
+
+/** With `userIds`, lists only the members among those users. */
+export async function listActiveMemberIds(
+  context: Context,
+  clubId: string,
+  userIds?: string[],
+): Promise<string[]> {
+  const rows = await context.database
+    .select({userId: memberships.userId})
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.clubId, clubId),
+        eq(memberships.status, 'active'),
+        userIds && inArray(memberships.userId, userIds),
       ),
     );
   return rows.map(row => row.userId);

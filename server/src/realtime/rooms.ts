@@ -5,3 +5,7 @@ export function getUserRoom(userId: string): string {
 export function getAuthSessionRoom(authSessionId: string): string {
   return `auth-session:${authSessionId}`;
 }
+
+export function getTableRoom(tableId: string): string {
+  return `table:${tableId}`;
+}

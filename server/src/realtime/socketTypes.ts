@@ -1,5 +1,6 @@
 import type {ClientToServerEvents, ServerToClientEvents} from '@feltside/contract';
-import type {DefaultEventsMap, Server, Socket} from 'socket.io';
+import type {Server, Socket} from 'socket.io';
+import type {TableRelayEvents} from '../tables/relayMessages';
 
 interface SocketData {
   userId: string;
@@ -9,12 +10,12 @@ interface SocketData {
 export type SocketServer = Server<
   ClientToServerEvents,
   ServerToClientEvents,
-  DefaultEventsMap,
+  TableRelayEvents,
   SocketData
 >;
 export type UserSocket = Socket<
   ClientToServerEvents,
   ServerToClientEvents,
-  DefaultEventsMap,
+  TableRelayEvents,
   SocketData
 >;

@@ -34,7 +34,7 @@ function debitWallet(
   {userId, amount, requestId}: ChipPurchase,
 ): void {
   const {sessionId} = getPlayer(step, userId).view;
-  step.effects.push({type: 'walletChanged', kind, userId, sessionId, amount: -amount, requestId});
+  step.effects.push({type: 'walletChanged', kind, userId, sessionId, amount, requestId});
 }
 
 function buyChips(step: Step, purchase: ChipPurchase): void {

@@ -16,7 +16,7 @@ export type TableEffect =
       kind: 'buyin' | 'rebuy' | 'cashout';
       userId: string;
       sessionId: string;
-      /** Negative when chips leave the wallet. */
+      /** Always positive: `kind` gives the direction. */
       amount: number;
       requestId: string | null;
     }

@@ -1,7 +1,7 @@
 import type {Card} from '../cards/cards';
 import type {TableUpdate} from '../view/applyUpdate';
 import type {PrivateView, TableView} from '../view/table';
-import type {Transition} from './applyCommand';
+import type {Transition} from './applyCommands';
 import type {RecordedPlayer} from './handRecord';
 import type {TableState} from './state';
 

@@ -14,7 +14,7 @@ import {grantExtraTime, setPreAction, submitAction} from './turns';
 
 export interface Transition {
   previousState: TableState;
-  /** The same object as `previousState` when the command changed nothing. */
+  /** The same object as `previousState` when the commands changed nothing. */
   state: TableState;
   events: TableEvent[];
   effects: TableEffect[];
@@ -69,14 +69,16 @@ function hasChanged(previous: TableState, next: TableState): boolean {
 }
 
 /** The table's state machine. It never mutates `previousState`, and throws RuleError to refuse. */
-export function applyCommand(
+export function applyCommands(
   previousState: TableState,
-  command: TableCommand,
+  commands: TableCommand[],
   context: CommandContext,
 ): Transition {
   const step: Step = {...context, state: {...previousState}, events: [], effects: []};
-  dispatchCommand(step, command);
-  scheduleFirstDeal(step);
+  for (const command of commands) {
+    dispatchCommand(step, command);
+    scheduleFirstDeal(step);
+  }
 
   const {state, events, effects} = step;
   if (events.length > 0) {

@@ -1,0 +1,66 @@
+import type {TableCommand} from '@feltside/poker';
+import {isNotNull, lte} from 'drizzle-orm';
+import {getDate, SECOND_MS} from '../clock';
+import type {Context} from '../context';
+import type {SweepTask} from '../sweeper';
+import {runTableCommands} from './commands';
+import {enqueueTableTask} from './runtime';
+import {tables} from './schema';
+
+/** A longer gap between two sweeps means that the database or this process was unresponsive. */
+const MAX_SWEEP_GAP_MS = 8 * SECOND_MS;
+
+async function listDueTableIds({database, clock}: Context): Promise<string[]> {
+  const rows = await database
+    .select({id: tables.id})
+    .from(tables)
+    .where(lte(tables.deadline, getDate(clock)))
+    // A row that a frozen node has locked must not stall the others.
+    .for('no key update', {skipLocked: true});
+  return rows.map(row => row.id);
+}
+
+async function listActiveTableIds({database}: Context): Promise<string[]> {
+  const rows = await database
+    .select({id: tables.id})
+    .from(tables)
+    .where(isNotNull(tables.deadline));
+  return rows.map(row => row.id);
+}
+
+/** Ticks each table whose deadline has passed. After boot or an outage, restarts its clocks first. */
+export function createDeadlineSweep(context: Context): SweepTask {
+  let interruptedTableIds = new Set<string>();
+  /** Monotonic time of the database's last answer, or -Infinity after boot or a failure. */
+  let lastContactAt = -Infinity;
+
+  async function tickTable(tableId: string): Promise<void> {
+    const commands: TableCommand[] = interruptedTableIds.has(tableId)
+      ? [{type: 'resumeAfterOutage'}, {type: 'tick'}]
+      : [{type: 'tick'}];
+    try {
+      await enqueueTableTask(context.tables, tableId, () =>
+        runTableCommands(context, tableId, commands),
+      );
+      interruptedTableIds.delete(tableId);
+    } catch (error) {
+      context.logger.error({err: error, tableId}, 'Table tick failed');
+    }
+  }
+
+  async function run(): Promise<void> {
+    const previousContactAt = lastContactAt;
+    lastContactAt = -Infinity;
+    const dueTableIds = await listDueTableIds(context);
+    const contactAt = performance.now();
+    const wasInterrupted = contactAt - previousContactAt > MAX_SWEEP_GAP_MS;
+    if (wasInterrupted) {
+      interruptedTableIds = new Set(await listActiveTableIds(context));
+    }
+    await Promise.all([...new Set([...dueTableIds, ...interruptedTableIds])].map(tickTable));
+    // Resuming every table can be slow, and must not count as another outage.
+    lastContactAt = wasInterrupted ? performance.now() : contactAt;
+  }
+
+  return {name: 'table deadlines', run};
+}
