@@ -2,9 +2,11 @@ import path from 'node:path';
 import {systemClock} from '../server/src/clock';
 import {readServerSettings, SettingsError} from '../server/src/settings';
 import {startServer} from '../server/src/startServer';
+import {shuffleDeckSecurely} from '../server/src/tables/shuffle';
 import {registerDevRoutes} from './server/devRoutes';
 import {DATABASE_URL, prepareDatabase} from './server/localDatabase';
 import {createOutbox} from './server/outbox';
+import {startPracticePlayers} from './server/practice/practicePlayers';
 import {seedSampleData} from './server/seed/seedSampleData';
 import {checkDatabaseIsReachable, checkPortIsFree, StartupError} from './server/startupChecks';
 import {startWebServer} from './server/webServer';
@@ -33,10 +35,12 @@ async function main(): Promise<void> {
     settings: {...settings, PORT: 0},
     clock: systemClock,
     mailer: outbox,
+    shuffleDeck: shuffleDeckSecurely,
     webDirectory: path.join(__dirname, '../public'),
     registerExtraRoutes: (app, context) => registerDevRoutes(app, context, outbox),
   });
   await seedSampleData(server.context);
+  await startPracticePlayers(server);
 
   console.log('Building the web app…');
   await startWebServer(HOST, settings.PORT, server.url);

@@ -101,6 +101,43 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "hands" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "hands_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"table_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"record" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "session_hands" (
+	"session_id" uuid NOT NULL,
+	"hand_id" bigint NOT NULL,
+	CONSTRAINT "session_hands_session_id_hand_id_pk" PRIMARY KEY("session_id","hand_id")
+);
+--> statement-breakpoint
+CREATE TABLE "table_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"table_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seat_index" integer NOT NULL,
+	"hand_count" integer DEFAULT 0 NOT NULL,
+	"net" bigint DEFAULT 0 NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "tables" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"club_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"mode" text NOT NULL,
+	"status" text NOT NULL,
+	"state" json NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"deadline" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "chip_requests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"club_id" uuid NOT NULL,
@@ -144,6 +181,13 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "event_days" ADD CONSTRAINT "event_days_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hands" ADD CONSTRAINT "hands_table_id_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."tables"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_hands" ADD CONSTRAINT "session_hands_session_id_table_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."table_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_hands" ADD CONSTRAINT "session_hands_hand_id_hands_id_fk" FOREIGN KEY ("hand_id") REFERENCES "public"."hands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "table_sessions" ADD CONSTRAINT "table_sessions_table_id_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."tables"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "table_sessions" ADD CONSTRAINT "table_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tables" ADD CONSTRAINT "tables_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tables" ADD CONSTRAINT "tables_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chip_requests" ADD CONSTRAINT "chip_requests_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chip_requests" ADD CONSTRAINT "chip_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -160,6 +204,11 @@ CREATE INDEX "event_days_event_id_day_index_index" ON "event_days" USING btree (
 CREATE INDEX "events_club_id_start_at_index" ON "events" USING btree ("club_id","start_at");--> statement-breakpoint
 CREATE INDEX "images_uploader_id_index" ON "images" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "hands_table_number" ON "hands" USING btree ("table_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "table_sessions_one_open" ON "table_sessions" USING btree ("user_id","table_id") WHERE "table_sessions"."ended_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "table_sessions_open_by_start" ON "table_sessions" USING btree ("started_at") WHERE "table_sessions"."ended_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "tables_open_cash" ON "tables" USING btree ("club_id") WHERE "tables"."status" = 'open' AND "tables"."mode" = 'cash';--> statement-breakpoint
+CREATE INDEX "tables_event_id_index" ON "tables" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chip_requests_one_open" ON "chip_requests" USING btree ("club_id","user_id") WHERE "chip_requests"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "chip_requests_user_id_club_id_created_at_index" ON "chip_requests" USING btree ("user_id","club_id","created_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_id_club_id_id_index" ON "ledger_entries" USING btree ("user_id","club_id","id");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import {users} from '../../../server/src/accounts/schema';
 import {runTransaction, type Context} from '../../../server/src/context';
 import {seedHomeClubs} from './homeClubs';
+import {seedSampleTables} from './sampleTables';
 
 /** Fills an empty database. One transaction, so that an interrupted run leaves it empty. */
 export async function seedSampleData(context: Context): Promise<void> {
@@ -8,6 +9,7 @@ export async function seedSampleData(context: Context): Promise<void> {
     return;
   }
   await runTransaction(context, async transaction => {
-    await seedHomeClubs(transaction);
+    const homeClubs = await seedHomeClubs(transaction);
+    await seedSampleTables(transaction, homeClubs);
   });
 }
