@@ -7,7 +7,7 @@ const TONES = {
   accent: {surface: 'bg-accent', color: 'on-accent'},
   violet: {surface: 'bg-violet/15', color: 'link'},
   success: {surface: 'bg-success/15', color: 'success'},
-  warning: {surface: 'bg-warning/15', color: 'warning'},
+  warning: {surface: 'bg-gold/20', color: 'warning'},
   danger: {surface: 'bg-danger/15', color: 'danger'},
 } as const;
 

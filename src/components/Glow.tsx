@@ -5,7 +5,7 @@ import {useTheme} from '../theme/ThemeScope';
 
 /** A soft violet light in the top right corner of its parent. */
 export function Glow({radius = 420}: {radius?: number}) {
-  const {scheme, colors} = useTheme();
+  const {colors} = useTheme();
   const gradientId = useId();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 items-end overflow-hidden">
@@ -13,11 +13,7 @@ export function Glow({radius = 420}: {radius?: number}) {
         <Svg width={radius} height={radius} viewBox="0 0 100 100">
           <Defs>
             <RadialGradient id={gradientId}>
-              <Stop
-                offset="0"
-                stopColor={colors.violet}
-                stopOpacity={scheme === 'dark' ? 0.4 : 0.28}
-              />
+              <Stop offset="0" stopColor={colors.violet} stopOpacity={0.28} />
               <Stop offset="1" stopColor={colors.violet} stopOpacity={0} />
             </RadialGradient>
           </Defs>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {ErrorState} from '../components/ErrorState';
 import {Screen} from '../components/Screen';
 import {Spinner} from '../components/Spinner';
+import {resetFailedScreens} from './lazyScreen';
 
 interface BoundaryState {
   error: Error | null;
@@ -17,11 +18,16 @@ class ScreenBoundary extends Component<PropsWithChildren, BoundaryState> {
     return {error};
   }
 
+  retry = () => {
+    resetFailedScreens();
+    this.setState({error: null});
+  };
+
   render() {
     if (this.state.error) {
       return (
         <Screen title={null}>
-          <ErrorState error={this.state.error} onRetry={() => this.setState({error: null})} />
+          <ErrorState error={this.state.error} onRetry={this.retry} />
         </Screen>
       );
     }

@@ -1,0 +1,14 @@
+import {expect, test} from '../support/fixtures';
+
+test('Retry loads a screen whose script failed to download', async ({server, openApp}) => {
+  const page = await openApp({user: await server.createUser(), path: '/play'});
+  await expect(page.getByRole('tab', {name: 'Play', selected: true})).toBeVisible();
+  await page.route('**/static/*.js', route => route.abort());
+  await page.getByRole('tab', {name: 'Wallets'}).click();
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await page.unrouteAll();
+
+  await page.getByRole('button', {name: 'Retry'}).click();
+
+  await expect(page.getByRole('heading', {name: 'Wallets', exact: true})).toBeVisible();
+});
