@@ -1,9 +1,9 @@
-import {createSoundPlayer} from '../createSoundPlayer';
 import type {Platform} from '../types';
 import {haptics} from './haptics';
 import {locationService} from './location';
 import {photoPicker} from './photoPicker';
 import {shareService} from './share';
+import {sounds} from './sounds';
 import {tokenStore} from './tokenStore';
 
 export function createWebPlatform(): Platform {
@@ -13,7 +13,7 @@ export function createWebPlatform(): Platform {
     deviceLocale: navigator.language,
     tokenStore,
     location: locationService,
-    sounds: createSoundPlayer(),
+    sounds,
     haptics,
     photoPicker,
     share: shareService,
