@@ -3,9 +3,9 @@ import {Linking} from 'react-native';
 import {createSoundPlayer} from '../createSoundPlayer';
 import type {Platform} from '../types';
 import {haptics} from './haptics';
-import {location} from './location';
+import {locationService} from './location';
 import {photoPicker} from './photoPicker';
-import {share} from './share';
+import {shareService} from './share';
 import {tokenStore} from './tokenStore';
 
 /** The root component's props, passed by MainActivity.kt and AppDelegate.swift. */
@@ -20,11 +20,11 @@ export function createNativePlatform({serverUrl, linkDomain}: BuildSettings): Pl
     linkPrefixes: ['feltside://', `https://${linkDomain}`],
     deviceLocale: new Intl.DateTimeFormat().resolvedOptions().locale,
     tokenStore,
-    location,
+    location: locationService,
     sounds: createSoundPlayer(),
     haptics,
     photoPicker,
-    share,
+    share: shareService,
     clipboard: {copyText: async text => Clipboard.setString(text)},
     openSettings: () => Linking.openSettings(),
   };

@@ -1,12 +1,12 @@
-import {HapticFeedbackTypes, trigger} from 'react-native-haptic-feedback';
-import type {HapticKind, Haptics} from '../types';
+import {trigger} from 'react-native-haptic-feedback';
+import type {Haptics} from '../types';
 
-const FEEDBACK_TYPES: Record<HapticKind, HapticFeedbackTypes> = {
-  selection: HapticFeedbackTypes.selection,
-  impact: HapticFeedbackTypes.impactMedium,
-  success: HapticFeedbackTypes.notificationSuccess,
-  warning: HapticFeedbackTypes.notificationWarning,
-};
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  impact: 'impactMedium',
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+} as const;
 
 export const haptics: Haptics = {
   trigger: kind => trigger(FEEDBACK_TYPES[kind]),

@@ -30,7 +30,7 @@ async function getPermission(): Promise<PermissionStatus> {
   return PERMISSION_STATUSES[await check(getSystemPermission())];
 }
 
-export const location: LocationService = {
+export const locationService: LocationService = {
   getPermission,
 
   async requestPermission() {

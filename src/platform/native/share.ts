@@ -1,7 +1,7 @@
 import {Platform, Share} from 'react-native';
 import type {ShareService} from '../types';
 
-export const share: ShareService = {
+export const shareService: ShareService = {
   canShare: true,
 
   async shareLink({message, url}) {
