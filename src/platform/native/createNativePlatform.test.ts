@@ -1,16 +1,7 @@
+import '../../../test/support/app/mockNativeLibraries';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {trigger} from 'react-native-haptic-feedback';
 import {createNativePlatform} from './createNativePlatform';
-
-jest.mock('@react-native-clipboard/clipboard', () =>
-  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
-);
-jest.mock('@react-native-community/geolocation', () => ({}));
-jest.mock('expo-audio', () => ({setAudioModeAsync: jest.fn()}));
-jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
-jest.mock('react-native-image-picker', () => ({}));
-jest.mock('react-native-keychain', () => ({}));
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 
 const platform = createNativePlatform({
   serverUrl: 'https://api.poker.example/',
