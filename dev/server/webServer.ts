@@ -20,6 +20,8 @@ export async function startWebServer(host: string, port: number, apiUrl: string)
       port,
       historyApiFallback: true,
       hot: false,
+      // Live reload must connect to the page's own host name, or the origin check refuses it.
+      client: {webSocketURL: 'auto://0.0.0.0:0/ws'},
       static: false,
       setupExitSignals: false,
       proxy: [{context: PROXIED_PATHS, target: apiUrl, ws: true, logLevel: 'silent'}],
