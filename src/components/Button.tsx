@@ -1,4 +1,5 @@
 import {View, type PressableProps} from 'react-native';
+import {useIsWriteBlocked} from '../store/connection';
 import {Icon, type Glyph} from './Icon';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
@@ -25,6 +26,8 @@ interface ButtonProps extends Omit<PressableProps, 'children' | 'onPress'> {
   icon?: Glyph;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
+  /** Disables the button while the server is out of reach. Set it on every write. */
+  requiresConnection?: boolean;
 }
 
 export function Button({
@@ -34,16 +37,18 @@ export function Button({
   size = 'regular',
   icon,
   loading = false,
+  requiresConnection = false,
   disabled,
   className = '',
   ...pressableProps
 }: ButtonProps) {
   const {surface, color} = VARIANTS[variant];
+  const isWriteBlocked = useIsWriteBlocked(requiresConnection);
   return (
     <Touchable
       {...pressableProps}
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled || loading || isWriteBlocked}
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${SIZES[size].box} ${surface} ${className}`}>
       {loading && (

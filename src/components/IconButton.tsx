@@ -1,4 +1,5 @@
 import {View, type PressableProps} from 'react-native';
+import {useIsWriteBlocked} from '../store/connection';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -19,6 +20,7 @@ interface IconButtonProps extends Omit<PressableProps, 'children' | 'onPress'> {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   badgeCount?: number;
+  requiresConnection?: boolean;
 }
 
 export function IconButton({
@@ -27,14 +29,18 @@ export function IconButton({
   onPress,
   variant = 'tonal',
   badgeCount = 0,
+  requiresConnection = false,
+  disabled,
   className = '',
   ...pressableProps
 }: IconButtonProps) {
   const {surface, color} = VARIANTS[variant];
+  const isWriteBlocked = useIsWriteBlocked(requiresConnection);
   return (
     <Touchable
       {...pressableProps}
       aria-label={label}
+      disabled={disabled || isWriteBlocked}
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full ${surface} ${className}`}>
       <Icon icon={icon} color={color} />

@@ -1,6 +1,7 @@
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useIsWriteBlocked} from '../store/connection';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -18,6 +19,7 @@ interface ListRowProps {
   trailing?: ReactNode;
   destructive?: boolean;
   disabled?: boolean;
+  requiresConnection?: boolean;
   onPress?: () => void;
 }
 
@@ -30,8 +32,10 @@ export function ListRow({
   trailing,
   destructive = false,
   disabled,
+  requiresConnection = false,
   onPress,
 }: ListRowProps) {
+  const isWriteBlocked = useIsWriteBlocked(requiresConnection);
   const color = destructive ? 'danger' : 'ink';
   const content = (
     <>
@@ -60,7 +64,10 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable disabled={disabled} onPress={() => onPress()} className={ROW_CLASSES}>
+    <Touchable
+      disabled={disabled || isWriteBlocked}
+      onPress={() => onPress()}
+      className={ROW_CLASSES}>
       {content}
     </Touchable>
   ) : (

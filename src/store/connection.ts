@@ -13,3 +13,10 @@ export const useConnectionStore = create<ConnectionState>(() => ({
   isSocketConnected: false,
   isServerUnreachable: false,
 }));
+
+/** Whether a control must be disabled because its write could not reach the server. */
+export function useIsWriteBlocked(requiresConnection = true): boolean {
+  return useConnectionStore(
+    state => requiresConnection && (!state.isOnline || state.isServerUnreachable),
+  );
+}
