@@ -6,6 +6,7 @@ import {invalidateResources, queryClient} from '../services/queryClient';
 import {connectSocket, disconnectSocket, getSocket, verifySocket} from '../services/socket';
 import {useConnectionStore} from '../store/connection';
 import {useSessionStore} from '../store/session';
+import {startTableSync} from '../store/tableSync';
 import {useUserRefresh} from './useAccount';
 
 function watchNetwork(): () => void {
@@ -61,11 +62,12 @@ function openConnection(): () => void {
   };
 }
 
-/** Keeps the socket open while a player is signed in, and the cached queries up to date. */
+/** Keeps the socket open while a player is signed in, and queries and tables up to date. */
 export function useServerSync(): void {
   const playerToken = useSessionStore(state => (state.user?.profile ? state.token : null));
   useEffect(watchNetwork, []);
   useEffect(watchForeground, []);
+  useEffect(startTableSync, []);
   useEffect(() => (playerToken ? openConnection() : undefined), [playerToken]);
   useUserRefresh();
 }

@@ -1,0 +1,74 @@
+import {memo, useEffect} from 'react';
+import {View} from 'react-native';
+import Animated, {
+  clamp,
+  Easing,
+  ReduceMotion,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, {Circle} from 'react-native-svg';
+import {getServerTime, onClockOffsetChange} from '../store/tables';
+import type {ColorToken} from '../theme/palettes';
+import {useTheme} from '../theme/ThemeScope';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+interface CountdownRingProps {
+  /** Epoch milliseconds on the server's clock. */
+  deadline: number;
+  durationMs: number;
+  /** The outer diameter. */
+  size: number;
+  strokeWidth?: number;
+  color?: ColorToken;
+}
+
+/** A ring that empties towards `deadline`. It animates on the UI thread, without re-rendering. */
+export const CountdownRing = memo(function CountdownRingView({
+  deadline,
+  durationMs,
+  size,
+  strokeWidth = 3,
+  color = 'accent',
+}: CountdownRingProps) {
+  const {colors} = useTheme();
+  const remainingMs = useSharedValue(deadline - getServerTime());
+  const radius = (size - strokeWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
+
+  useEffect(() => {
+    function restartAnimation() {
+      const duration = Math.max(0, deadline - getServerTime());
+      remainingMs.value = duration;
+      // The ring shows the time left, so it also runs under reduced motion.
+      remainingMs.value = withTiming(0, {
+        duration,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      });
+    }
+    restartAnimation();
+    return onClockOffsetChange(restartAnimation);
+  }, [deadline, remainingMs]);
+
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - clamp(remainingMs.value / durationMs, 0, 1)),
+  }));
+
+  const circle = {cx: size / 2, cy: size / 2, r: radius, stroke: colors[color], strokeWidth};
+  return (
+    <View aria-hidden style={{pointerEvents: 'none', transform: [{rotate: '-90deg'}]}}>
+      <Svg width={size} height={size} fill="none">
+        <Circle {...circle} strokeOpacity={0.22} />
+        <AnimatedCircle
+          {...circle}
+          animatedProps={animatedProps}
+          strokeDasharray={[circumference, circumference]}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
+  );
+});

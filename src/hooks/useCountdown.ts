@@ -1,0 +1,34 @@
+import {useCallback, useSyncExternalStore} from 'react';
+import {getServerTime, onClockOffsetChange} from '../store/tables';
+
+function subscribeToSeconds(deadline: number, onChange: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleTick() {
+    clearTimeout(timer);
+    const remainingMs = deadline - getServerTime();
+    if (remainingMs > 0) {
+      timer = setTimeout(handleTick, remainingMs % 1000 || 1000);
+    }
+    onChange();
+  }
+
+  handleTick();
+  const unsubscribe = onClockOffsetChange(handleTick);
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
+/** The seconds until `deadline` on the server's clock, rounded up. Returns 0 for null. */
+export function useCountdown(deadline: number | null): number {
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      deadline === null ? () => {} : subscribeToSeconds(deadline, onChange),
+    [deadline],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    deadline === null ? 0 : Math.max(0, Math.ceil((deadline - getServerTime()) / 1000)),
+  );
+}

@@ -1,0 +1,81 @@
+import type {TableInfo, TableIntent} from '@feltside/contract';
+import type {ReleaseReason, TableEvent, TableView} from '@feltside/poker';
+import {create} from 'zustand';
+import type {ApiError} from '../services/apiError';
+import {onSessionEnd} from './session';
+
+export type BettingIntent = Extract<TableIntent, {type: 'act' | 'setPreAction'}>;
+
+export interface LiveTable {
+  info: TableInfo;
+  view: TableView;
+  /** The events that led to `view`. Empty after a snapshot. */
+  lastEvents: TableEvent[];
+  /** True from a disconnect or a missed update until the next snapshot. */
+  isStale: boolean;
+  /** The bet bar's text for the current turn, or null if the player has not changed it. */
+  typedAmount: string | null;
+  /** Sent, and not yet answered by the server. */
+  pendingIntent: BettingIntent | null;
+  /** The user's last session at this table, from the release of the seat until they sit again. */
+  endedSession: {sessionId: string; reason: ReleaseReason | null} | null;
+}
+
+export interface TablesState {
+  /** The tables that the user sits at or watches. A change replaces only that table's entry. */
+  tables: Record<string, LiveTable>;
+  /** Why a table cannot be watched, by table id. */
+  watchErrors: Record<string, ApiError | undefined>;
+  /** False until the server has listed the user's seats. */
+  hasLoadedSeats: boolean;
+  /** The server's clock minus the device's. */
+  clockOffsetMs: number;
+}
+
+export const useTablesStore = create<TablesState>(() => ({
+  tables: {},
+  watchErrors: {},
+  hasLoadedSeats: false,
+  clockOffsetMs: 0,
+}));
+
+onSessionEnd(() => useTablesStore.setState(useTablesStore.getInitialState()));
+
+/** The order is stable: most recently played first when the seats load, then new seats last. */
+export function listSeatedTables({tables}: TablesState): LiveTable[] {
+  return Object.values(tables).filter(table => table.view.me !== null);
+}
+
+export function getLiveTable(tableId: string): LiveTable | undefined {
+  return useTablesStore.getState().tables[tableId];
+}
+
+export function setLiveTable(table: LiveTable): void {
+  useTablesStore.setState(({tables}) => ({tables: {...tables, [table.info.id]: table}}));
+}
+
+export function updateLiveTable(tableId: string, changes: Partial<LiveTable>): void {
+  const table = getLiveTable(tableId);
+  if (table) {
+    setLiveTable({...table, ...changes});
+  }
+}
+
+export function removeLiveTable(tableId: string): void {
+  const {[tableId]: _removed, ...tables} = useTablesStore.getState().tables;
+  useTablesStore.setState({tables});
+}
+
+/** Epoch milliseconds on the clock that sets the deadlines. */
+export function getServerTime(): number {
+  return Date.now() + useTablesStore.getState().clockOffsetMs;
+}
+
+/** Returns a function that unsubscribes. */
+export function onClockOffsetChange(listener: () => void): () => void {
+  return useTablesStore.subscribe((state, previousState) => {
+    if (state.clockOffsetMs !== previousState.clockOffsetMs) {
+      listener();
+    }
+  });
+}
