@@ -13,5 +13,5 @@ CREATE TRIGGER ledger_entries_append_only
   FOR EACH ROW EXECUTE FUNCTION refuse_ledger_change();
 --> statement-breakpoint
 -- A table's row is rewritten on every action. Free space in its page keeps that update heap-only,
--- and the higher TOAST target keeps the state inline and uncompressed.
-ALTER TABLE tables SET (fillfactor = 50, toast_tuple_target = 8160);
+-- and the higher TOAST target keeps the compressed state in the row, within half a page.
+ALTER TABLE tables SET (fillfactor = 50, toast_tuple_target = 3500);

@@ -21,12 +21,12 @@ export const SAMPLE_TABLES: SampleTable[] = [
   {
     club: 'publicClub',
     settings: {name: 'Omaha Classic', game: 'omaha4', smallBlind: 5, bigBlind: 10, maxSeats: 6},
-    playerNames: ['Sofía', 'Tomás', 'Priya'],
+    playerNames: ['Tomás', 'Sofía', 'Bruno'],
   },
   {
     club: 'publicClub',
     settings: {name: 'Six Card Special', game: 'omaha6', smallBlind: 5, bigBlind: 10, maxSeats: 6},
-    playerNames: ['Noor', 'Iván', 'Bruno', 'Elena'],
+    playerNames: ['Noor', 'Iván', 'Elena', 'Mateo'],
   },
   {
     club: 'publicClub',

@@ -12,9 +12,17 @@ const VIEWER_IDS = [null, ...SIMULATED_USER_IDS.slice(0, 3)];
 const sumValues = values => values.reduce((total, value) => total + value, 0);
 const listCards = value => JSON.stringify(value).match(/(?<=")[2-9TJQKA][cdhs](?=")/g) ?? [];
 
+// Every property runs on the same seeds, so each table is simulated once.
+const transitionsBySeed = new Map();
+
+function getTransitions(seed) {
+  transitionsBySeed.set(seed, transitionsBySeed.get(seed) ?? simulateTable(seed));
+  return transitionsBySeed.get(seed);
+}
+
 function checkSimulations(checkTransitions) {
   fc.assert(
-    fc.property(fc.integer(), seed => checkTransitions(simulateTable(seed))),
+    fc.property(fc.integer(), seed => checkTransitions(getTransitions(seed))),
     {seed: 1, numRuns: 60, endOnFailure: true},
   );
 }
