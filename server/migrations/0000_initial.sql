@@ -101,6 +101,23 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "review_reports" (
+	"review_id" bigint NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "review_reports_review_id_reporter_id_pk" PRIMARY KEY("review_id","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "reviews_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"club_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "hands" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "hands_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"table_id" uuid NOT NULL,
@@ -181,6 +198,10 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "event_days" ADD CONSTRAINT "event_days_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hands" ADD CONSTRAINT "hands_table_id_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."tables"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_hands" ADD CONSTRAINT "session_hands_session_id_table_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."table_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_hands" ADD CONSTRAINT "session_hands_hand_id_hands_id_fk" FOREIGN KEY ("hand_id") REFERENCES "public"."hands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -199,11 +220,17 @@ CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "users_photo_id_index" ON "users" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "clubs_logo_id_index" ON "clubs" USING btree ("logo_id");--> statement-breakpoint
+CREATE INDEX "clubs_country_index" ON "clubs" USING btree ("country");--> statement-breakpoint
+CREATE INDEX "clubs_location" ON "clubs" USING gist (point("longitude", "latitude"));--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "event_days_event_id_day_index_index" ON "event_days" USING btree ("event_id","day_index");--> statement-breakpoint
 CREATE INDEX "events_club_id_start_at_index" ON "events" USING btree ("club_id","start_at");--> statement-breakpoint
+CREATE INDEX "events_current_by_start" ON "events" USING btree ("start_at","id") WHERE "events"."status" NOT IN ('finished', 'cancelled');--> statement-breakpoint
+CREATE INDEX "events_current_by_club" ON "events" USING btree ("club_id","start_at","status") WHERE "events"."status" NOT IN ('finished', 'cancelled');--> statement-breakpoint
 CREATE INDEX "images_uploader_id_index" ON "images" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_one_per_club" ON "reviews" USING btree ("user_id","club_id");--> statement-breakpoint
+CREATE INDEX "reviews_club_id_id_index" ON "reviews" USING btree ("club_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "hands_table_number" ON "hands" USING btree ("table_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "table_sessions_one_open" ON "table_sessions" USING btree ("user_id","table_id") WHERE "table_sessions"."ended_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "table_sessions_open_by_start" ON "table_sessions" USING btree ("started_at") WHERE "table_sessions"."ended_at" IS NULL;--> statement-breakpoint

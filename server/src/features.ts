@@ -4,10 +4,12 @@ import {registerAccountRoutes} from './accounts/routes';
 import {deleteExpiredSignInCodes} from './accounts/signInCodes';
 import {HOUR_MS} from './clock';
 import type {Context} from './context';
+import {registerDirectoryRoutes} from './directory/routes';
 import {createRouter} from './http/router';
 import {registerSystemRoutes} from './http/systemRoutes';
 import {deleteUnusedImages} from './images/deleteUnusedImages';
 import {registerImageRoutes} from './images/routes';
+import {registerReviewRoutes} from './reviews/routes';
 import type {SweepTask} from './sweeper';
 import {createDeadlineSweep} from './tables/deadlineSweep';
 import {createRepairPolls} from './tables/repairPolls';
@@ -19,6 +21,8 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
   registerSystemRoutes(app, router, context);
   registerAccountRoutes(router, context);
   registerImageRoutes(app, router, context);
+  registerDirectoryRoutes(router, context);
+  registerReviewRoutes(router, context);
   registerWalletRoutes(router, context);
   registerTableRoutes(router, context);
 }

@@ -52,6 +52,7 @@ export const ERROR_STATUSES = {
   // Invites
 
   // Reviews
+  review_own_club: 403,
 
   // Events
 

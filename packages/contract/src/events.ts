@@ -1,5 +1,8 @@
 import * as z from 'zod';
-import {clubReferenceSchema} from './clubs';
+import {clubParamsSchema, clubReferenceSchema, membershipSchema} from './clubs';
+import {countrySchema} from './fields/locale';
+import {createPageSchema, pageQuerySchema} from './paging';
+import {defineRoute} from './route';
 
 export const EVENT_TYPES = ['tournament', 'sitgo', 'cash'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
@@ -52,3 +55,48 @@ export const eventSummarySchema = z.object({
   blindMinutes: z.number().nullable(),
 });
 export type EventSummary = z.infer<typeof eventSummarySchema>;
+
+const eventDetailSchema = eventSummarySchema.extend({
+  /** In order of play. */
+  days: z.array(eventDaySchema),
+  clubAddress: z.string().nullable(),
+  /** The user's membership of the event's club. */
+  membership: membershipSchema.nullable(),
+});
+export type EventDetail = z.infer<typeof eventDetailSchema>;
+
+const eventFiltersSchema = z.object({
+  country: countrySchema.optional(),
+  type: z.enum(EVENT_TYPES).optional(),
+  game: z.enum(EVENT_GAMES).optional(),
+  mode: z.enum(EVENT_MODES).optional(),
+});
+export type EventFilters = z.infer<typeof eventFiltersSchema>;
+
+export const eventRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/api/events',
+    summary: 'List the running and upcoming events that the user may see, by start time',
+    access: 'player',
+    query: eventFiltersSchema.extend(pageQuerySchema.shape),
+    response: createPageSchema(eventSummarySchema),
+  }),
+  listByClub: defineRoute({
+    method: 'GET',
+    path: '/api/clubs/:clubId/schedule',
+    summary: "List a club's running and upcoming events, without its online cash tables",
+    access: 'player',
+    params: clubParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(eventSummarySchema),
+  }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/api/events/:eventId',
+    summary: 'Get an event (members only, if the club is private)',
+    access: 'player',
+    params: eventParamsSchema,
+    response: eventDetailSchema,
+  }),
+};

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './clubDirectory';
 export * from './clubs';
 export * from './config';
 export * from './errors';
@@ -12,6 +13,7 @@ export * from './images';
 export * from './notifications';
 export * from './paging';
 export * from './paths';
+export * from './reviews';
 export * from './route';
 export * from './socket';
 export * from './tableIntents';

@@ -25,6 +25,7 @@ export const VALIDATION_KEYS = [
   // Invites
 
   // Reviews
+  'stars_required',
 
   // Clubs
 

@@ -1,4 +1,5 @@
 import {MEMBER_ROLES, MEMBERSHIP_STATUSES, type OpeningHours} from '@feltside/contract';
+import {sql} from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -40,7 +41,11 @@ export const clubs = pgTable(
     /** A closed club is listed nowhere, and all of its memberships are `removed`. */
     closedAt: timestamptz(),
   },
-  table => [index().on(table.logoId)],
+  table => [
+    index().on(table.logoId),
+    index().on(table.country),
+    index('clubs_location').using('gist', sql`point(${table.longitude}, ${table.latitude})`),
+  ],
 );
 
 export const memberships = pgTable(

@@ -28,6 +28,12 @@ export const events = pgTable(
   },
   table => [
     index().on(table.clubId, table.startAt),
+    index('events_current_by_start')
+      .on(table.startAt, table.id)
+      .where(sql`${table.status} NOT IN ('finished', 'cancelled')`),
+    index('events_current_by_club')
+      .on(table.clubId, table.startAt, table.status)
+      .where(sql`${table.status} NOT IN ('finished', 'cancelled')`),
     check('events_seats_in_range', sql`${table.seatsTaken} BETWEEN 0 AND ${table.seatsTotal}`),
   ],
 );

@@ -1,0 +1,16 @@
+import type {EventFilters} from '@feltside/contract';
+import {useQuery} from '@tanstack/react-query';
+import {fetchClubSchedule, fetchEvent, fetchEvents} from '../services/events';
+import {usePagedQuery} from './usePagedQuery';
+
+export function useEvents(filters: EventFilters) {
+  return usePagedQuery(['events', 'list', filters], cursor => fetchEvents(filters, cursor));
+}
+
+export function useClubSchedule(clubId: string) {
+  return usePagedQuery(['events', 'schedule', clubId], cursor => fetchClubSchedule(clubId, cursor));
+}
+
+export function useEvent(eventId: string) {
+  return useQuery({queryKey: ['events', 'detail', eventId], queryFn: () => fetchEvent(eventId)});
+}

@@ -1,0 +1,25 @@
+import type {EventDetail} from '@feltside/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+
+/** An online cash event has the id of its table. */
+export function CashTableEntry({event}: {event: EventDetail}) {
+  const {t} = useTranslation('events');
+  const navigation = useNavigation();
+  return event.status === 'running' ? (
+    <Button
+      label={t('goToTable')}
+      onPress={() => navigation.navigate('Table', {tableId: event.id})}
+    />
+  ) : (
+    <Banner
+      message={t('tableClosed')}
+      action={{
+        label: t('otherTables'),
+        onPress: () => navigation.navigate('Club', {clubId: event.club.id}),
+      }}
+    />
+  );
+}
