@@ -54,6 +54,8 @@ CREATE TABLE "memberships" (
 	"user_id" uuid NOT NULL,
 	"role" text NOT NULL,
 	"status" text NOT NULL,
+	"requested_at" timestamp (3) with time zone,
+	"invite_id" bigint,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "memberships_club_id_user_id_pk" PRIMARY KEY("club_id","user_id")
 );
@@ -90,6 +92,18 @@ CREATE TABLE "images" (
 	"uploader_id" uuid NOT NULL,
 	"data" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "invites_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"code" text NOT NULL,
+	"club_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "invites_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -197,6 +211,8 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_club_id_clubs_id_fk" FOREI
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_days" ADD CONSTRAINT "event_days_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -228,7 +244,10 @@ CREATE INDEX "events_club_id_start_at_index" ON "events" USING btree ("club_id",
 CREATE INDEX "events_current_by_start" ON "events" USING btree ("start_at","id") WHERE "events"."status" NOT IN ('finished', 'cancelled');--> statement-breakpoint
 CREATE INDEX "events_current_by_club" ON "events" USING btree ("club_id","start_at","status") WHERE "events"."status" NOT IN ('finished', 'cancelled');--> statement-breakpoint
 CREATE INDEX "images_uploader_id_index" ON "images" USING btree ("uploader_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_one_active" ON "invites" USING btree ("created_by","target_type","target_id") WHERE "invites"."revoked_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "invites_active_by_club" ON "invites" USING btree ("club_id","id") WHERE "invites"."revoked_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id","id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_one_per_club" ON "reviews" USING btree ("user_id","club_id");--> statement-breakpoint
 CREATE INDEX "reviews_club_id_id_index" ON "reviews" USING btree ("club_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "hands_table_number" ON "hands" USING btree ("table_id","number");--> statement-breakpoint

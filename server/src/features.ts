@@ -10,6 +10,10 @@ import {registerSystemRoutes} from './http/systemRoutes';
 import {deleteUnusedImages} from './images/deleteUnusedImages';
 import {registerImageRoutes} from './images/routes';
 import {registerReviewRoutes} from './reviews/routes';
+import {registerInviteRoutes} from './invites/routes';
+import {registerJoinRoutes} from './joining/routes';
+import {registerNotificationRoutes} from './notifications/routes';
+import {registerRequestRoutes} from './requests/routes';
 import type {SweepTask} from './sweeper';
 import {createDeadlineSweep} from './tables/deadlineSweep';
 import {createRepairPolls} from './tables/repairPolls';
@@ -23,6 +27,10 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
   registerImageRoutes(app, router, context);
   registerDirectoryRoutes(router, context);
   registerReviewRoutes(router, context);
+  registerInviteRoutes(router, context);
+  registerJoinRoutes(router, context);
+  registerRequestRoutes(router, context);
+  registerNotificationRoutes(router, context);
   registerWalletRoutes(router, context);
   registerTableRoutes(router, context);
 }

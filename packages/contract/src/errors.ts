@@ -50,6 +50,9 @@ export const ERROR_STATUSES = {
   open_table_limit: 409,
 
   // Invites
+  invite_revoked: 404,
+  invite_club_closed: 404,
+  join_request_too_soon: 429,
 
   // Reviews
   review_own_club: 403,

@@ -1,9 +1,14 @@
 import * as z from 'zod';
+import {createPageSchema, pageQuerySchema} from './paging';
+import {defineRoute} from './route';
 
 export const NOTIFICATION_KINDS = ['start', 'assignment', 'change', 'turn', 'request'] as const;
 type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-/** Every notification type, with its kind. The type is the translation key of its text. */
+/**
+ * Every notification type, with its kind. Its texts are `types.<type>.title` and
+ * `types.<type>.body` in notifications.json, where the app formats numeric values.
+ */
 export const NOTIFICATION_KIND_BY_TYPE = {
   // Wallets
   chips_requested: 'request',
@@ -16,6 +21,9 @@ export const NOTIFICATION_KIND_BY_TYPE = {
   top_up_cancelled: 'change',
 
   // Joining
+  join_requested: 'request',
+  join_approved: 'request',
+  join_rejected: 'request',
 
   // Members
 
@@ -45,3 +53,38 @@ export const notificationSchema = z.object({
   readAt: z.iso.datetime().nullable(),
 });
 export type UserNotification = z.infer<typeof notificationSchema>;
+
+const unreadSummarySchema = z.object({
+  count: z.number(),
+  /** The newest unread notification. */
+  latest: notificationSchema.nullable(),
+});
+export type UnreadSummary = z.infer<typeof unreadSummarySchema>;
+
+const idRangeSchema = z.object({firstId: z.int(), lastId: z.int()});
+export type NotificationIdRange = z.infer<typeof idRangeSchema>;
+
+export const notificationRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/api/notifications',
+    summary: "List the user's notifications, newest first",
+    access: 'player',
+    query: pageQuerySchema,
+    response: createPageSchema(notificationSchema),
+  }),
+  getUnread: defineRoute({
+    method: 'GET',
+    path: '/api/notifications/unread',
+    summary: "Count the user's unread notifications",
+    access: 'player',
+    response: unreadSummarySchema,
+  }),
+  markRead: defineRoute({
+    method: 'POST',
+    path: '/api/notifications/read',
+    summary: "Mark the user's notifications from firstId to lastId, inclusive, as read",
+    access: 'player',
+    body: idRangeSchema,
+  }),
+};

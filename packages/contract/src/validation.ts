@@ -23,6 +23,7 @@ export const VALIDATION_KEYS = [
   'too_many_seats_for_game',
 
   // Invites
+  'invite_code_invalid',
 
   // Reviews
   'stars_required',

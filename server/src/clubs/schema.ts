@@ -1,6 +1,7 @@
 import {MEMBER_ROLES, MEMBERSHIP_STATUSES, type OpeningHours} from '@feltside/contract';
 import {sql} from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   doublePrecision,
   index,
@@ -59,6 +60,9 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: text({enum: MEMBER_ROLES}).notNull(),
     status: text({enum: MEMBERSHIP_STATUSES}).notNull(),
+    /** When the user last joined or asked to, and the invite that they followed. */
+    requestedAt: timestamptz(),
+    inviteId: bigint({mode: 'number'}),
     createdAt: timestamptz().notNull(),
   },
   table => [primaryKey({columns: [table.clubId, table.userId]}), index().on(table.userId)],

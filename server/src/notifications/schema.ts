@@ -1,4 +1,5 @@
 import {NOTIFICATION_KINDS, type NotificationPayload} from '@feltside/contract';
+import {sql} from 'drizzle-orm';
 import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {users} from '../accounts/schema';
 import {sequentialPrimaryKey, timestamptz} from '../database/columns';
@@ -15,5 +16,10 @@ export const notifications = pgTable(
     createdAt: timestamptz().notNull(),
     readAt: timestamptz(),
   },
-  table => [index().on(table.userId, table.id)],
+  table => [
+    index().on(table.userId, table.id),
+    index('notifications_unread')
+      .on(table.userId, table.id)
+      .where(sql`${table.readAt} IS NULL`),
+  ],
 );

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import {clubParamsSchema, clubReferenceSchema} from './clubs';
+import {defineRoute} from './route';
+
+/** Each section holds its oldest requests. Later ones appear as those are answered. */
+export const INBOX_SECTION_LIMIT = 50;
+
+const requesterSchema = z.object({
+  id: z.uuid(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+});
+export type Requester = z.infer<typeof requesterSchema>;
+
+const inboxItemSchema = z.object({user: requesterSchema, createdAt: z.iso.datetime()});
+
+const inboxJoinRequestSchema = inboxItemSchema.extend({inviterName: z.string().nullable()});
+export type InboxJoinRequest = z.infer<typeof inboxJoinRequestSchema>;
+
+const inboxChipRequestSchema = inboxItemSchema.extend({
+  id: z.uuid(),
+  amount: z.number(),
+  balance: z.number(),
+});
+export type InboxChipRequest = z.infer<typeof inboxChipRequestSchema>;
+
+const inboxSchema = z.object({
+  club: clubReferenceSchema,
+  sections: z.object({
+    joinRequests: z.array(inboxJoinRequestSchema),
+    chipRequests: z.array(inboxChipRequestSchema),
+  }),
+});
+export type Inbox = z.infer<typeof inboxSchema>;
+
+export const requestRoutes = {
+  getInbox: defineRoute({
+    method: 'GET',
+    path: '/api/clubs/:clubId/requests',
+    summary: "List the requests that await a manager's answer, oldest first (managers)",
+    access: 'player',
+    params: clubParamsSchema,
+    response: inboxSchema,
+  }),
+};

@@ -1,0 +1,75 @@
+import type {EventStatus, Invitation, InviteDestination} from '@feltside/contract';
+import {listSeats, type PublicTable} from '@feltside/poker';
+import {eq} from 'drizzle-orm';
+import {toClubReference, type ClubRow} from '../clubs/clubs';
+import {findMembership} from '../clubs/memberships';
+import type {Context} from '../context';
+import {requireRow} from '../database/rows';
+import {toEventSummary} from '../events/eventSummary';
+import {events} from '../events/schema';
+import {toTableSummary} from '../tables/tableQueries';
+import {loadTable} from '../tables/tableStore';
+import {requireActiveInvite, type InviteRow} from './requireInvite';
+
+/** A table is full only to someone who could otherwise sit down at it. */
+function getTableAvailability(table: PublicTable, userId: string | null) {
+  const seats = listSeats(table);
+  if (seats.some(seat => seat.userId === userId)) {
+    return 'open';
+  }
+  if (table.status !== 'open') {
+    return 'table_closed';
+  }
+  const {mode, maxSeats} = table.settings;
+  return mode === 'cash' && seats.length === maxSeats ? 'table_full' : 'open';
+}
+
+function getEventAvailability(status: EventStatus) {
+  return status === 'finished' || status === 'cancelled' ? (`event_${status}` as const) : 'open';
+}
+
+async function getDestination(
+  context: Context,
+  {targetType, targetId}: InviteRow,
+  club: ClubRow,
+  userId: string | null,
+): Promise<InviteDestination> {
+  switch (targetType) {
+    case 'table': {
+      const storedTable = await loadTable(context, targetId);
+      const availability = getTableAvailability(storedTable.state.table, userId);
+      return {type: 'table', availability, table: toTableSummary(storedTable)};
+    }
+    case 'event': {
+      const rows = await context.database.select().from(events).where(eq(events.id, targetId));
+      const event = toEventSummary({event: requireRow(rows, `Event ${targetId}`), club});
+      return {type: 'event', availability: getEventAvailability(event.status), event};
+    }
+    case 'club':
+      return {type: 'club', availability: 'open'};
+  }
+}
+
+/** Reads only. `userId` is null for a visitor who is signed out. */
+export async function getInvitation(
+  context: Context,
+  code: string,
+  userId: string | null,
+): Promise<Invitation> {
+  const {invite, club, inviterName} = await requireActiveInvite(context, code);
+  const membership = userId === null ? null : await findMembership(context, club.id, userId);
+  const isDestinationVisible = !club.isPrivate || membership?.status === 'active';
+  return {
+    targetType: invite.targetType,
+    inviterName,
+    club: {
+      ...toClubReference(club),
+      isPrivate: club.isPrivate,
+      country: club.country,
+      ratingAverage: club.ratingCount > 0 ? club.ratingSum / club.ratingCount : null,
+      ratingCount: club.ratingCount,
+    },
+    membershipStatus: membership?.status ?? null,
+    destination: isDestinationVisible ? await getDestination(context, invite, club, userId) : null,
+  };
+}

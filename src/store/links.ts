@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {create} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+
+interface LinkState {
+  /** The link that opens as soon as a player is signed in. It outlasts a restart of the app. */
+  pendingPath: string | null;
+  /** The last link that this session has opened since the app started. */
+  openedPath: string | null;
+}
+
+const NO_LINKS: LinkState = {pendingPath: null, openedPath: null};
+
+export const useLinkStore = create<LinkState>()(
+  persist(() => NO_LINKS, {
+    name: 'feltside.links',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({pendingPath}) => ({pendingPath}),
+    skipHydration: true,
+  }),
+);
+
+/** Opens the screen at an app path, such as `/tables/<tableId>`: now, or after sign-in. */
+export function openLink(path: string): void {
+  useLinkStore.setState({pendingPath: path});
+}
+
+/** The path of the link or notice that has opened in this session, or is about to. */
+export function getLatestLinkPath(): string | null {
+  const {pendingPath, openedPath} = useLinkStore.getState();
+  return pendingPath ?? openedPath;
+}
+
+/** True once a link or a notice has chosen the screen, which then wins over resuming a table. */
+export function wasOpenedByLink(): boolean {
+  return getLatestLinkPath() !== null;
+}
