@@ -169,6 +169,18 @@ CREATE TABLE "tables" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "tournament_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "tournament_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"buy_in" bigint NOT NULL,
+	"table_id" uuid,
+	"table_number" integer DEFAULT 0 NOT NULL,
+	"stack" bigint DEFAULT 0 NOT NULL,
+	"place" integer,
+	"prize" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "chip_requests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"club_id" uuid NOT NULL,
@@ -225,6 +237,9 @@ ALTER TABLE "table_sessions" ADD CONSTRAINT "table_sessions_table_id_tables_id_f
 ALTER TABLE "table_sessions" ADD CONSTRAINT "table_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tables" ADD CONSTRAINT "tables_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tables" ADD CONSTRAINT "tables_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournament_entries" ADD CONSTRAINT "tournament_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournament_entries" ADD CONSTRAINT "tournament_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournament_entries" ADD CONSTRAINT "tournament_entries_table_id_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."tables"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chip_requests" ADD CONSTRAINT "chip_requests_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chip_requests" ADD CONSTRAINT "chip_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -243,6 +258,7 @@ CREATE INDEX "event_days_event_id_day_index_index" ON "event_days" USING btree (
 CREATE INDEX "events_club_id_start_at_index" ON "events" USING btree ("club_id","start_at");--> statement-breakpoint
 CREATE INDEX "events_current_by_start" ON "events" USING btree ("start_at","id") WHERE "events"."status" NOT IN ('finished', 'cancelled');--> statement-breakpoint
 CREATE INDEX "events_current_by_club" ON "events" USING btree ("club_id","start_at","status") WHERE "events"."status" NOT IN ('finished', 'cancelled');--> statement-breakpoint
+CREATE INDEX "events_online_tournaments" ON "events" USING btree ("status") WHERE "events"."mode" = 'online' AND "events"."type" <> 'cash';--> statement-breakpoint
 CREATE INDEX "images_uploader_id_index" ON "images" USING btree ("uploader_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_active" ON "invites" USING btree ("created_by","target_type","target_id") WHERE "invites"."revoked_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "invites_active_by_club" ON "invites" USING btree ("club_id","id") WHERE "invites"."revoked_at" IS NULL;--> statement-breakpoint
@@ -255,6 +271,8 @@ CREATE UNIQUE INDEX "table_sessions_one_open" ON "table_sessions" USING btree ("
 CREATE INDEX "table_sessions_open_by_start" ON "table_sessions" USING btree ("started_at") WHERE "table_sessions"."ended_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "tables_open_cash" ON "tables" USING btree ("club_id") WHERE "tables"."status" = 'open' AND "tables"."mode" = 'cash';--> statement-breakpoint
 CREATE INDEX "tables_event_id_index" ON "tables" USING btree ("event_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tournament_entries_one_per_user" ON "tournament_entries" USING btree ("event_id","user_id");--> statement-breakpoint
+CREATE INDEX "tournament_entries_user_id_index" ON "tournament_entries" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chip_requests_one_open" ON "chip_requests" USING btree ("club_id","user_id") WHERE "chip_requests"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "chip_requests_user_id_club_id_created_at_index" ON "chip_requests" USING btree ("user_id","club_id","created_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_id_club_id_id_index" ON "ledger_entries" USING btree ("user_id","club_id","id");--> statement-breakpoint

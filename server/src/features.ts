@@ -18,6 +18,8 @@ import type {SweepTask} from './sweeper';
 import {createDeadlineSweep} from './tables/deadlineSweep';
 import {createRepairPolls} from './tables/repairPolls';
 import {registerTableRoutes} from './tables/routes';
+import {registerTournamentRoutes} from './tournaments/routes';
+import {startDueTournaments} from './tournaments/startTournament';
 import {registerWalletRoutes} from './wallets/routes';
 
 export function registerRoutes(app: FastifyInstance, context: Context): void {
@@ -33,10 +35,12 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
   registerNotificationRoutes(router, context);
   registerWalletRoutes(router, context);
   registerTableRoutes(router, context);
+  registerTournamentRoutes(router, context);
 }
 
 export function createSweepTasks(context: Context): SweepTask[] {
   return [
+    {name: 'tournament starts', run: () => startDueTournaments(context)},
     createDeadlineSweep(context),
     ...createRepairPolls(context),
     {name: 'auth sessions', intervalMs: HOUR_MS, run: () => deleteExpiredAuthSessions(context)},

@@ -62,6 +62,10 @@ export const ERROR_STATUSES = {
   // Bookings
 
   // Tournaments
+  registration_closed: 409,
+  tournament_full: 409,
+  buy_in_changed: 409,
+  prize_already_paid: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

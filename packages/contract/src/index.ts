@@ -23,5 +23,6 @@ export * from './socket';
 export * from './tableIntents';
 export * from './tableMessages';
 export * from './tables';
+export * from './tournaments';
 export * from './validation';
 export * from './wallets';

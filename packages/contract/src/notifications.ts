@@ -32,6 +32,11 @@ export const NOTIFICATION_KIND_BY_TYPE = {
   // Bookings
 
   // Tournaments
+  tournament_started: 'start',
+  tournament_moved: 'assignment',
+  tournament_finished: 'change',
+  tournament_prize: 'change',
+  tournament_cancelled: 'change',
 } as const satisfies Record<string, NotificationKind>;
 
 export type NotificationType = keyof typeof NOTIFICATION_KIND_BY_TYPE;

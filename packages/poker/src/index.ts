@@ -20,3 +20,9 @@ export * from './machine/ruleError';
 export {createTableState, getNextDeadline, type TableState} from './machine/state';
 export type {CommandContext} from './machine/step';
 export * from './machine/visibility';
+
+export * from './tournament/balancing';
+export * from './tournament/levels';
+export * from './tournament/places';
+export {listPrizes, MIN_ENTRANTS, type PrizeBand} from './tournament/prizes';
+export * from './tournament/seatDraw';

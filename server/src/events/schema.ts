@@ -34,6 +34,9 @@ export const events = pgTable(
     index('events_current_by_club')
       .on(table.clubId, table.startAt, table.status)
       .where(sql`${table.status} NOT IN ('finished', 'cancelled')`),
+    index('events_online_tournaments')
+      .on(table.status)
+      .where(sql`${table.mode} = 'online' AND ${table.type} <> 'cash'`),
     check('events_seats_in_range', sql`${table.seatsTaken} BETWEEN 0 AND ${table.seatsTotal}`),
   ],
 );

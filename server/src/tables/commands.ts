@@ -91,9 +91,9 @@ async function commitTransition(
   if (transition.effects.length === 0) {
     return commitState(context, table, transition);
   }
-  if (transition.effects.some(effect => effect.type === 'tournamentHandSettled')) {
-    await context.tables.settleTournamentHand(context, table);
-    return true;
+  const settlement = transition.effects.find(effect => effect.type === 'tournamentHandSettled');
+  if (settlement) {
+    return context.tables.settleTournamentHand(context, table, settlement.eliminations);
   }
   return runTransaction(context, transaction =>
     commitStateAndEffects(transaction, table, transition),

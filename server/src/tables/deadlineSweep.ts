@@ -15,6 +15,7 @@ async function listDueTableIds({database, clock}: Context): Promise<string[]> {
     .select({id: tables.id})
     .from(tables)
     .where(lte(tables.deadline, getDate(clock)))
+    .orderBy(tables.deadline)
     // A row that a frozen node has locked must not stall the others.
     .for('no key update', {skipLocked: true});
   return rows.map(row => row.id);

@@ -1,5 +1,5 @@
 import type {TableInfo} from '@feltside/contract';
-import type {Card, TableState} from '@feltside/poker';
+import type {Card, Elimination, TableState} from '@feltside/poker';
 import type {Context} from '../context';
 
 export interface StoredTable {
@@ -21,9 +21,13 @@ interface TableDependencies {
   shuffleDeck: ShuffleDeck;
   /**
    * Takes over a `tick` that would clear a tournament hand. It must lock the tournament and then
-   * apply that tick with `applyTableCommands`.
+   * apply that tick with `applyTableCommands`. Returns false on a version conflict.
    */
-  settleTournamentHand(context: Context, table: StoredTable): Promise<void>;
+  settleTournamentHand(
+    context: Context,
+    table: StoredTable,
+    eliminations: Elimination[],
+  ): Promise<boolean>;
 }
 
 /** What one node holds in memory about tables. All of it can be rebuilt from the database. */
@@ -42,11 +46,11 @@ export function createTableRuntime(dependencies: TableDependencies): TableRuntim
  * Runs one task at a time for each table. Never await this inside a transaction: an earlier task
  * may be waiting for a lock that the transaction holds.
  */
-export function enqueueTableTask(
+export function enqueueTableTask<Result>(
   {queues}: TableRuntime,
   tableId: string,
-  task: () => Promise<void>,
-): Promise<void> {
+  task: () => Promise<Result>,
+): Promise<Result> {
   const result = queues.get(tableId)?.then(task) ?? task();
   const release = () => queues.get(tableId) === tail && queues.delete(tableId);
   const tail: Promise<unknown> = result.then(release, release);

@@ -11,7 +11,7 @@ import {matchActiveMember} from '../clubs/memberships';
 import {clubs, memberships} from '../clubs/schema';
 import type {Context, TransactionContext} from '../context';
 import type {Database} from '../database/connection';
-import {requireRow} from '../database/rows';
+import {getOnlyRow, requireRow} from '../database/rows';
 import type {StoredTable} from './runtime';
 import {tables, tableSessions} from './schema';
 
@@ -58,6 +58,10 @@ export async function lockTable(
   tableId: string,
 ): Promise<StoredTable> {
   return requireRow(await lockTables(transaction, eq(tables.id, tableId)), `Table ${tableId}`);
+}
+
+export function pickTable(storedTables: StoredTable[], tableId: string): StoredTable {
+  return getOnlyRow(storedTables.filter(table => table.info.id === tableId));
 }
 
 /** A condition on `tables`: the user has a seat there. */

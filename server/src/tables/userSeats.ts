@@ -11,17 +11,22 @@ import {tables} from './schema';
 import {lockTables, matchSeatedTables} from './tableStore';
 
 /** A deleted account has an empty name. */
+export function toPlayerProfile(
+  user: Pick<typeof users.$inferSelect, 'id' | 'displayName' | 'photoId'>,
+): PlayerProfile {
+  return {userId: user.id, name: user.displayName ?? '', photoUrl: getImageUrl(user.photoId)};
+}
+
 export async function lockPlayerProfile(
   transaction: TransactionContext,
   userId: string,
 ): Promise<PlayerProfile> {
   const rows = await transaction.database
-    .select({displayName: users.displayName, photoId: users.photoId})
+    .select({id: users.id, displayName: users.displayName, photoId: users.photoId})
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
-  const {displayName, photoId} = getOnlyRow(rows);
-  return {userId, name: displayName ?? '', photoUrl: getImageUrl(photoId)};
+  return toPlayerProfile(getOnlyRow(rows));
 }
 
 async function applyToUserSeats(

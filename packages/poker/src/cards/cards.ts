@@ -1,3 +1,5 @@
+import {type GetRandomIndex, shuffleItems} from '../random';
+
 /** In ascending order. */
 export const RANKS = ['2', '3', '4', '5', '6', '7', '8', '9', 'T', 'J', 'Q', 'K', 'A'] as const;
 export const SUITS = ['c', 'd', 'h', 's'] as const;
@@ -18,8 +20,6 @@ export function getSuit(card: Card): Suit {
   return card[1] as Suit;
 }
 
-/** `getRandomIndex` must return a uniformly distributed integer in [0, length). */
-export function createShuffledDeck(getRandomIndex: (length: number) => number): Card[] {
-  const remaining = [...ORDERED_DECK];
-  return ORDERED_DECK.flatMap(() => remaining.splice(getRandomIndex(remaining.length), 1));
+export function createShuffledDeck(getRandomIndex: GetRandomIndex): Card[] {
+  return shuffleItems(ORDERED_DECK, getRandomIndex);
 }

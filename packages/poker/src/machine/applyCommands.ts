@@ -3,7 +3,7 @@ import {addChips, buyIn, cancelTopUp, rebuyChips} from './buyIns';
 import type {TableCommand} from './commands';
 import {scheduleFirstDeal} from './dealing';
 import type {TableEffect} from './effects';
-import {seatEntrant, unseatEntrant} from './entrants';
+import {seatEntrant, setNextStakes, unseatEntrant} from './entrants';
 import {leaveTable, setSitOutNextHand, sitIn} from './presence';
 import {updateProfile} from './seating';
 import {closeTable} from './settlement';
@@ -59,7 +59,7 @@ function dispatchCommand(step: Step, command: TableCommand): void {
     case 'unseatEntrant':
       return unseatEntrant(step, command.userId);
     case 'setStakes':
-      step.state.nextStakes = command.stakes;
+      return setNextStakes(step, command.stakes);
   }
 }
 

@@ -1,4 +1,5 @@
 import {requireSeat} from '../view/seats';
+import type {Stakes} from '../view/table';
 import type {TableCommandOf} from './commands';
 import type {DealtPlayer} from './handRecord';
 import {releaseSeat, startSittingOut, takeSeat} from './seating';
@@ -24,6 +25,11 @@ export function unseatEntrant(step: Step, userId: string): void {
     throw new Error(`userId ${userId} is dealt in: entrants move only between hands`);
   }
   releaseSeat(step, userId, 'moved');
+}
+
+/** Takes effect from the next deal. The level that the table is already at causes no event. */
+export function setNextStakes({state}: Step, stakes: Stakes): void {
+  state.nextStakes = stakes.bigBlind === state.table.settings.bigBlind ? null : stakes;
 }
 
 export function eliminateEntrants(step: Step, dealtPlayers: DealtPlayer[]): void {

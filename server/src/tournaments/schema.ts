@@ -1,0 +1,32 @@
+import {index, integer, pgTable, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {users} from '../accounts/schema';
+import {amount, sequentialPrimaryKey} from '../database/columns';
+import {events} from '../events/schema';
+import {tables} from '../tables/schema';
+
+/** Written only under the lock of the event's row. Unregistering deletes the entry. */
+export const tournamentEntries = pgTable(
+  'tournament_entries',
+  {
+    id: sequentialPrimaryKey(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The wallet chips that were paid, which a later edit of the event does not change. */
+    buyIn: amount().notNull(),
+    /** Null before the start and after the player's finish. */
+    tableId: uuid().references(() => tables.id),
+    tableNumber: integer().notNull().default(0),
+    /** A copy of the seat's stack between hands, for the standings. */
+    stack: amount().notNull().default(0),
+    place: integer(),
+    prize: amount().notNull().default(0),
+  },
+  table => [
+    uniqueIndex('tournament_entries_one_per_user').on(table.eventId, table.userId),
+    index().on(table.userId),
+  ],
+);

@@ -1,0 +1,133 @@
+import {
+  getImageUrl,
+  UNSTARTED_STATUSES,
+  type Entrant,
+  type Page,
+  type Registration,
+  type RegistrationPeriod,
+  type Tournament,
+  type TournamentEntry,
+} from '@feltside/contract';
+import {listLevels, listPrizes, MIN_ENTRANTS} from '@feltside/poker';
+import {and, asc, desc, eq, gt, inArray, not, sql} from 'drizzle-orm';
+import * as z from 'zod';
+import {users} from '../accounts/schema';
+import {clubs} from '../clubs/schema';
+import type {Context} from '../context';
+import {createPage, decodeCursor, PAGE_QUERY_LIMIT} from '../database/paging';
+import {eventSummaryColumns, toEventSummary} from '../events/eventSummary';
+import {requireVisibleEvent} from '../events/requireVisibleEvent';
+import {events} from '../events/schema';
+import {loadField, matchEntry} from './entryStore';
+import {tournamentEntries} from './schema';
+import {isUnstarted, toTournamentRow, type TournamentRow} from './tournamentStore';
+
+interface TournamentQuery {
+  eventId: string;
+  userId: string;
+}
+
+/** The start in epoch milliseconds, and the entry's id. */
+const registrationKeySchema = z.tuple([z.int().min(0).max(Date.UTC(9999)), z.int()]);
+
+function toEntry(row: typeof tournamentEntries.$inferSelect): TournamentEntry {
+  const {tableId, tableNumber, stack, place, prize} = row;
+  return {table: tableId ? {id: tableId, number: tableNumber} : null, stack, place, prize};
+}
+
+async function findRankedEntry(
+  {database}: Context,
+  {eventId, userId}: TournamentQuery,
+): Promise<Tournament['myEntry']> {
+  const [row] = await database.select().from(tournamentEntries).where(matchEntry(eventId, userId));
+  if (!row) {
+    return null;
+  }
+  const hasLargerStack = and(
+    eq(tournamentEntries.eventId, eventId),
+    gt(tournamentEntries.stack, row.stack),
+  );
+  const rank = row.place ?? (await database.$count(tournamentEntries, hasLargerStack)) + 1;
+  return {...toEntry(row), rank};
+}
+
+/** How many more entries the tournament needs in order to start. */
+function countMissingEntries(tournament: TournamentRow, entrantCount: number): number {
+  const requiredCount = tournament.type === 'sitgo' ? tournament.seatsTotal : MIN_ENTRANTS;
+  return isUnstarted(tournament) ? Math.max(0, requiredCount - entrantCount) : 0;
+}
+
+export async function getTournament(context: Context, query: TournamentQuery): Promise<Tournament> {
+  const row = await requireVisibleEvent(context, query.eventId, query.userId);
+  const tournament = toTournamentRow(row.event);
+  const field = await loadField(context, tournament.id);
+  const missingCount = countMissingEntries(tournament, field.entrantCount);
+  const entrantCount = field.entrantCount + missingCount;
+  const prizePool = field.prizePool + missingCount * tournament.buyIn;
+  return {
+    event: toEventSummary(row),
+    remainingCount: field.remainingCount,
+    prizePool,
+    prizes: listPrizes(prizePool, entrantCount),
+    levelMinutes: tournament.blindMinutes,
+    levels: listLevels(tournament.startingStack, entrantCount),
+    myEntry: await findRankedEntry(context, query),
+  };
+}
+
+/** Pages by offset: the order changes with every hand, so no key would hold its position. */
+export async function listEntrants(
+  context: Context,
+  {eventId, userId, cursor}: TournamentQuery & {cursor?: string},
+): Promise<Page<Entrant>> {
+  await requireVisibleEvent(context, eventId, userId);
+  const offset = cursor === undefined ? 0 : decodeCursor(cursor, z.int().min(0));
+  const {id, place, stack} = tournamentEntries;
+  const rank = sql`coalesce(${place}, rank() OVER (ORDER BY ${stack} DESC))`.mapWith(Number);
+  const rows = await context.database
+    .select({entry: tournamentEntries, rank, name: users.displayName, photoId: users.photoId})
+    .from(tournamentEntries)
+    .innerJoin(users, eq(users.id, tournamentEntries.userId))
+    .where(eq(tournamentEntries.eventId, eventId))
+    .orderBy(rank, id)
+    .offset(offset)
+    .limit(PAGE_QUERY_LIMIT);
+  const entrants = rows.map((row, rowIndex) => ({
+    ...toEntry(row.entry),
+    index: offset + rowIndex,
+    rank: row.rank,
+    name: row.name,
+    photoUrl: getImageUrl(row.photoId),
+    isMe: row.entry.userId === userId,
+  }));
+  return createPage(entrants, entrant => entrant.index + 1);
+}
+
+export async function listRegistrations(
+  {database}: Context,
+  {userId, period, cursor}: {userId: string; period: RegistrationPeriod; cursor?: string},
+): Promise<Page<Registration>> {
+  const {id, place} = tournamentEntries;
+  const isUnfinished = inArray(events.status, [...UNSTARTED_STATUSES, 'running']);
+  const isUpcoming = sql`(${isUnfinished} AND ${place} IS NULL)`;
+  const {inPeriod, order, follows} =
+    period === 'upcoming'
+      ? {inPeriod: isUpcoming, order: asc, follows: sql`>`}
+      : {inPeriod: not(isUpcoming), order: desc, follows: sql`<`};
+  const key = cursor === undefined ? undefined : decodeCursor(cursor, registrationKeySchema);
+  const followsCursor =
+    key && sql`(${events.startAt}, ${id}) ${follows} (${new Date(key[0])}, ${key[1]})`;
+
+  const rows = await database
+    .select({entry: tournamentEntries, ...eventSummaryColumns})
+    .from(tournamentEntries)
+    .innerJoin(events, eq(events.id, tournamentEntries.eventId))
+    .innerJoin(clubs, eq(clubs.id, events.clubId))
+    .where(and(eq(tournamentEntries.userId, userId), inPeriod, followsCursor))
+    .orderBy(order(events.startAt), order(id))
+    .limit(PAGE_QUERY_LIMIT);
+  return createPage(
+    rows.map(row => ({...toEntry(row.entry), id: row.entry.id, event: toEventSummary(row)})),
+    registration => [Date.parse(registration.event.startAt), registration.id],
+  );
+}
