@@ -54,7 +54,12 @@ function ChipRequestForm({
         onSubmitEditing={submit}
       />
       <ErrorBanner error={error} />
-      <Button label={t('chipRequest.submit')} loading={isSubmitting} onPress={submit} />
+      <Button
+        label={t('chipRequest.submit')}
+        requiresConnection
+        loading={isSubmitting}
+        onPress={submit}
+      />
     </>
   );
 }

@@ -40,3 +40,10 @@ export const integerInputSchema = z.string().transform((text, context) => {
 });
 
 export const chipInputSchema = integerInputSchema.pipe(chipAmountSchema);
+
+/** A typed amount from `min` to `max` chips, such as a table's buy-in. */
+export function createChipRangeInputSchema({min, max}: {min: number; max: number}) {
+  return integerInputSchema.pipe(
+    z.number().min(min, withMessage('amount_too_small')).max(max, withMessage('amount_too_large')),
+  );
+}
