@@ -7,6 +7,7 @@ import {registerDevRoutes} from './server/devRoutes';
 import {DATABASE_URL, prepareDatabase} from './server/localDatabase';
 import {createOutbox} from './server/outbox';
 import {startPracticePlayers} from './server/practice/practicePlayers';
+import {sandboxPaymentGateway} from './server/sandboxCheckout';
 import {seedSampleData} from './server/seed/seedSampleData';
 import {checkDatabaseIsReachable, checkPortIsFree, StartupError} from './server/startupChecks';
 import {startWebServer} from './server/webServer';
@@ -35,6 +36,7 @@ async function main(): Promise<void> {
     settings: {...settings, PORT: 0},
     clock: systemClock,
     mailer: outbox,
+    paymentGateway: sandboxPaymentGateway,
     shuffleDeck: shuffleDeckSecurely,
     webDirectory: path.join(__dirname, '../public'),
     registerExtraRoutes: (app, context) => registerDevRoutes(app, context, outbox),

@@ -2,6 +2,7 @@ import type {FastifyBaseLogger} from 'fastify';
 import type {Clock} from './clock';
 import type {Database, Transaction} from './database/connection';
 import type {Mailer} from './mail/mailer';
+import type {PaymentGateway} from './payments/paymentGateway';
 import type {SocketServer} from './realtime/socketTypes';
 import type {Settings} from './settings';
 import type {TableRuntime} from './tables/runtime';
@@ -12,6 +13,7 @@ export interface Context {
   database: Database;
   clock: Clock;
   mailer: Mailer;
+  paymentGateway: PaymentGateway;
   logger: FastifyBaseLogger;
   io: SocketServer;
   tables: TableRuntime;

@@ -2,13 +2,17 @@ import type {FastifyInstance} from 'fastify';
 import {deleteExpiredAuthSessions} from './accounts/authSessions';
 import {registerAccountRoutes} from './accounts/routes';
 import {deleteExpiredSignInCodes} from './accounts/signInCodes';
-import {HOUR_MS} from './clock';
+import {expireBookings} from './bookings/cancellations';
+import {registerBookingRoutes} from './bookings/routes';
+import {HOUR_MS, SECOND_MS} from './clock';
 import type {Context} from './context';
 import {registerDirectoryRoutes} from './directory/routes';
+import {advanceLiveEvents} from './events/advanceLiveEvents';
 import {createRouter} from './http/router';
 import {registerSystemRoutes} from './http/systemRoutes';
 import {deleteUnusedImages} from './images/deleteUnusedImages';
 import {registerImageRoutes} from './images/routes';
+import {registerPaymentRoutes} from './payments/routes';
 import {registerReviewRoutes} from './reviews/routes';
 import {registerInviteRoutes} from './invites/routes';
 import {registerJoinRoutes} from './joining/routes';
@@ -34,6 +38,8 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
   registerRequestRoutes(router, context);
   registerNotificationRoutes(router, context);
   registerWalletRoutes(router, context);
+  registerBookingRoutes(router, context);
+  registerPaymentRoutes(router, context);
   registerTableRoutes(router, context);
   registerTournamentRoutes(router, context);
 }
@@ -43,6 +49,8 @@ export function createSweepTasks(context: Context): SweepTask[] {
     {name: 'tournament starts', run: () => startDueTournaments(context)},
     createDeadlineSweep(context),
     ...createRepairPolls(context),
+    {name: 'booking expiry', run: () => expireBookings(context)},
+    {name: 'live events', intervalMs: 10 * SECOND_MS, run: () => advanceLiveEvents(context)},
     {name: 'auth sessions', intervalMs: HOUR_MS, run: () => deleteExpiredAuthSessions(context)},
     {name: 'sign-in codes', intervalMs: HOUR_MS, run: () => deleteExpiredSignInCodes(context)},
     {name: 'unused images', intervalMs: HOUR_MS, run: () => deleteUnusedImages(context)},

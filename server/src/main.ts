@@ -2,6 +2,7 @@ import path from 'node:path';
 import {systemClock} from './clock';
 import {migrateDatabase} from './database/migrate';
 import {createSmtpMailer} from './mail/smtpMailer';
+import {clubPaymentGateway} from './payments/clubPaymentGateway';
 import {readReleaseSettings, SettingsError} from './settings';
 import {startServer} from './startServer';
 import {shuffleDeckSecurely} from './tables/shuffle';
@@ -17,6 +18,7 @@ async function main(): Promise<void> {
     clock: systemClock,
     shuffleDeck: shuffleDeckSecurely,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    paymentGateway: clubPaymentGateway,
     webDirectory: path.join(DIST_DIRECTORY, 'web'),
   });
   process.once('SIGTERM', server.stop);

@@ -5,6 +5,7 @@ import {openDatabase} from './database/connection';
 import {createSweepTasks, registerRoutes} from './features';
 import {createApp} from './http/createApp';
 import type {Mailer} from './mail/mailer';
+import type {PaymentGateway} from './payments/paymentGateway';
 import {attachRedisAdapter} from './realtime/redisAdapter';
 import {createSocketServer, registerSocketAuthentication} from './realtime/socketServer';
 import type {Settings} from './settings';
@@ -19,6 +20,7 @@ export interface ServerParts {
   settings: Settings;
   clock: Clock;
   mailer: Mailer;
+  paymentGateway: PaymentGateway;
   shuffleDeck: ShuffleDeck;
   /** The directory of the web build. */
   webDirectory: string;
@@ -36,7 +38,7 @@ export interface RunningServer {
 
 /** The database must already be migrated. */
 export async function startServer(parts: ServerParts): Promise<RunningServer> {
-  const {settings, clock, mailer} = parts;
+  const {settings, clock, mailer, paymentGateway} = parts;
   const app = await createApp(settings);
   const {database, pool} = openDatabase(settings, app.log);
   const io = createSocketServer(app.server);
@@ -48,6 +50,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     database,
     clock,
     mailer,
+    paymentGateway,
     logger: app.log,
     io,
     tables: createTableRuntime({shuffleDeck: parts.shuffleDeck, settleTournamentHand}),

@@ -12,6 +12,7 @@ import {
   seedUser,
 } from '../../dev/server/seed/factories';
 import {createAuthSession} from '../../server/src/accounts/authSessions';
+import {clubPaymentGateway} from '../../server/src/payments/clubPaymentGateway';
 import {readServerSettings} from '../../server/src/settings';
 import {startServer, type ServerParts} from '../../server/src/startServer';
 import {shuffleDeckSecurely} from '../../server/src/tables/shuffle';
@@ -48,6 +49,7 @@ export async function startTestServer({environment, ...partOverrides}: TestServe
     settings,
     clock,
     mailer: outbox,
+    paymentGateway: clubPaymentGateway,
     shuffleDeck,
     webDirectory: path.join(__dirname, '../../public'),
     ...partOverrides,

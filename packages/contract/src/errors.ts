@@ -58,8 +58,15 @@ export const ERROR_STATUSES = {
   review_own_club: 403,
 
   // Events
+  event_ended: 409,
 
   // Bookings
+  booking_closed: 409,
+  sold_out: 409,
+  booking_paid: 409,
+  booking_unpaid: 409,
+  booking_not_pending: 409,
+  refund_not_due: 409,
 
   // Tournaments
   registration_closed: 409,

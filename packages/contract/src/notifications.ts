@@ -28,8 +28,17 @@ export const NOTIFICATION_KIND_BY_TYPE = {
   // Members
 
   // Events
+  live_event_started: 'start',
 
   // Bookings
+  booking_expired: 'change',
+  booking_cancelled: 'change',
+  live_seat_assigned: 'assignment',
+  payment_started: 'request',
+  payment_approved: 'change',
+  payment_rejected: 'change',
+  payment_too_late: 'change',
+  payment_refunded: 'change',
 
   // Tournaments
   tournament_started: 'start',

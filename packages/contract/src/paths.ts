@@ -4,6 +4,7 @@ export const APP_PATHS = {
   club: '/clubs/:clubId',
   event: '/events/:eventId',
   invite: '/i/:code',
+  payment: '/payments/:paymentId',
   requests: '/clubs/:clubId/requests',
   table: '/tables/:tableId',
   wallet: '/wallets/:clubId',

@@ -1,16 +1,11 @@
 import * as z from 'zod';
 import {clubParamsSchema, clubReferenceSchema} from './clubs';
+import {clubPaymentSchema} from './payments';
+import {requesterSchema} from './requester';
 import {defineRoute} from './route';
 
 /** Each section holds its oldest requests. Later ones appear as those are answered. */
 export const INBOX_SECTION_LIMIT = 50;
-
-const requesterSchema = z.object({
-  id: z.uuid(),
-  displayName: z.string(),
-  photoUrl: z.string().nullable(),
-});
-export type Requester = z.infer<typeof requesterSchema>;
 
 const inboxItemSchema = z.object({user: requesterSchema, createdAt: z.iso.datetime()});
 
@@ -29,6 +24,8 @@ const inboxSchema = z.object({
   sections: z.object({
     joinRequests: z.array(inboxJoinRequestSchema),
     chipRequests: z.array(inboxChipRequestSchema),
+    paymentsToConfirm: z.array(clubPaymentSchema),
+    refundsDue: z.array(clubPaymentSchema),
   }),
 });
 export type Inbox = z.infer<typeof inboxSchema>;

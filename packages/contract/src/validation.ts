@@ -33,6 +33,10 @@ export const VALIDATION_KEYS = [
   // Events
 
   // Bookings
+  'money_ambiguous',
+  'money_too_many_decimals',
+  'seat_number_out_of_range',
+  'seat_occupied',
 ] as const;
 
 export type ValidationKey = (typeof VALIDATION_KEYS)[number];

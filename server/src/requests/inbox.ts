@@ -12,6 +12,7 @@ import {matchActiveMember, requireManager} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
 import type {Context} from '../context';
 import {invites} from '../invites/schema';
+import {listClubPayments} from '../payments/paymentQueries';
 import {chipRequests, wallets} from '../wallets/schema';
 import {requesterColumns, toRequester} from './requester';
 
@@ -64,6 +65,8 @@ export async function getInbox(
     sections: {
       joinRequests: await listJoinRequests(context, clubId),
       chipRequests: await listChipRequests(context, clubId),
+      paymentsToConfirm: await listClubPayments(context, clubId, 'created'),
+      refundsDue: await listClubPayments(context, clubId, 'refund_due'),
     },
   };
 }

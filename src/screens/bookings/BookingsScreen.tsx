@@ -1,7 +1,46 @@
+import {BOOKING_PERIODS, type BookingPeriod} from '@feltside/contract';
+import {useNavigation} from '@react-navigation/native';
+import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {useBookings} from '../../hooks/useBookings';
+import {BookingCard} from './components/BookingCard';
 
 export function BookingsScreen() {
-  const {t} = useTranslation('common');
-  return <Screen title={t('tabs.bookings')} />;
+  const {t} = useTranslation('bookings');
+  const navigation = useNavigation();
+  const [period, setPeriod] = useState<BookingPeriod>('upcoming');
+  const bookingsQuery = useBookings(period);
+  const periodOptions = BOOKING_PERIODS.map(value => ({value, label: t(`periods.${value}`)}));
+  return (
+    <Screen
+      title={t('listTitle')}
+      scroll={false}
+      headerContent={
+        <SegmentedControl options={periodOptions} value={period} onChange={setPeriod} />
+      }>
+      <PagedList
+        key={period}
+        query={bookingsQuery}
+        items={bookingsQuery.data}
+        keyExtractor={booking => booking.id}
+        renderItem={booking => <BookingCard booking={booking} />}
+        empty={
+          <EmptyState
+            icon={Ticket}
+            title={t(`empty.${period}.title`)}
+            message={t(`empty.${period}.message`)}
+            action={{
+              label: t('findEvent'),
+              onPress: () => navigation.navigate('Tabs', {screen: 'Discover'}),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,11 +1,11 @@
 import type {EventDetail} from '@feltside/contract';
 import {CashTableEntry} from './CashTableEntry';
+import {LiveEventEntry} from './LiveEventEntry';
 
 /** How the user takes part, which depends on the kind of event. */
 export function EventEntry({event}: {event: EventDetail}) {
-  // Live events: Reserve, Pay and the user's booking.
   if (event.mode === 'live') {
-    return null;
+    return <LiveEventEntry event={event} />;
   }
 
   if (event.type === 'cash') {

@@ -1,0 +1,20 @@
+import type {BookingSummary} from '@feltside/contract';
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import {BookingBadge} from '../../../components/BookingBadge';
+import {EventCard} from '../../../components/EventCard';
+import {CancelBookingButton} from './CancelBookingButton';
+
+export function BookingCard({booking}: {booking: BookingSummary}) {
+  const navigation = useNavigation();
+  return (
+    <View className="rounded-card bg-tonal">
+      <EventCard
+        event={booking.event}
+        status={<BookingBadge booking={booking} className="mt-1" />}
+        onPress={() => navigation.navigate('Booking', {bookingId: booking.id})}
+      />
+      {booking.status === 'pending' && <CancelBookingButton booking={booking} />}
+    </View>
+  );
+}
