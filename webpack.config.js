@@ -4,6 +4,7 @@ const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
 const MiniCssExtractPlugin = require('mini-css-extract-plugin');
 const webpack = require('webpack');
+const {InjectManifest} = require('workbox-webpack-plugin');
 
 /** These packages publish JSX or worklets that still need compiling. */
 const UNCOMPILED_PACKAGES = [
@@ -14,6 +15,8 @@ const UNCOMPILED_PACKAGES = [
   'react-native-toast-message',
 ];
 const COMPRESSIBLE_FILES = /\.(js|css|svg|ttf|json)$/;
+/** Workbox's default of 2 MB would leave out the main script. */
+const MAX_PRECACHED_FILE_BYTES = 20 * 1024 * 1024;
 
 function createBabelLoader(presets) {
   return {
@@ -97,6 +100,13 @@ module.exports = (env = {}, {mode = 'production'} = {}) => {
       new HtmlPlugin({template: 'public/index.html'}),
       new MiniCssExtractPlugin({filename: 'static/[name].[contenthash:8].css'}),
       new CopyPlugin({patterns: [{from: 'public', globOptions: {ignore: ['**/index.html']}}]}),
+      mode === 'production' &&
+        new InjectManifest({
+          swSrc: './src/platform/web/serviceWorker.ts',
+          swDest: 'service-worker.js',
+          exclude: [/\.(br|gz|txt)$/],
+          maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
+        }),
       minimize && new CompressionPlugin({test: COMPRESSIBLE_FILES, algorithm: 'gzip'}),
       minimize && new CompressionPlugin({test: COMPRESSIBLE_FILES, algorithm: 'brotliCompress'}),
     ],

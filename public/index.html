@@ -11,6 +11,7 @@
       content="Find poker clubs, book a seat and play at your club's tables." />
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>Feltside</title>
   </head>
   <body>
