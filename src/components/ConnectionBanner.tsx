@@ -1,22 +1,29 @@
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import {useTranslation} from 'react-i18next';
-import {reconnectSocket} from '../services/socket';
-import {useConnectionStore} from '../store/connection';
+import {retryFailingQueries} from '../services/queryClient';
+import {verifySocket} from '../services/socket';
+import {selectConnectionProblem, useConnectionStore} from '../store/connection';
 import {Banner} from './Banner';
+
+function retryConnection(): void {
+  verifySocket();
+  void retryFailingQueries();
+}
 
 export function ConnectionBanner() {
   const {t} = useTranslation();
-  const isOnline = useConnectionStore(state => state.isOnline);
-  const isServerUnreachable = useConnectionStore(state => state.isServerUnreachable);
-  if (isOnline && !isServerUnreachable) {
+  const problem = useConnectionStore(selectConnectionProblem);
+  if (!problem) {
     return null;
   }
   return (
     <Banner
       tone="warning"
       icon={CloudCross}
-      message={t(isOnline ? 'connection.unreachable' : 'connection.offline')}
-      action={isOnline ? {label: t('actions.retry'), onPress: reconnectSocket} : undefined}
+      message={t(`connection.${problem}`)}
+      action={
+        problem === 'offline' ? undefined : {label: t('actions.retry'), onPress: retryConnection}
+      }
       className="z-10 mx-5 mt-3"
     />
   );

@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import {focusManager, onlineManager} from '@tanstack/react-query';
+import {focusManager, notifyManager, onlineManager} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {invalidateResources, queryClient} from '../services/queryClient';
+import {hasFailingQueries, invalidateResources, queryClient} from '../services/queryClient';
 import {connectSocket, disconnectSocket, getSocket, verifySocket} from '../services/socket';
 import {useConnectionStore} from '../store/connection';
 import {useSessionStore} from '../store/session';
@@ -28,6 +28,17 @@ function watchForeground(): () => void {
     }
   });
   return () => subscription.remove();
+}
+
+function watchQueryFailures(): () => void {
+  // The cache also emits during renders, so `batchCalls` defers the store update.
+  return queryClient
+    .getQueryCache()
+    .subscribe(
+      notifyManager.batchCalls(() =>
+        useConnectionStore.setState({isServerSlow: hasFailingQueries()}),
+      ),
+    );
 }
 
 function handleConnect(): void {
@@ -67,6 +78,7 @@ export function useServerSync(): void {
   const playerToken = useSessionStore(state => (state.user?.profile ? state.token : null));
   useEffect(watchNetwork, []);
   useEffect(watchForeground, []);
+  useEffect(watchQueryFailures, []);
   useEffect(startTableSync, []);
   useEffect(() => (playerToken ? openConnection() : undefined), [playerToken]);
   useUserRefresh();

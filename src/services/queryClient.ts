@@ -1,7 +1,7 @@
 import type {ResourceName} from '@feltside/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {QueryClient} from '@tanstack/react-query';
+import {QueryClient, type QueryFilters} from '@tanstack/react-query';
 import type {PersistQueryClientProviderProps} from '@tanstack/react-query-persist-client';
 import {ApiError} from './apiError';
 
@@ -9,7 +9,7 @@ const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 /** Change this when a cached response changes shape. */
 const CACHE_VERSION = '1';
 
-function isTransientError(error: Error): boolean {
+function isTransientError(error: Error | null): boolean {
   return error instanceof ApiError && (error.status === null || error.status >= 500);
 }
 
@@ -39,6 +39,20 @@ export async function invalidateResources(...resources: ResourceName[]): Promise
   await Promise.all(
     resources.map(resource => queryClient.invalidateQueries({queryKey: [resource]})),
   );
+}
+
+/** A query without data is left out, as its screen shows an error state with its own Retry. */
+const FAILING_QUERIES: QueryFilters = {
+  type: 'active',
+  predicate: ({state}) => state.data !== undefined && isTransientError(state.fetchFailureReason),
+};
+
+export function hasFailingQueries(): boolean {
+  return queryClient.getQueryCache().findAll(FAILING_QUERIES).length > 0;
+}
+
+export function retryFailingQueries(): Promise<void> {
+  return queryClient.refetchQueries(FAILING_QUERIES);
 }
 
 export async function clearQueryCache(): Promise<void> {

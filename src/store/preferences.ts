@@ -34,3 +34,7 @@ export const usePreferencesStore = create<Preferences>()(
 export function updatePreferences(changes: Partial<Preferences>): void {
   usePreferencesStore.setState(changes);
 }
+
+export function resetPreferences(): void {
+  usePreferencesStore.setState(DEFAULT_PREFERENCES);
+}

@@ -5,7 +5,8 @@ import {createJSONStorage, persist} from 'zustand/middleware';
 import type {TokenStore} from '../platform/types';
 import {fetchUser} from '../services/accounts';
 import {clearQueryCache} from '../services/queryClient';
-import {updatePreferences} from './preferences';
+import {answerConfirmation} from './confirmation';
+import {resetPreferences, updatePreferences} from './preferences';
 
 interface SessionState {
   token: string | null;
@@ -52,6 +53,11 @@ export function onSessionEnd(listener: () => void): () => void {
     }
   });
 }
+
+onSessionEnd(() => {
+  resetPreferences();
+  answerConfirmation(false);
+});
 
 /** Writes each change of the token to `tokenStore`. Returns a function that unsubscribes. */
 export function persistToken(tokenStore: TokenStore): () => void {
