@@ -60,6 +60,7 @@ export function ProfileFields({form: {control}, onCountryChange}: ProfileFieldsP
         control={control}
         name="phone"
         label={t('profile.phone')}
+        hint={t('profile.phoneHint')}
         inputMode="tel"
         autoComplete="tel"
       />

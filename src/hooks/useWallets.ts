@@ -1,8 +1,9 @@
 import {queryOptions, useMutation, useQuery} from '@tanstack/react-query';
 import {invalidateResources} from '../services/queryClient';
-import {fetchWallets, requestChips} from '../services/wallets';
+import {fetchWalletEntries, fetchWallets, requestChips} from '../services/wallets';
+import {usePagedQuery} from './usePagedQuery';
 
-const walletsQuery = queryOptions({queryKey: ['wallets', 'list'], queryFn: fetchWallets});
+export const walletsQuery = queryOptions({queryKey: ['wallets', 'list'], queryFn: fetchWallets});
 
 export function useWallets() {
   return useQuery(walletsQuery);
@@ -14,6 +15,12 @@ export function useWallet(clubId: string) {
     ...walletsQuery,
     select: wallets => wallets.find(wallet => wallet.club.id === clubId) ?? null,
   });
+}
+
+export function useWalletEntries(clubId: string) {
+  return usePagedQuery(['wallets', 'entries', clubId], cursor =>
+    fetchWalletEntries(clubId, cursor),
+  );
 }
 
 export function useRequestChips(clubId: string) {

@@ -12,6 +12,9 @@ import {TabNavigator} from './TabNavigator';
 const CreateProfileScreen = lazyScreen(
   async () => (await import('../screens/auth/CreateProfileScreen')).CreateProfileScreen,
 );
+const EditProfileScreen = lazyScreen(
+  async () => (await import('../screens/account/EditProfileScreen')).EditProfileScreen,
+);
 
 // Tables
 const SessionHandsScreen = lazyScreen(
@@ -62,6 +65,9 @@ export function RootNavigator() {
       {hasProfile && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+
+          {/* Account */}
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
 
           {/* Tables */}
           <Stack.Screen name="Table" component={TableScreen} />

@@ -19,6 +19,7 @@ export const LINK_CONFIG: LinkingOptions<RootStackParams>['config'] = {
     // Account
     SignIn: '/sign-in',
     CreateProfile: '/welcome',
+    EditProfile: '/profile/edit',
 
     // Tables
     Table: APP_PATHS.table,

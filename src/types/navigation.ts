@@ -15,6 +15,7 @@ export type RootStackParams = {
   // Account
   SignIn: undefined;
   CreateProfile: undefined;
+  EditProfile: undefined;
 
   // Tables
   Table: {tableId: string};

@@ -46,6 +46,8 @@ const walletSchema = z.object({
   club: clubReferenceSchema,
   role: z.enum(MEMBER_ROLES),
   balance: z.number(),
+  /** At the club's cash tables, including bets in the hands in progress. */
+  chipsOnTables: z.number(),
   latestChipRequest: chipRequestSchema.nullable(),
 });
 export type Wallet = z.infer<typeof walletSchema>;

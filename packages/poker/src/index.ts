@@ -8,7 +8,7 @@ export * from './view/betSizing';
 export {getLegalActions, type LegalActions, listPreActions, type RaiseRange} from './view/betting';
 export type * from './view/events';
 export * from './view/limits';
-export {getMySeat, hasLiveHand, isMyTurn, listSeats} from './view/seats';
+export {countSeatChips, getMySeat, hasLiveHand, isMyTurn, listSeats} from './view/seats';
 export * from './view/table';
 
 export * from './machine/applyCommands';

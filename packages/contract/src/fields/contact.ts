@@ -3,6 +3,8 @@ import {withMessage} from '../validation';
 
 export const emailSchema = z
   .string(withMessage('required'))
+  // Phone keyboards insert a space after a full stop or a suggested word.
+  .overwrite(text => text.replace(/\s+/g, ' ').replace(/ ?([@.]) ?/g, '$1'))
   .trim()
   .toLowerCase()
   .min(1, withMessage('required'))

@@ -40,3 +40,8 @@ export function getMySeat(view: TableView): Seat | null {
 export function isMyTurn(view: TableView): boolean {
   return view.me !== null && view.hand?.turn?.seatIndex === view.me.seatIndex;
 }
+
+/** A seat's stack plus what it has put into a pot that is not awarded yet. */
+export function countSeatChips(table: PublicTable, seat: Seat): number {
+  return seat.stack + (table.hand && !table.hand.result ? seat.contribution : 0);
+}
