@@ -15,8 +15,7 @@ export const SIMULATED_USER_IDS = Array.from({length: 10}, (_value, index) => `u
 
 const COMMAND_COUNT = 400;
 
-function chooseAction(driver: TableDriver, random) {
-  const {callAmount, raise} = driver.legalActions;
+export function chooseRandomAction({callAmount, raise}, random) {
   const raiseTotals = raise
     ? [raise.minTo, raise.maxTo, raise.minTo + random.nextIndex(raise.maxTo - raise.minTo + 1)]
     : [];
@@ -79,7 +78,11 @@ function playRandomStep(driver: TableDriver, random, stepIndex: number): Transit
   }
   if (driver.hand?.turn && random.nextIndex(10) > 0) {
     return [
-      driver.apply({type: 'act', ...driver.turnReference, action: chooseAction(driver, random)}),
+      driver.apply({
+        type: 'act',
+        ...driver.turnReference,
+        action: chooseRandomAction(driver.legalActions, random),
+      }),
     ];
   }
   driver.deck = createShuffledDeck(random.nextIndex);
