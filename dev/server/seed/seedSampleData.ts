@@ -2,6 +2,7 @@ import {users} from '../../../server/src/accounts/schema';
 import {runTransaction, type Context} from '../../../server/src/context';
 import {seedHomeClubs} from './homeClubs';
 import {seedSampleTables} from './sampleTables';
+import {seedSampleTournaments} from './sampleTournaments';
 
 /** Fills an empty database. One transaction, so that an interrupted run leaves it empty. */
 export async function seedSampleData(context: Context): Promise<void> {
@@ -11,5 +12,6 @@ export async function seedSampleData(context: Context): Promise<void> {
   await runTransaction(context, async transaction => {
     const homeClubs = await seedHomeClubs(transaction);
     await seedSampleTables(transaction, homeClubs);
+    await seedSampleTournaments(transaction, homeClubs);
   });
 }
