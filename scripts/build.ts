@@ -1,28 +1,20 @@
-import {cp, rm} from 'node:fs/promises';
-import {build} from 'esbuild';
-import serverPackage from '../server/package.json';
+import type {Compilation} from 'webpack';
+import {buildServer} from './buildServer';
 import {buildWeb} from './buildWeb';
+import {checkReleaseSources} from './checkReleaseSources';
 
-async function buildServer(): Promise<void> {
-  await build({
-    entryPoints: ['server/src/main.ts'],
-    outfile: 'dist/server/main.js',
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    sourcemap: true,
-    // The workspace packages are TypeScript, so only they are bundled.
-    external: Object.keys(serverPackage.dependencies).filter(
-      name => !name.startsWith('@feltside/'),
-    ),
-  });
-  await rm('dist/migrations', {recursive: true, force: true});
-  await cp('server/migrations', 'dist/migrations', {recursive: true});
+/** Includes child compilations, such as the service worker's. */
+function listWebSources({modules, children}: Compilation): string[] {
+  return [
+    ...[...modules].flatMap(webpackModule => webpackModule.nameForCondition() ?? []),
+    ...children.flatMap(listWebSources),
+  ];
 }
 
 async function main(): Promise<void> {
-  await buildServer();
-  await buildWeb();
+  await buildServer('dist');
+  const {compilation} = await buildWeb();
+  checkReleaseSources('web', listWebSources(compilation));
   console.log('Built dist/server, dist/migrations and dist/web');
 }
 

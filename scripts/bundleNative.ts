@@ -1,8 +1,8 @@
 // Runs the steps of a phone release build that need no SDK. Run with `npm run bundle:native`.
 import {execFileSync} from 'node:child_process';
 import {existsSync, mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
-import path from 'node:path';
 import {dependencies} from '../package.json';
+import {checkReleaseSources} from './checkReleaseSources';
 
 const OUTPUT_DIRECTORY = 'dist/native';
 const PLATFORMS = ['ios', 'android'] as const;
@@ -65,16 +65,6 @@ function runCodegen(platform: PhonePlatform) {
   console.log(`${platform}: ${outputPath}`);
 }
 
-function checkReleaseSources(sourceMapPath: string) {
-  const sourceMap: {sources: string[]} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const devSources = sourceMap.sources
-    .map(source => path.relative('.', source))
-    .filter(source => /^(dev|test|node_modules\/@notifee)\//.test(source));
-  if (devSources.length > 0) {
-    throw new Error(`${sourceMapPath} lists development modules: ${devSources.join(', ')}`);
-  }
-}
-
 function buildBundle(platform: PhonePlatform) {
   const directory = `${OUTPUT_DIRECTORY}/${platform}`;
   const bundlePath = `${directory}/main.jsbundle`;
@@ -90,7 +80,8 @@ function buildBundle(platform: PhonePlatform) {
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${directory}`,
   ]);
-  checkReleaseSources(`${bundlePath}.map`);
+  const sourceMap: {sources: string[]} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  checkReleaseSources(platform, sourceMap.sources);
   runCommand(HERMESC_PATH, [
     '-emit-binary',
     '-O',
