@@ -315,10 +315,12 @@ CREATE UNIQUE INDEX "hands_table_number" ON "hands" USING btree ("table_id","num
 CREATE UNIQUE INDEX "table_sessions_one_open" ON "table_sessions" USING btree ("user_id","table_id") WHERE "table_sessions"."ended_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "table_sessions_open_by_start" ON "table_sessions" USING btree ("started_at") WHERE "table_sessions"."ended_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "tables_open_cash" ON "tables" USING btree ("club_id") WHERE "tables"."status" = 'open' AND "tables"."mode" = 'cash';--> statement-breakpoint
+CREATE INDEX "tables_club_id_status_index" ON "tables" USING btree ("club_id","status");--> statement-breakpoint
 CREATE INDEX "tables_event_id_index" ON "tables" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tournament_entries_one_per_user" ON "tournament_entries" USING btree ("event_id","user_id");--> statement-breakpoint
 CREATE INDEX "tournament_entries_user_id_index" ON "tournament_entries" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chip_requests_one_open" ON "chip_requests" USING btree ("club_id","user_id") WHERE "chip_requests"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "chip_requests_user_id_club_id_created_at_index" ON "chip_requests" USING btree ("user_id","club_id","created_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_id_club_id_id_index" ON "ledger_entries" USING btree ("user_id","club_id","id");--> statement-breakpoint
-CREATE INDEX "ledger_entries_club_id_id_index" ON "ledger_entries" USING btree ("club_id","id");
+CREATE INDEX "ledger_entries_club_id_id_index" ON "ledger_entries" USING btree ("club_id","id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_adjustments" ON "ledger_entries" USING btree ("club_id","amount") WHERE "ledger_entries"."kind" IN ('credit', 'debit');

@@ -5,6 +5,7 @@ import {deleteExpiredSignInCodes} from './accounts/signInCodes';
 import {expireBookings} from './bookings/cancellations';
 import {registerBookingRoutes} from './bookings/routes';
 import {HOUR_MS, SECOND_MS} from './clock';
+import {registerConsoleRoutes} from './console/routes';
 import type {Context} from './context';
 import {registerDirectoryRoutes} from './directory/routes';
 import {advanceLiveEvents} from './events/advanceLiveEvents';
@@ -40,6 +41,7 @@ export function registerRoutes(app: FastifyInstance, context: Context): void {
   registerWalletRoutes(router, context);
   registerBookingRoutes(router, context);
   registerPaymentRoutes(router, context);
+  registerConsoleRoutes(router, context);
   registerTableRoutes(router, context);
   registerTournamentRoutes(router, context);
 }

@@ -8,7 +8,7 @@ export const LINK_CONFIG: LinkingOptions<RootStackParams>['config'] = {
   screens: {
     Tabs: {
       screens: {
-        Discover: '/discover',
+        Discover: APP_PATHS.discover,
         Play: '/play',
         Bookings: '/bookings',
         Wallets: '/wallets',
@@ -40,6 +40,6 @@ export const LINK_CONFIG: LinkingOptions<RootStackParams>['config'] = {
 
     // Console
     CreateClub: '/new-club',
-    Console: '/clubs/:clubId/console',
+    Console: APP_PATHS.console,
   },
 };

@@ -24,6 +24,7 @@ export const ERROR_STATUSES = {
   // Clubs
   membership_required: 403,
   manager_required: 403,
+  last_manager: 409,
 
   // Wallets
   insufficient_chips: 409,
@@ -59,6 +60,8 @@ export const ERROR_STATUSES = {
 
   // Events
   event_ended: 409,
+  event_started: 409,
+  day_has_seats: 409,
 
   // Bookings
   booking_closed: 409,

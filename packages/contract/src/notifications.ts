@@ -26,8 +26,15 @@ export const NOTIFICATION_KIND_BY_TYPE = {
   join_rejected: 'request',
 
   // Members
+  member_promoted: 'change',
+  member_removed: 'change',
+  wallet_credited: 'change',
+  wallet_debited: 'change',
+  club_closed: 'change',
 
   // Events
+  event_changed: 'change',
+  event_cancelled: 'change',
   live_event_started: 'start',
 
   // Bookings

@@ -2,6 +2,8 @@
 export const APP_PATHS = {
   booking: '/bookings/:bookingId',
   club: '/clubs/:clubId',
+  console: '/clubs/:clubId/console',
+  discover: '/discover',
   event: '/events/:eventId',
   invite: '/i/:code',
   payment: '/payments/:paymentId',

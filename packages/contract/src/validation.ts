@@ -29,8 +29,19 @@ export const VALIDATION_KEYS = [
   'stars_required',
 
   // Clubs
+  'pin_required',
+  'payment_link_invalid',
+  'time_zone_unknown',
 
   // Events
+  'seats_out_of_range',
+  'seats_below_taken',
+  'level_minutes_out_of_range',
+  'buy_in_locked',
+  'start_in_past',
+  'start_too_far',
+  'start_before_previous_day',
+  'start_skipped_by_clock_change',
 
   // Bookings
   'money_ambiguous',

@@ -97,7 +97,13 @@ export async function listActiveMemberIds(
   return rows.map(row => row.userId);
 }
 
-/** Inserts or updates a membership, and invalidates everything that it gives access to. */
+/** Invalidates everything that a membership gives access to. */
+export function publishMembershipChange(context: Context, userIds: string[]): void {
+  for (const resource of ['clubs', 'events', 'invites', 'tables', 'wallets'] as const) {
+    publishChange(context, userIds, resource);
+  }
+}
+
 export async function saveMembership(
   context: Context,
   values: Omit<typeof memberships.$inferInsert, 'createdAt'>,
@@ -106,7 +112,5 @@ export async function saveMembership(
     .insert(memberships)
     .values({...values, createdAt: getDate(context.clock)})
     .onConflictDoUpdate({target: [memberships.clubId, memberships.userId], set: values});
-  for (const resource of ['clubs', 'events', 'invites', 'tables', 'wallets'] as const) {
-    publishChange(context, [values.userId], resource);
-  }
+  publishMembershipChange(context, [values.userId]);
 }

@@ -1,19 +1,20 @@
 import type {EventDetail, EventFilters, EventSummary, Page} from '@feltside/contract';
 import {and, eq, exists, isNull, ne, not, or, sql, type SQL} from 'drizzle-orm';
-import * as z from 'zod';
 import {findMembership, matchActiveMember} from '../clubs/memberships';
 import {clubs, memberships} from '../clubs/schema';
 import type {Context} from '../context';
-import {createPage, decodeCursor, PAGE_QUERY_LIMIT} from '../database/paging';
+import {createPage, PAGE_QUERY_LIMIT} from '../database/paging';
+import {createTimeKeyset} from '../database/timeKeyset';
+import {listEventDayRows} from './eventRows';
 import {eventSummaryColumns, toEventDay, toEventSummary} from './eventSummary';
 import {requireVisibleEvent} from './requireVisibleEvent';
-import {eventDays, events} from './schema';
+import {events} from './schema';
 
 /** Written as a literal, so that PostgreSQL can use the partial indexes on events. */
 export const IS_CURRENT_EVENT = sql`${events.status} NOT IN ('finished', 'cancelled')`;
 
-const MAX_CURSOR_TIME = Date.UTC(9999, 11, 31);
-const cursorKeySchema = z.tuple([z.int().min(0).max(MAX_CURSOR_TIME), z.uuid()]);
+/** Every event but an online cash table, which is opened and closed instead. */
+export const IS_SCHEDULED_EVENT = or(ne(events.type, 'cash'), eq(events.mode, 'live'));
 
 interface EventPageRequest {
   userId: string;
@@ -26,16 +27,12 @@ export function matchEventAccess({database}: Context, userId: string): SQL | und
   return or(not(clubs.isPrivate), exists(membership));
 }
 
-function filterAfterCursor(cursor: string): SQL {
-  const [startTime, id] = decodeCursor(cursor, cursorKeySchema);
-  return sql`(${events.startAt}, ${events.id}) > (${new Date(startTime).toISOString()}, ${id})`;
-}
-
 async function listEventPage(
   context: Context,
   {userId, cursor}: EventPageRequest,
   condition: SQL | undefined,
 ): Promise<Page<EventSummary>> {
+  const keyset = createTimeKeyset([events.startAt, events.id], 'ascending', cursor);
   const rows = await context.database
     .select(eventSummaryColumns)
     .from(events)
@@ -45,13 +42,13 @@ async function listEventPage(
         IS_CURRENT_EVENT,
         isNull(clubs.closedAt),
         matchEventAccess(context, userId),
-        cursor === undefined ? undefined : filterAfterCursor(cursor),
+        keyset.afterCursor,
         condition,
       ),
     )
-    .orderBy(events.startAt, events.id)
+    .orderBy(...keyset.order)
     .limit(PAGE_QUERY_LIMIT);
-  return createPage(rows.map(toEventSummary), event => [Date.parse(event.startAt), event.id]);
+  return createPage(rows.map(toEventSummary), event => [event.startAt, event.id]);
 }
 
 export function listEvents(
@@ -71,8 +68,7 @@ export function listClubSchedule(
   context: Context,
   {clubId, ...request}: {clubId: string} & EventPageRequest,
 ): Promise<Page<EventSummary>> {
-  const isScheduled = or(ne(events.type, 'cash'), eq(events.mode, 'live'));
-  return listEventPage(context, request, and(eq(events.clubId, clubId), isScheduled));
+  return listEventPage(context, request, and(eq(events.clubId, clubId), IS_SCHEDULED_EVENT));
 }
 
 export async function getEventDetail(
@@ -81,11 +77,7 @@ export async function getEventDetail(
   userId: string,
 ): Promise<EventDetail> {
   const {event, club} = await requireVisibleEvent(context, eventId, userId);
-  const days = await context.database
-    .select()
-    .from(eventDays)
-    .where(eq(eventDays.eventId, eventId))
-    .orderBy(eventDays.dayIndex);
+  const days = await listEventDayRows(context, eventId);
   return {
     ...toEventSummary({event, club}),
     days: days.map(day => toEventDay(day, club.timeZone)),

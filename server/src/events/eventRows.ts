@@ -36,3 +36,16 @@ export function requireUnfinished(event: EventRow): void {
     throw new RequestError('event_ended', `Event ${event.id} is ${event.status}`);
   }
 }
+
+/** Another club's event is reported as not found. */
+export async function lockClubEvent(
+  transaction: TransactionContext,
+  clubId: string,
+  eventId: string,
+): Promise<EventRow> {
+  const event = await lockEvent(transaction, eventId);
+  if (event.clubId !== clubId) {
+    throw new RequestError('not_found', `Event ${eventId} does not belong to club ${clubId}`);
+  }
+  return event;
+}

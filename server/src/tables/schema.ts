@@ -45,6 +45,7 @@ export const tables = pgTable(
     index('tables_open_cash')
       .on(table.clubId)
       .where(sql`${table.status} = 'open' AND ${table.mode} = 'cash'`),
+    index().on(table.clubId, table.status),
     index().on(table.eventId),
   ],
 );

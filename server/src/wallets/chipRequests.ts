@@ -99,3 +99,15 @@ export async function resolveChipRequest(
   publishChange(transaction, [userId], 'wallets');
   return toChipRequest({...row, status: decision});
 }
+
+/** Closes one member's open request or, without `userId`, all of a club's. */
+export async function rejectOpenChipRequests(
+  {database}: TransactionContext,
+  {clubId, userId}: {clubId: string; userId?: string},
+): Promise<void> {
+  const hasUser = userId === undefined ? undefined : eq(chipRequests.userId, userId);
+  await database
+    .update(chipRequests)
+    .set({status: 'rejected'})
+    .where(and(eq(chipRequests.clubId, clubId), eq(chipRequests.status, 'open'), hasUser));
+}

@@ -40,7 +40,13 @@ export const ledgerEntries = pgTable(
     note: text(),
     createdAt: timestamptz().notNull(),
   },
-  table => [index().on(table.userId, table.clubId, table.id), index().on(table.clubId, table.id)],
+  table => [
+    index().on(table.userId, table.clubId, table.id),
+    index().on(table.clubId, table.id),
+    index('ledger_entries_adjustments')
+      .on(table.clubId, table.amount)
+      .where(sql`${table.kind} IN ('credit', 'debit')`),
+  ],
 );
 
 export const chipRequests = pgTable(
