@@ -7,6 +7,7 @@ import {SUIT_PATHS} from '../assets/suitPaths';
 import {usePreferencesStore} from '../store/preferences';
 import {CARD_COLORS, PALETTES} from '../theme/palettes';
 import {CARD_ASPECT_RATIO} from '../theme/tableLayout';
+import {formatRank} from '../utils/pokerNames';
 
 /** Positions on a face of 100 by 140 units. */
 const FACES = {
@@ -28,13 +29,21 @@ interface PlayingCardProps {
   emphasis?: CardEmphasis;
 }
 
-/** `Ace of hearts`, in the current language. */
+/** `Ace of hearts`. */
 export function formatCardName(card: Card): string {
-  return i18next.t('cards.name', {
-    ns: 'table',
-    rank: i18next.t(`cards.ranks.${getRank(card)}`, {ns: 'table'}),
-    suit: i18next.t(`cards.suits.${getSuit(card)}`, {ns: 'table'}),
+  const t = i18next.getFixedT(null, 'table');
+  return t('cards.name', {
+    rank: t(`cards.ranks.${getRank(card)}`),
+    suit: t(`cards.suits.${getSuit(card)}`),
   });
+}
+
+/** Lights `litCards` and dims the rest. Null leaves every card plain. */
+export function getCardEmphasis(card: Card, litCards: Card[] | null): CardEmphasis | undefined {
+  if (!litCards) {
+    return undefined;
+  }
+  return litCards.includes(card) ? 'lit' : 'dimmed';
 }
 
 export const PlayingCard = memo(function PlayingCardView({
@@ -72,7 +81,7 @@ export const PlayingCard = memo(function PlayingCardView({
           fontFamily="Poppins-Bold"
           fontSize={fontSize}
           textAnchor="middle">
-          {rank === 'T' ? '10' : rank}
+          {formatRank(rank)}
         </SvgText>
         <Path
           d={SUIT_PATHS[suit]}

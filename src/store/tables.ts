@@ -46,6 +46,11 @@ export function listSeatedTables({tables}: TablesState): LiveTable[] {
   return Object.values(tables).filter(table => table.view.me !== null);
 }
 
+/** The user's current session at the table, or the one that has just ended. */
+export function getSessionId({view, endedSession}: LiveTable): string | undefined {
+  return (view.me ?? endedSession)?.sessionId;
+}
+
 export function getLiveTable(tableId: string): LiveTable | undefined {
   return useTablesStore.getState().tables[tableId];
 }

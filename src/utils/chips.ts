@@ -33,3 +33,8 @@ export function formatCompactChips(amount: number): string {
   const digits = String(scaled < 100 ? scaled : Math.floor(scaled));
   return digits.replace('.', getSeparators().decimal) + unit.suffix;
 }
+
+/** The exact amount if it has at most `maxDigits` digits, and otherwise the compact one. */
+export function formatChipsWithin(amount: number, maxDigits: number): string {
+  return amount < 10 ** maxDigits ? formatChips(amount) : formatCompactChips(amount);
+}

@@ -1,7 +1,54 @@
-import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/Screen';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLiveTable} from '../../hooks/useLiveTables';
+import {watchTable} from '../../store/tableSync';
+import {ThemeScope} from '../../theme/ThemeScope';
+import type {ScreenProps} from '../../types/navigation';
+import {TableControls} from './controls/TableControls';
+import {Felt} from './felt/Felt';
+import {useTableSounds} from './hooks/useTableSounds';
+import {TablePanel} from './panels/TablePanel';
+import {usePanel} from './panels/usePanel';
+import {ReconnectingOverlay} from './ReconnectingOverlay';
+import {TableHeader} from './TableHeader';
+import {TablePlaceholder} from './TablePlaceholder';
 
-export function TableScreen() {
-  const {t} = useTranslation('table');
-  return <Screen title={t('title')} />;
+/** One screen serves every table: a switch changes `tableId` and keeps the screen mounted. */
+export function TableScreen({route}: ScreenProps<'Table'>) {
+  const {tableId} = route.params;
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const table = useLiveTable(tableId);
+  const {panel, openPanel, closePanel} = usePanel(tableId);
+  useEffect(() => watchTable(tableId), [tableId]);
+  useTableSounds(tableId);
+
+  return (
+    <ThemeScope scheme="dark" className="flex-1 bg-ground" style={{paddingTop: insets.top}}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <TableHeader table={table} openPanel={openPanel} />
+      {table ? (
+        // The keyboard slides the felt up with the bet bar, so the board and the cards stay in view.
+        <KeyboardAvoidingView
+          behavior="position"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.viewport}
+          contentContainerStyle={styles.content}>
+          <Felt table={table} openPanel={openPanel} />
+          <TableControls table={table} openPanel={openPanel} />
+          {table.isStale && <ReconnectingOverlay isSeated={table.view.me !== null} />}
+        </KeyboardAvoidingView>
+      ) : (
+        <TablePlaceholder tableId={tableId} />
+      )}
+      {table && panel && <TablePanel table={table} panel={panel} onClose={closePanel} />}
+    </ThemeScope>
+  );
 }
+
+const styles = StyleSheet.create({
+  viewport: {flex: 1, overflow: 'hidden'},
+  content: {flex: 1},
+});

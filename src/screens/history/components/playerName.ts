@@ -1,0 +1,10 @@
+import type {PlayedHand} from '@feltside/contract';
+import i18next from 'i18next';
+
+export function getPlayerName(hand: PlayedHand, seatIndex: number): string {
+  const player = hand.players.find(candidate => candidate.seatIndex === seatIndex);
+  if (player?.isMe) {
+    return i18next.t('seat.you', {ns: 'table'});
+  }
+  return player?.name ?? i18next.t('formerPlayer', {ns: 'history'});
+}

@@ -1,0 +1,79 @@
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
+import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {BackButton} from '../../components/BackButton';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {getSessionId, type LiveTable} from '../../store/tables';
+import {TABLE_HEADER_HEIGHT} from '../../theme/tableLayout';
+import {formatStakes} from '../../utils/stakes';
+import {MAX_FONT_SCALE} from './controls/ControlButton';
+import type {OpenPanel} from './panels/usePanel';
+
+interface HeaderActionsProps {
+  hasHistory: boolean;
+  canInvite: boolean;
+  canLeave: boolean;
+  openPanel: OpenPanel;
+}
+
+const MemoizedBackButton = memo(BackButton);
+
+const HeaderActions = memo(function HeaderActionsView({
+  hasHistory,
+  canInvite,
+  canLeave,
+  openPanel,
+}: HeaderActionsProps) {
+  const {t} = useTranslation(['table', 'history']);
+  return (
+    <View className="flex-row gap-1">
+      {hasHistory && (
+        <IconButton icon={Clock} label={t('history:title')} onPress={() => openPanel('history')} />
+      )}
+      {canInvite && (
+        <IconButton icon={UserAdd} label={t('invite')} onPress={() => openPanel('invite')} />
+      )}
+      {canLeave && (
+        <IconButton icon={Logout} label={t('leave.open')} onPress={() => openPanel('leave')} />
+      )}
+    </View>
+  );
+});
+
+export function TableHeader({
+  table,
+  openPanel,
+}: {
+  table: LiveTable | undefined;
+  openPanel: OpenPanel;
+}) {
+  const {t} = useTranslation('table');
+  const lineProps = {numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE};
+  return (
+    <View className="flex-row items-center gap-2 px-2.5" style={{height: TABLE_HEADER_HEIGHT}}>
+      <MemoizedBackButton />
+      <View className="flex-1">
+        <Text {...lineProps} role="heading" weight="bold">
+          {table?.info.name ?? t('title')}
+        </Text>
+        {table && (
+          <Text {...lineProps} variant="caption" color="soft">
+            {formatStakes(table.view.settings)}
+          </Text>
+        )}
+      </View>
+      {table && (
+        <HeaderActions
+          hasHistory={getSessionId(table) !== undefined}
+          canInvite={table.view.status === 'open'}
+          canLeave={table.view.me !== null}
+          openPanel={openPanel}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {TextInput} from '../../../components/TextInput';
+import {formatChips} from '../../../utils/chips';
+import {MAX_FONT_SCALE} from './ControlButton';
+import type {RaiseAmount} from './raiseAmount';
+
+const MAX_TEXT_LENGTH = 16;
+
+interface AmountFieldProps {
+  amount: RaiseAmount;
+  isEditable: boolean;
+  className: string;
+  onChangeText: (text: string) => void;
+}
+
+/** The keyboard's Done key only closes the keyboard: a bet always takes the Raise button. */
+export function AmountField({amount, isEditable, className, onChangeText}: AmountFieldProps) {
+  const {t} = useTranslation('table');
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorder = isFocused ? 'border-link' : 'border-soft/40';
+
+  function handleBlur() {
+    setIsFocused(false);
+    // Shows the cap on an amount above the stack or the pot limit.
+    if (amount.to !== undefined) {
+      onChangeText(formatChips(amount.to));
+    }
+  }
+
+  return (
+    <View
+      className={`flex-row rounded-field border bg-backdrop ${amount.error ? 'border-danger' : validBorder} ${className}`}>
+      <TextInput
+        aria-label={t('bet.amount')}
+        accessibilityHint={amount.error}
+        value={amount.text}
+        readOnly={!isEditable}
+        inputMode="numeric"
+        enterKeyHint="done"
+        selectTextOnFocus
+        maxLength={MAX_TEXT_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin extends the touch target over the border.
+  input: {marginVertical: -1, textAlign: 'center', fontFamily: 'Poppins-Bold'},
+});

@@ -1,0 +1,28 @@
+import {View, type ViewProps} from 'react-native';
+import {Text} from '../../../components/Text';
+import {ACTION_ROW_HEIGHT, CONTROL_ROW_HEIGHT} from '../layout/controlsLayout';
+import {MAX_FONT_SCALE} from './ControlButton';
+
+export function OptionRow(viewProps: ViewProps) {
+  return <View {...viewProps} style={{flexDirection: 'row', gap: 5, height: CONTROL_ROW_HEIGHT}} />;
+}
+
+/** The bottom row, under the thumb. */
+export function ActionRow(viewProps: ViewProps) {
+  return <View {...viewProps} style={{flexDirection: 'row', gap: 8, height: ACTION_ROW_HEIGHT}} />;
+}
+
+export function ControlMessage({message}: {message: string}) {
+  return (
+    <View className="flex-1 justify-center">
+      <Text
+        variant="detail"
+        color="soft"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}

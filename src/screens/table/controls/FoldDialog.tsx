@@ -1,0 +1,28 @@
+import type {PlayerAction} from '@feltside/poker';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+
+interface FoldDialogProps {
+  onChoose: (action: PlayerAction) => void;
+  onClose: () => void;
+}
+
+/** The bet bar owns it, so it closes when the turn ends or another table comes into view. */
+export function FoldDialog({onChoose, onClose}: FoldDialogProps) {
+  const {t} = useTranslation('table');
+  return (
+    <Dialog
+      visible
+      title={t('foldDialog.title')}
+      message={t('foldDialog.message')}
+      onClose={onClose}>
+      <Button label={t('foldDialog.check')} onPress={() => onChoose({type: 'check'})} />
+      <Button
+        variant="danger"
+        label={t('foldDialog.fold')}
+        onPress={() => onChoose({type: 'fold'})}
+      />
+    </Dialog>
+  );
+}

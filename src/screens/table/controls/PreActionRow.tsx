@@ -1,0 +1,51 @@
+import type {Hand, PreAction} from '@feltside/poker';
+import {useTranslation} from 'react-i18next';
+import {showErrorToast} from '../../../components/Toast';
+import {sendBettingIntent} from '../../../store/tableBetting';
+import type {LiveTable} from '../../../store/tables';
+import {useTapGuard} from '../hooks/useTapGuard';
+import {ControlButton} from './ControlButton';
+import {ActionRow, ControlMessage} from './ControlRow';
+
+interface PreActionRowProps {
+  table: LiveTable;
+  hand: Hand;
+  preActions: PreAction[];
+}
+
+/** Each choice lies where the bet bar has the same action, and nothing lies where Raise will. */
+export function PreActionRow({table, hand, preActions}: PreActionRowProps) {
+  const {t} = useTranslation('table');
+  const isGuarded = useTapGuard();
+  const {info, view, pendingIntent} = table;
+  const chosen =
+    pendingIntent?.type === 'setPreAction' ? pendingIntent.preAction : view.me?.preAction;
+
+  function togglePreAction(preAction: PreAction) {
+    sendBettingIntent({
+      type: 'setPreAction',
+      tableId: info.id,
+      handNumber: hand.number,
+      street: hand.street,
+      preAction: preAction.type === chosen?.type ? null : preAction,
+    }).catch(showErrorToast);
+  }
+
+  return (
+    <ActionRow>
+      {preActions.map(preAction => (
+        <ControlButton
+          key={preAction.type}
+          role="checkbox"
+          tone="quiet"
+          label={t(`bet.${preAction.type}`)}
+          amount={preAction.type === 'call' ? preAction.amount : undefined}
+          isChecked={preAction.type === chosen?.type}
+          isLocked={isGuarded}
+          onPress={() => togglePreAction(preAction)}
+        />
+      ))}
+      <ControlMessage message={t('bet.chooseAhead')} />
+    </ActionRow>
+  );
+}

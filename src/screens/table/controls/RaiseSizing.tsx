@@ -1,0 +1,105 @@
+import {clampRaise, listRaisePresets, type RaiseRange} from '@feltside/poker';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
+import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {IconButton} from '../../../components/IconButton';
+import {Text} from '../../../components/Text';
+import {updateLiveTable, type LiveTable} from '../../../store/tables';
+import {formatChips} from '../../../utils/chips';
+import {useControlsLayout} from '../hooks/useControlsLayout';
+import {AmountField} from './AmountField';
+import {ControlButton} from './ControlButton';
+import {OptionRow} from './ControlRow';
+import type {RaiseAmount} from './raiseAmount';
+
+/** A preset that is not on offer keeps its position, disabled. */
+const PRESET_NAMES = ['third', 'half', 'two_thirds', 'pot', 'all_in'] as const;
+
+interface RaiseSizingProps {
+  table: LiveTable;
+  range: RaiseRange | null;
+  amount: RaiseAmount;
+  isLocked: boolean;
+}
+
+/** Floats above the field, so that it moves no button. */
+function AmountError({message, isCentered}: {message: string; isCentered: boolean}) {
+  return (
+    <View
+      className={`pointer-events-none absolute inset-x-0 bottom-full pb-1 ${isCentered ? 'items-center' : 'items-end'}`}>
+      <View className="rounded-xl bg-danger px-3 py-1">
+        <Text role="alert" aria-live="polite" variant="caption" weight="semibold" color="on-accent">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function RaiseSizing({table, range, amount, isLocked}: RaiseSizingProps) {
+  const {t} = useTranslation('table');
+  const {isTall, rowGap} = useControlsLayout();
+  const presets = listRaisePresets(table.view);
+  const setText = (typedAmount: string) => updateLiveTable(table.info.id, {typedAmount});
+  const isEditable = range !== null && !isLocked;
+
+  function addBigBlinds(count: number) {
+    if (range) {
+      const to = (amount.to ?? 0) + count * table.view.settings.bigBlind;
+      setText(formatChips(clampRaise(range, to)));
+    }
+  }
+
+  const field = (
+    <AmountField
+      amount={amount}
+      isEditable={isEditable}
+      className={isTall ? 'flex-1' : 'w-[90px]'}
+      onChangeText={setText}
+    />
+  );
+  return (
+    <View style={{gap: rowGap}}>
+      {!!amount.error && <AmountError message={amount.error} isCentered={isTall} />}
+      {isTall && (
+        <OptionRow>
+          <IconButton
+            variant="card"
+            icon={Minus}
+            label={t('bet.decrease')}
+            disabled={!isEditable}
+            onPress={() => addBigBlinds(-1)}
+          />
+          {field}
+          <IconButton
+            variant="card"
+            icon={Add}
+            label={t('bet.increase')}
+            disabled={!isEditable}
+            onPress={() => addBigBlinds(1)}
+          />
+        </OptionRow>
+      )}
+      <OptionRow>
+        {PRESET_NAMES.map(name => {
+          const preset = presets.find(candidate => candidate.name === name);
+          return (
+            <ControlButton
+              key={name}
+              role="radio"
+              shape="option"
+              label={t(`bet.presets.${name}`)}
+              aria-label={t(`bet.presetLabels.${name}`)}
+              isChecked={!!preset && table.typedAmount !== null && preset.to === amount.to}
+              isLocked={isLocked}
+              disabled={!preset}
+              onPress={() => preset && setText(formatChips(preset.to))}
+            />
+          );
+        })}
+        {!isTall && field}
+      </OptionRow>
+    </View>
+  );
+}

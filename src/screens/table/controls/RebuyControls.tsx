@@ -1,0 +1,37 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTapGuard} from '../hooks/useTapGuard';
+import {RebuyDialog} from '../panels/RebuyDialog';
+import {ControlButton} from './ControlButton';
+import {ActionRow, ControlMessage, OptionRow} from './ControlRow';
+import type {SeatedControlsProps} from './controlsProps';
+
+/** For a player without chips. The dialog opens by itself, and the button brings it back. */
+export function RebuyControls({table, seat}: SeatedControlsProps) {
+  const {t} = useTranslation('table');
+  const [isDialogOpen, setIsDialogOpen] = useState(true);
+  const isGuarded = useTapGuard();
+  return (
+    <>
+      <OptionRow>
+        <ControlMessage message={t('rebuy.reminder')} />
+      </OptionRow>
+      <ActionRow>
+        <ControlButton
+          tone="accent"
+          label={t('rebuy.open')}
+          isLocked={isGuarded}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </ActionRow>
+      {isDialogOpen && (
+        <RebuyDialog
+          table={table}
+          deadline={seat.deadline}
+          isGuarded={isGuarded}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import {getBuyInRange} from '@feltside/poker';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useWallet} from '../../../hooks/useWallets';
+import type {LiveTable} from '../../../store/tables';
+import {formatChips} from '../../../utils/chips';
+import {useOpenPlayTab} from '../hooks/useOpenPlayTab';
+import {useTapGuard} from '../hooks/useTapGuard';
+import {ControlButton} from './ControlButton';
+import {ActionRow, ControlMessage, OptionRow} from './ControlRow';
+import type {ControlsProps} from './controlsProps';
+
+interface Offer {
+  message: string;
+  label: string;
+  onPress: () => void;
+}
+
+function getInvitationKey({endedSession}: LiveTable) {
+  const reason = endedSession?.reason;
+  return reason === 'rebuy_expired' || reason === 'sat_out_too_long' ? reason : 'seatFree';
+}
+
+/** Why the user has no seat, and the next step. */
+function useOffer({table, openPanel}: ControlsProps): Offer {
+  const {t} = useTranslation('table');
+  const navigation = useNavigation();
+  const openPlayTab = useOpenPlayTab();
+  const {info, view} = table;
+  const wallet = useWallet(info.club.id).data;
+  const minBuyIn = getBuyInRange(view.settings).min;
+
+  if (view.settings.mode === 'tournament') {
+    return {
+      message: t('watching.tournament'),
+      label: t('watching.viewTournament'),
+      onPress: () => navigation.navigate('Event', {eventId: info.eventId}),
+    };
+  }
+  if (view.status !== 'open' || !view.seats.includes(null)) {
+    return {
+      message: t(view.status === 'open' ? 'watching.full' : 'watching.closed'),
+      label: t('watching.otherTables'),
+      onPress: openPlayTab,
+    };
+  }
+  if (wallet && wallet.balance < minBuyIn) {
+    const isRequested = wallet.latestChipRequest?.status === 'open';
+    return {
+      message: isRequested
+        ? t('watching.requested')
+        : t('watching.needsChips', {amount: formatChips(minBuyIn)}),
+      label: t(isRequested ? 'watching.viewRequest' : 'purchase.requestChips'),
+      onPress: () => openPanel('requestChips'),
+    };
+  }
+  return {
+    message: t(`watching.${getInvitationKey(table)}`),
+    label: t('watching.sitDown'),
+    onPress: () => openPanel('sit'),
+  };
+}
+
+export function WatcherControls(props: ControlsProps) {
+  const {message, ...button} = useOffer(props);
+  const isGuarded = useTapGuard();
+  return (
+    <>
+      <OptionRow role="status" aria-live="polite">
+        <ControlMessage message={message} />
+      </OptionRow>
+      <ActionRow>
+        <ControlButton {...button} tone="accent" isLocked={isGuarded} />
+      </ActionRow>
+    </>
+  );
+}

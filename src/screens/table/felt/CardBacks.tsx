@@ -1,0 +1,53 @@
+import {StyleSheet, View} from 'react-native';
+import {CARD_COLORS, PALETTES} from '../../../theme/palettes';
+import {CARD_ASPECT_RATIO} from '../../../theme/tableLayout';
+import type {SeatLayout} from '../layout/feltLayout';
+import {createCenteredRect, getCenter, getOffset, type Rect} from '../layout/rect';
+import {Entrance} from './Entrance';
+import {Slot} from './Slot';
+
+const STAGGER_MS = 40;
+
+interface CardBacksProps {
+  layout: SeatLayout;
+  seatIndex: number;
+  dealer: Rect;
+  isAnimated: boolean;
+}
+
+/** Two face-down cards behind an avatar, which mark a live hand in any game. */
+export function CardBacks({layout, seatIndex, dealer, isAnimated}: CardBacksProps) {
+  const {avatar, inward} = layout;
+  const width = avatar.width * 0.42;
+  const size = {width, height: width * CARD_ASPECT_RATIO};
+  const centerX = getCenter(avatar).x + inward * avatar.width * 0.5;
+  const rect = createCenteredRect(centerX, avatar.top - 2, size.width, size.height);
+  const outerTransform = [
+    {translateX: inward * width * 0.4},
+    {translateY: 2},
+    {rotate: `${inward * 26}deg`},
+  ];
+  return (
+    <Slot rect={rect}>
+      <Entrance
+        isAnimated={isAnimated}
+        origin={getOffset(rect, dealer)}
+        delayMs={seatIndex * STAGGER_MS}>
+        <View style={size}>
+          <View style={[styles.back, size, {transform: [{rotate: `${inward * 8}deg`}]}]} />
+          <View style={[styles.back, size, {transform: outerTransform}]} />
+        </View>
+      </Entrance>
+    </Slot>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: {
+    position: 'absolute',
+    borderRadius: 3,
+    borderWidth: 1.25,
+    borderColor: CARD_COLORS.face,
+    backgroundColor: PALETTES.dark['violet-deep'],
+  },
+});

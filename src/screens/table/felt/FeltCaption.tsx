@@ -1,0 +1,67 @@
+import type {TableInfo} from '@feltside/contract';
+import type {TableView} from '@feltside/poker';
+import {StyleSheet, View} from 'react-native';
+import {ClubLogo} from '../../../components/ClubLogo';
+import {formatChipsWithin} from '../../../utils/chips';
+import {formatHandName, formatPotName} from '../../../utils/pokerNames';
+import type {FeltLayout} from '../layout/feltLayout';
+import {FeltText} from './FeltText';
+import {getPresentedPot} from './presentedPot';
+import {Slot} from './Slot';
+
+/** More pots than this fit only as bare amounts, from the main pot to the last side pot. */
+const MAX_NAMED_POTS = 4;
+
+function listCaptionItems(view: TableView): string[] {
+  const {result, pots = []} = view.hand ?? {};
+  if (result) {
+    const winningHand = getPresentedPot(view)?.winners[0]?.hand;
+    return [
+      ...(result.pots.length > 1 ? [formatPotName(result.presentedPotIndex)] : []),
+      ...(winningHand ? [formatHandName(winningHand)] : []),
+    ];
+  }
+  if (pots.length < 2) {
+    return [];
+  }
+  return pots.map((pot, index) => {
+    const amount = formatChipsWithin(pot.amount, 4);
+    return pots.length > MAX_NAMED_POTS ? amount : `${formatPotName(index, 'short')} ${amount}`;
+  });
+}
+
+interface FeltCaptionProps {
+  view: TableView;
+  club: TableInfo['club'];
+  layout: FeltLayout;
+}
+
+/** Under the board: the side pots or the winning hand, and otherwise the club's logo. */
+export function FeltCaption({view, club, layout}: FeltCaptionProps) {
+  const {caption, scale} = layout;
+  const items = listCaptionItems(view);
+  if (items.length > 0) {
+    return (
+      <Slot rect={caption}>
+        <View className="max-w-full rounded-xl bg-black/45 px-2 py-px">
+          <FeltText size={10.5 * scale} numberOfLines={2}>
+            {items.map(item => item.replaceAll(' ', '\u00a0')).join(' · ')}
+          </FeltText>
+        </View>
+      </Slot>
+    );
+  }
+  return (
+    <Slot aria-hidden rect={caption} style={styles.logo}>
+      <ClubLogo logoUrl={club.logoUrl} size={24 * scale} />
+      <FeltText size={10.5 * scale} weight="bold" style={styles.clubName}>
+        {club.name}
+      </FeltText>
+    </Slot>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: {flexDirection: 'row', gap: 8, opacity: 0.55},
+  clubName: {letterSpacing: 1.4, textTransform: 'uppercase'},
+});

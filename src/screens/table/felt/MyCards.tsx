@@ -1,0 +1,55 @@
+import {findBestHand, getMySeat, hasLiveHand, type Card, type TableView} from '@feltside/poker';
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {formatHandName} from '../../../utils/pokerNames';
+import type {FeltLayout} from '../layout/feltLayout';
+import {getOffset} from '../layout/rect';
+import {CardFan} from './CardFan';
+import {FeltText} from './FeltText';
+import {Slot} from './Slot';
+
+interface MyCardsProps {
+  view: TableView;
+  layout: FeltLayout;
+  litCards: Card[] | null;
+  isAnimated: boolean;
+}
+
+/** The user's hole cards, with the name of the hand that they make. Folded cards stay, dimmed. */
+export function MyCards({view, layout, litCards, isAnimated}: MyCardsProps) {
+  const {myCards, myHandName, scale} = layout;
+  const {game} = view.settings;
+  const seat = getMySeat(view);
+  const cards = view.me?.cards;
+  const board = view.hand?.board;
+  const bestHand = useMemo(
+    () => (cards?.length && board ? findBestHand(game, cards, board) : null),
+    [game, cards, board],
+  );
+  if (!seat || !cards || !bestHand) {
+    return null;
+  }
+  const isLive = hasLiveHand(seat);
+  return (
+    <>
+      <CardFan
+        key={view.hand?.number}
+        testID="my-cards"
+        cards={cards}
+        rect={myCards}
+        litCards={isLive ? litCards : []}
+        isAnimated={isAnimated}
+        dealOrigin={getOffset(myCards, layout.board)}
+      />
+      {isLive && (
+        <Slot rect={myHandName} style={{alignItems: 'flex-start'}}>
+          <View
+            className="h-full max-w-full justify-center rounded-full border border-line bg-ground px-1.5"
+            style={{minWidth: myCards.width}}>
+            <FeltText size={10 * scale}>{formatHandName(bestHand)}</FeltText>
+          </View>
+        </Slot>
+      )}
+    </>
+  );
+}

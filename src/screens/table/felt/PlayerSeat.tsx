@@ -1,0 +1,120 @@
+import {hasLiveHand, type Seat, type Turn} from '@feltside/poker';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../../components/Avatar';
+import {CountdownRing} from '../../../components/CountdownRing';
+import {PALETTES} from '../../../theme/palettes';
+import {formatChips, formatChipsWithin} from '../../../utils/chips';
+import type {SeatLayout} from '../layout/feltLayout';
+import {ChipAmount} from './ChipAmount';
+import {FeltText} from './FeltText';
+import {getSeatStatus} from './seatStatus';
+import {SeatTag} from './SeatTag';
+import {Slot} from './Slot';
+
+const RING_MARGIN = 5;
+
+interface PlayerSeatProps {
+  seat: Seat;
+  layout: SeatLayout;
+  scale: number;
+  isMe: boolean;
+  /** Null unless it is this seat's turn. */
+  turn: Turn | null;
+  /** The seat's share of the pot on display. */
+  wonAmount: number;
+  isHandRunning: boolean;
+}
+
+function getBetAlignment({row, inward}: SeatLayout) {
+  if (row === 'top' || row === 'bottom') {
+    return 'center';
+  }
+  return inward > 0 ? 'flex-start' : 'flex-end';
+}
+
+export const PlayerSeat = memo(function PlayerSeatView({
+  seat,
+  layout,
+  scale,
+  isMe,
+  turn,
+  wonAmount,
+  isHandRunning,
+}: PlayerSeatProps) {
+  const {t} = useTranslation('table');
+  const status = getSeatStatus(seat, {isActing: turn !== null, hasWon: wonAmount > 0});
+  const isHighlighted = status === 'turn' || status === 'won';
+  const isInactive = isHandRunning ? !hasLiveHand(seat) : seat.state !== 'active';
+  const name = isMe ? t('seat.you') : seat.name;
+  const description = [
+    name,
+    t('chips', {count: seat.stack, amount: formatChips(seat.stack)}),
+    status && t(`seat.statuses.${status}`),
+    seat.bet > 0 && t('seat.bet', {amount: formatChips(seat.bet)}),
+  ];
+  return (
+    <>
+      <Slot rect={layout.avatar} style={styles.avatar}>
+        <View style={isInactive && styles.inactive}>
+          <Avatar name={seat.name} photoUrl={seat.photoUrl} size={layout.avatar.width} />
+        </View>
+      </Slot>
+      {turn && (
+        <Slot rect={layout.avatar}>
+          <CountdownRing
+            deadline={turn.deadline}
+            durationMs={turn.durationMs}
+            size={layout.avatar.width + 2 * RING_MARGIN}
+          />
+        </Slot>
+      )}
+      <Slot
+        accessible
+        role="group"
+        aria-label={description.filter(Boolean).join(', ')}
+        rect={layout.plate}
+        style={[styles.plate, isHighlighted && styles.highlightedPlate]}>
+        <FeltText size={9.5 * scale} weight="medium" color="soft" style={styles.name}>
+          {name}
+        </FeltText>
+        <FeltText size={11.5 * scale} weight="bold" color={isInactive ? 'soft' : 'ink'}>
+          {formatChipsWithin(seat.stack, 7)}
+        </FeltText>
+      </Slot>
+      {status && (
+        <SeatTag
+          status={status}
+          deadline={turn?.deadline ?? seat.deadline}
+          wonAmount={wonAmount}
+          rect={layout.tag}
+          scale={scale}
+        />
+      )}
+      {seat.bet > 0 && (
+        <Slot aria-hidden rect={layout.bet} style={{alignItems: getBetAlignment(layout)}}>
+          <ChipAmount amount={seat.bet} scale={scale} />
+        </Slot>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  avatar: {
+    borderRadius: 999,
+    backgroundColor: PALETTES.dark.ground,
+    boxShadow: `0 0 0 2px ${PALETTES.dark.ground}`,
+  },
+  inactive: {opacity: 0.4},
+  plate: {
+    paddingHorizontal: 3,
+    borderRadius: 11,
+    borderWidth: 1,
+    borderColor: PALETTES.dark.line,
+    backgroundColor: PALETTES.dark.ground,
+  },
+  highlightedPlate: {borderColor: PALETTES.dark.accent},
+  name: {marginBottom: -2},
+});

@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useCountdown} from '../../../hooks/useCountdown';
+import {PALETTES, type ColorToken} from '../../../theme/palettes';
+import {formatChipsWithin} from '../../../utils/chips';
+import {formatCountdown} from '../../../utils/dates';
+import type {Rect} from '../layout/rect';
+import {FeltText} from './FeltText';
+import type {SeatStatus} from './seatStatus';
+import {Slot} from './Slot';
+
+const URGENT_SECONDS = 5;
+
+/** The other statuses are grey. */
+const BRIGHT_COLORS: Partial<Record<SeatStatus, ColorToken>> = {
+  turn: 'accent',
+  won: 'accent',
+  bet: 'gold',
+  raise: 'gold',
+  call: 'success',
+  check: 'link',
+  all_in: 'danger',
+};
+
+interface SeatTagProps {
+  status: SeatStatus;
+  /** The end of the turn or of the rebuy window. */
+  deadline: number | null;
+  wonAmount: number;
+  rect: Rect;
+  scale: number;
+}
+
+export function SeatTag({status, deadline, wonAmount, rect, scale}: SeatTagProps) {
+  const {t} = useTranslation('table');
+  const isTimer = status === 'turn' || status === 'rebuy';
+  const seconds = useCountdown(isTimer ? deadline : null);
+  const color = status === 'turn' && seconds <= URGENT_SECONDS ? 'danger' : BRIGHT_COLORS[status];
+  return (
+    <Slot rect={rect} aria-hidden={!isTimer}>
+      <View
+        className="h-full max-w-full justify-center rounded-full"
+        style={{paddingHorizontal: 5 * scale, backgroundColor: PALETTES.dark[color ?? 'line']}}>
+        <FeltText
+          role={isTimer ? 'timer' : undefined}
+          size={9.5 * scale}
+          color={color ? 'on-accent' : 'ink'}>
+          {t(`seat.tags.${status}`, {
+            time: formatCountdown(seconds * 1000),
+            amount: formatChipsWithin(wonAmount, 6),
+          })}
+        </FeltText>
+      </View>
+    </Slot>
+  );
+}

@@ -1,0 +1,73 @@
+import {hasLiveHand, type Card, type TableView} from '@feltside/poker';
+import {Fragment} from 'react';
+import type {FeltLayout} from '../layout/feltLayout';
+import type {OpenPanel} from '../panels/usePanel';
+import {CardBacks} from './CardBacks';
+import {CardFan} from './CardFan';
+import {EmptySeat} from './EmptySeat';
+import {PlayerSeat} from './PlayerSeat';
+import {getPresentedPot} from './presentedPot';
+
+interface SeatsProps {
+  view: TableView;
+  layout: FeltLayout;
+  litCards: Card[] | null;
+  isAnimated: boolean;
+  openPanel: OpenPanel;
+}
+
+/** Every seat, with the cards of everyone but the user. */
+export function Seats({view, layout, litCards, isAnimated, openPanel}: SeatsProps) {
+  const {hand, me} = view;
+  const winners = getPresentedPot(view)?.winners;
+  const isJoinable = view.settings.mode === 'cash' && view.status === 'open';
+
+  return layout.seats.map((seatLayout, seatIndex) => {
+    const seat = view.seats[seatIndex];
+    if (!seat) {
+      return (
+        isJoinable && (
+          <EmptySeat
+            key={seatIndex}
+            seatIndex={seatIndex}
+            layout={seatLayout}
+            scale={layout.scale}
+            action={me ? 'invite' : 'sit'}
+            openPanel={openPanel}
+          />
+        )
+      );
+    }
+    const isMe = seatIndex === me?.seatIndex;
+    return (
+      <Fragment key={seatIndex}>
+        {!isMe && hasLiveHand(seat) && !seat.shownCards && (
+          <CardBacks
+            key={hand?.number}
+            layout={seatLayout}
+            seatIndex={seatIndex}
+            dealer={layout.board}
+            isAnimated={isAnimated}
+          />
+        )}
+        <PlayerSeat
+          seat={seat}
+          layout={seatLayout}
+          scale={layout.scale}
+          isMe={isMe}
+          turn={hand?.turn?.seatIndex === seatIndex ? hand.turn : null}
+          wonAmount={winners?.find(winner => winner.userId === seat.userId)?.amount ?? 0}
+          isHandRunning={hand !== null}
+        />
+        {!isMe && seat.shownCards && (
+          <CardFan
+            cards={seat.shownCards}
+            rect={seatLayout.shownCards}
+            litCards={litCards}
+            isAnimated={isAnimated}
+          />
+        )}
+      </Fragment>
+    );
+  });
+}

@@ -1,0 +1,7 @@
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useColumnSize} from '../../../hooks/useScreenLayout';
+import {computeControlsLayout, type ControlsLayout} from '../layout/controlsLayout';
+
+export function useControlsLayout(): ControlsLayout {
+  return computeControlsLayout(useColumnSize().height, useSafeAreaInsets());
+}

@@ -1,0 +1,7 @@
+import type {LiveTable} from '../../../store/tables';
+
+export interface PanelProps {
+  table: LiveTable;
+  visible: boolean;
+  onClose: () => void;
+}
