@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsTabScreen} from '../hooks/useScreenLayout';
 import {BackButton} from './BackButton';
+import {BubbleRowSpacer} from './bubbles/BubbleRowSpacer';
 import {Glow} from './Glow';
 import {NotificationBell} from './NotificationBell';
 import {Text} from './Text';
@@ -47,6 +48,7 @@ export function ScreenHeader({title, subtitle, actions, headerContent, onBack}: 
           {isTabScreen && <NotificationBell />}
         </View>
       </View>
+      <BubbleRowSpacer />
       {headerContent}
     </View>
   );

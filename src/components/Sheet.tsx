@@ -9,7 +9,10 @@ import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useConfirmDiscard} from '../hooks/useConfirm';
 import {useHardwareBack} from '../hooks/useHardwareBack';
+import {useSeatedTableIds} from '../hooks/useLiveTables';
+import {registerOpenSheet} from '../store/sheets';
 import {SCREEN_MARGIN} from '../theme/layout';
+import {BUBBLE_ROW_HEIGHT} from '../theme/tableLayout';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';
 import {SheetBackdrop, SheetBackground, SheetHandle, SheetHeader} from './SheetParts';
 
@@ -47,6 +50,7 @@ export function Sheet({
 }: SheetProps) {
   const {scheme, colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const isSeated = useSeatedTableIds().length > 0;
   const navigation = useContext(NavigationContext);
   const confirmDiscard = useConfirmDiscard();
   const isShown = useIsFocused() && visible;
@@ -67,6 +71,8 @@ export function Sheet({
   }
 
   useHardwareBack(isShown, requestClose);
+  // The bubbles move to a row above an open sheet, which `topInset` leaves free.
+  useEffect(() => (isShown ? registerOpenSheet() : undefined), [isShown]);
 
   useEffect(() => {
     if (isShown === isPresented.current) {
@@ -121,7 +127,7 @@ export function Sheet({
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
-      topInset={insets.top + TOP_GAP}
+      topInset={insets.top + (isSeated ? BUBBLE_ROW_HEIGHT : TOP_GAP)}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enablePanDownToClose={!isDirty}

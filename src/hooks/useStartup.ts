@@ -3,6 +3,7 @@ import type {Platform} from '../platform/types';
 import {configureApiClient} from '../services/apiClient';
 import {applyLanguage, matchLanguage} from '../services/i18n';
 import {configureSocket} from '../services/socket';
+import {useBubblesStore} from '../store/bubbles';
 import {usePreferencesStore} from '../store/preferences';
 import {endSession, persistToken, restoreSession, useSessionStore} from '../store/session';
 
@@ -21,6 +22,7 @@ function applyPreferredLanguage({deviceLocale}: Platform): Promise<void> {
 }
 
 async function restoreState(platform: Platform): Promise<void> {
+  await useBubblesStore.persist.rehydrate();
   await usePreferencesStore.persist.rehydrate();
   // If either fails, the app still starts: signed out, or in English.
   await Promise.allSettled([restoreSession(platform.tokenStore), applyPreferredLanguage(platform)]);

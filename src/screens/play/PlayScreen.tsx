@@ -1,7 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {BuyInTable} from '../../components/BuyInForm';
+import {BuyInSheet} from '../../components/BuyInSheet';
+import {EmptyState} from '../../components/EmptyState';
+import {PlayingCardsGlyph} from '../../components/glyphs';
+import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
+import {useSeatedTableIds} from '../../hooks/useLiveTables';
+import {useOpenTables} from '../../hooks/useOpenTables';
+import {openTable} from '../../services/tableNavigation';
+import {ClubHeading} from './components/ClubHeading';
+import {MySeats} from './components/MySeats';
+import {OpenTableCard} from './components/OpenTableCard';
+import {groupTablesByClub} from './groupTablesByClub';
+
+function NoOpenTables() {
+  const {t} = useTranslation('play');
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={PlayingCardsGlyph}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{
+        label: t('empty.action'),
+        onPress: () => navigation.navigate('Tabs', {screen: 'Discover'}),
+      }}
+    />
+  );
+}
 
 export function PlayScreen() {
-  const {t} = useTranslation('common');
-  return <Screen title={t('tabs.play')} />;
+  const {t} = useTranslation();
+  const tablesQuery = useOpenTables();
+  const seatedTableIds = useSeatedTableIds();
+  const [buyIn, setBuyIn] = useState<{table: BuyInTable; visible: boolean} | null>(null);
+
+  return (
+    <Screen title={t('tabs.play')} scroll={false}>
+      <PagedList
+        query={tablesQuery}
+        header={seatedTableIds.length > 0 && <MySeats tableIds={seatedTableIds} />}
+        items={groupTablesByClub(tablesQuery.data ?? [])}
+        keyExtractor={row => row.id}
+        getItemType={row => row.type}
+        renderItem={row =>
+          row.type === 'club' ? (
+            <ClubHeading club={row} />
+          ) : (
+            <OpenTableCard
+              table={row}
+              isSeated={seatedTableIds.includes(row.id)}
+              onSit={() => setBuyIn({table: row, visible: true})}
+            />
+          )
+        }
+        empty={seatedTableIds.length === 0 && <NoOpenTables />}
+      />
+      {buyIn && (
+        <BuyInSheet
+          {...buyIn}
+          onClose={() => setBuyIn({...buyIn, visible: false})}
+          onSeated={() => openTable(buyIn.table.id)}
+        />
+      )}
+    </Screen>
+  );
 }

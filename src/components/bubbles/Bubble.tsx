@@ -1,0 +1,75 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import {useMySeat} from '../../hooks/useMySeat';
+import {useTapGuard} from '../../hooks/useTapGuard';
+import {openTable} from '../../services/tableNavigation';
+import {BUBBLE_SIZES, type Bounds, type BubbleVariant, type Point} from '../../utils/bubbleLayout';
+import {BubbleFace} from './BubbleFace';
+import {formatSeatLabel} from './formatSeatLabel';
+import {useBubbleDrag} from './useBubbleDrag';
+
+interface BubbleButtonProps {
+  tableId: string;
+  variant: BubbleVariant;
+  isMostUrgent: boolean;
+}
+
+interface BubbleProps extends BubbleButtonProps, Point {
+  slotIndex: number;
+  bounds: Bounds;
+}
+
+function BubbleButton({
+  tableId,
+  variant,
+  isMostUrgent,
+  x,
+  y,
+  onPress,
+}: BubbleButtonProps & Point & {onPress: () => void}) {
+  const {t} = useTranslation('bubbles');
+  const seat = useMySeat(tableId);
+  // The second tap of a double tap would otherwise open whichever table has arrived under it.
+  const isGuarded = useTapGuard(`${tableId} ${x} ${y}`);
+  if (!seat) {
+    return null;
+  }
+  const label = formatSeatLabel(seat);
+  return (
+    <Pressable
+      role="button"
+      testID="bubble"
+      aria-label={isMostUrgent ? t('mostUrgent', {label}) : label}
+      accessibilityHint={t('hint')}
+      disabled={isGuarded}
+      onPress={onPress}
+      className="flex-1 active:opacity-80">
+      <BubbleFace seat={seat} variant={variant} isMostUrgent={isMostUrgent} />
+    </Pressable>
+  );
+}
+
+/** `x` and `y` are the centre where the bubble rests. */
+export const Bubble = memo(function BubbleView({slotIndex, bounds, ...buttonProps}: BubbleProps) {
+  const {tableId, variant, isMostUrgent, x, y} = buttonProps;
+  const {gesture, positionStyle, consumeDrag} = useBubbleDrag(slotIndex, {x, y}, bounds);
+  const {width, height} = BUBBLE_SIZES[variant];
+  const frame = {width, height, left: -width / 2, top: -height / 2, zIndex: isMostUrgent ? 1 : 0};
+
+  function handlePress() {
+    if (!consumeDrag()) {
+      openTable(tableId);
+    }
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View style={[{position: 'absolute'}, frame, positionStyle]}>
+        <BubbleButton {...buttonProps} onPress={handlePress} />
+      </Animated.View>
+    </GestureDetector>
+  );
+});

@@ -1,0 +1,70 @@
+import {useLayoutEffect, useMemo} from 'react';
+import {useSeatedTableIds} from '../../hooks/useLiveTables';
+import {useTableIdInView} from '../../hooks/useTableIdInView';
+import {setBubbleTables, useBubblesStore} from '../../store/bubbles';
+import {findMostUrgentTableId} from '../../store/pendingTurns';
+import {useSheetsStore} from '../../store/sheets';
+import {useTablesStore} from '../../store/tables';
+import {ThemeScope} from '../../theme/ThemeScope';
+import {
+  clampPoint,
+  getBubbleVariant,
+  getCenterBounds,
+  getDefaultCenter,
+  type Surface,
+} from '../../utils/bubbleLayout';
+import {Bubble} from './Bubble';
+import {useSafeArea} from './useSafeArea';
+
+function useOccupiedSlots(tableIdInView: string | null) {
+  const seatedTableIds = useSeatedTableIds();
+  const hasLoadedSeats = useTablesStore(state => state.hasLoadedSeats);
+  const slots = useBubblesStore(state => state.slots);
+
+  // The stored slots are kept until the seats load, so that each table returns to its bubble.
+  useLayoutEffect(() => {
+    if (hasLoadedSeats) {
+      setBubbleTables(seatedTableIds.filter(tableId => tableId !== tableIdInView));
+    }
+  }, [hasLoadedSeats, seatedTableIds, tableIdInView]);
+
+  return hasLoadedSeats
+    ? slots.flatMap((tableId, slotIndex) => (tableId === null ? [] : {tableId, slotIndex}))
+    : [];
+}
+
+function useSurface(tableIdInView: string | null): Surface {
+  const isSheetOpen = useSheetsStore(state => state.openSheetCount > 0);
+  if (isSheetOpen) {
+    return 'sheet';
+  }
+  return tableIdInView === null ? 'screen' : 'table';
+}
+
+/** One bubble for each of the user's seats, except the table in view. */
+export function BubbleOverlay() {
+  const tableIdInView = useTableIdInView();
+  const occupiedSlots = useOccupiedSlots(tableIdInView);
+  const droppedCenters = useBubblesStore(state => state.droppedCenters);
+  const mostUrgentTableId = useTablesStore(state => findMostUrgentTableId(state, tableIdInView));
+  const area = useSafeArea();
+  const arrangement = {area, bubbleCount: occupiedSlots.length, surface: useSurface(tableIdInView)};
+  const variant = getBubbleVariant(arrangement);
+  const bounds = useMemo(() => getCenterBounds(area, variant), [area, variant]);
+
+  return (
+    <ThemeScope scheme="dark" pointerEvents="box-none" className="absolute inset-0">
+      {occupiedSlots.map(({tableId, slotIndex}, index) => (
+        <Bubble
+          key={slotIndex}
+          {...clampPoint(droppedCenters[slotIndex] ?? getDefaultCenter(index, arrangement), bounds)}
+          slotIndex={slotIndex}
+          tableId={tableId}
+          variant={variant}
+          bounds={bounds}
+          isMostUrgent={tableId === mostUrgentTableId}
+        />
+      ))}
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,16 @@
+import {useAutoSwitch} from '../../hooks/useAutoSwitch';
+import {useResumeTable} from '../../hooks/useResumeTable';
+import {BubbleOverlay} from './BubbleOverlay';
+import {TurnAlerts} from './TurnAlerts';
+
+/** Everything that follows the user's seats on every screen. It needs the navigation container. */
+export function MultiTableLayer() {
+  useResumeTable();
+  useAutoSwitch();
+  return (
+    <>
+      <TurnAlerts />
+      <BubbleOverlay />
+    </>
+  );
+}
