@@ -4,6 +4,7 @@ const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
 const MiniCssExtractPlugin = require('mini-css-extract-plugin');
 const webpack = require('webpack');
+const {BaseMapPlugin} = require('./scripts/map/BaseMapPlugin');
 const {InjectManifest} = require('workbox-webpack-plugin');
 
 /** These packages publish JSX or worklets that still need compiling. */
@@ -14,6 +15,8 @@ const UNCOMPILED_PACKAGES = [
   'react-native-reanimated',
   'react-native-toast-message',
 ];
+/** Too many to precache, or to compress with Brotli in reasonable time. */
+const BASE_MAP_FILES = /^base-map\//;
 const COMPRESSIBLE_FILES = /\.(js|css|svg|ttf|json)$/;
 /** Workbox's default of 2 MB would leave out the main script. */
 const MAX_PRECACHED_FILE_BYTES = 20 * 1024 * 1024;
@@ -99,16 +102,22 @@ module.exports = (env = {}, {mode = 'production'} = {}) => {
       new webpack.IgnorePlugin({resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/}),
       new HtmlPlugin({template: 'public/index.html'}),
       new MiniCssExtractPlugin({filename: 'static/[name].[contenthash:8].css'}),
+      new BaseMapPlugin(),
       new CopyPlugin({patterns: [{from: 'public', globOptions: {ignore: ['**/index.html']}}]}),
       mode === 'production' &&
         new InjectManifest({
           swSrc: './src/platform/web/serviceWorker.ts',
           swDest: 'service-worker.js',
-          exclude: [/\.(br|gz|txt)$/],
+          exclude: [/\.(br|gz|txt)$/, BASE_MAP_FILES],
           maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
         }),
       minimize && new CompressionPlugin({test: COMPRESSIBLE_FILES, algorithm: 'gzip'}),
-      minimize && new CompressionPlugin({test: COMPRESSIBLE_FILES, algorithm: 'brotliCompress'}),
+      minimize &&
+        new CompressionPlugin({
+          test: COMPRESSIBLE_FILES,
+          exclude: BASE_MAP_FILES,
+          algorithm: 'brotliCompress',
+        }),
     ],
   };
 };

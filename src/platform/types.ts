@@ -1,14 +1,11 @@
+import type {Coordinates} from '@feltside/contract';
 import type {ComponentType} from 'react';
+import type {MapComponent} from './map';
 
 export interface TokenStore {
   load(): Promise<string | null>;
   save(token: string): Promise<void>;
   clear(): Promise<void>;
-}
-
-export interface Coordinates {
-  latitude: number;
-  longitude: number;
 }
 
 /** `denied` may be requested again; `blocked` can be changed only in the system settings. */
@@ -93,6 +90,7 @@ export interface Platform {
   deviceLocale: string;
   tokenStore: TokenStore;
   location: LocationService;
+  loadMap: () => Promise<MapComponent>;
   sounds: SoundPlayer;
   haptics: Haptics;
   photoPicker: PhotoPicker;

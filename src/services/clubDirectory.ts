@@ -1,5 +1,9 @@
-import {clubDirectoryRoutes, type ClubFilters, type MapBounds} from '@feltside/contract';
-import type {Coordinates} from '../platform/types';
+import {
+  clubDirectoryRoutes,
+  type ClubFilters,
+  type Coordinates,
+  type MapBounds,
+} from '@feltside/contract';
 import {callRoute} from './apiClient';
 
 export function fetchClub(clubId: string) {

@@ -7,6 +7,7 @@ import {defineRoute} from './route';
 export const MAX_CLUB_SEARCH_LENGTH = 100;
 
 const pointSchema = z.object({latitude: z.number(), longitude: z.number()});
+export type Coordinates = z.infer<typeof pointSchema>;
 
 const clubListingSchema = clubReferenceSchema.extend({
   address: z.string().nullable(),

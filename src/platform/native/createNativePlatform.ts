@@ -4,6 +4,7 @@ import {createSoundPlayer} from '../createSoundPlayer';
 import type {Platform} from '../types';
 import {haptics} from './haptics';
 import {locationService} from './location';
+import {GoogleMap} from './map/GoogleMap';
 import {photoPicker} from './photoPicker';
 import {shareService} from './share';
 import {tokenStore} from './tokenStore';
@@ -21,6 +22,7 @@ export function createNativePlatform({serverUrl, linkDomain}: BuildSettings): Pl
     deviceLocale: new Intl.DateTimeFormat().resolvedOptions().locale,
     tokenStore,
     location: locationService,
+    loadMap: async () => GoogleMap,
     sounds: createSoundPlayer(),
     haptics,
     photoPicker,

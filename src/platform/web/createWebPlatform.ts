@@ -13,6 +13,7 @@ export function createWebPlatform(): Platform {
     deviceLocale: navigator.language,
     tokenStore,
     location: locationService,
+    loadMap: async () => (await import('./map/LeafletMap')).LeafletMap,
     sounds,
     haptics,
     photoPicker,

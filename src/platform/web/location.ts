@@ -1,4 +1,5 @@
-import type {Coordinates, LocationService, PermissionStatus} from '../types';
+import type {Coordinates} from '@feltside/contract';
+import type {LocationService, PermissionStatus} from '../types';
 
 const POSITION_OPTIONS = {timeout: 10_000, maximumAge: 60_000};
 

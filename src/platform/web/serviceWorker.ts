@@ -1,7 +1,7 @@
 import {clientsClaim, type WorkboxPlugin} from 'workbox-core';
 import {precacheAndRoute, PrecacheFallbackPlugin, type PrecacheEntry} from 'workbox-precaching';
 import {NavigationRoute, registerRoute} from 'workbox-routing';
-import {NetworkOnly} from 'workbox-strategies';
+import {NetworkOnly, StaleWhileRevalidate} from 'workbox-strategies';
 
 declare const self: {__WB_MANIFEST: PrecacheEntry[]};
 
@@ -31,6 +31,9 @@ registerRoute(
   /\/static\//,
   async ({request}) => (await caches.match(request, {ignoreVary: true})) ?? fetch(request),
 );
+
+// The parts of the base map that have been shown stay available offline.
+registerRoute(/\/base-map\//, new StaleWhileRevalidate({cacheName: 'base-map'}));
 
 // There is no skipWaiting: activation deletes the previous release's files, which an open page
 // may still load.

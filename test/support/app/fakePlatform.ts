@@ -12,6 +12,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}): Platform 
       requestPermission: jest.fn(async () => 'denied'),
       getPosition: jest.fn().mockRejectedValue(new Error('Location permission is denied')),
     },
+    loadMap: async () => () => null,
     sounds: {play: jest.fn()},
     haptics: {trigger: jest.fn()},
     photoPicker: {pickPhoto: jest.fn(async () => ({status: 'cancelled'}))},
