@@ -2,6 +2,7 @@ import './global.css';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {AppFrame} from './src/components/AppFrame';
 import {MultiTableLayer} from './src/components/bubbles/MultiTableLayer';
+import {NotificationAlerts} from './src/components/NotificationAlerts';
 import {OverlayHost} from './src/components/OverlayHost';
 import {useServerSync} from './src/hooks/useServerSync';
 import {useStartup} from './src/hooks/useStartup';
@@ -18,6 +19,7 @@ function AppContent() {
       <OverlayHost>
         <RootNavigator />
       </OverlayHost>
+      <NotificationAlerts />
       {/* The top layer: what follows is drawn above every screen, sheet, dialog and toast. */}
       <MultiTableLayer />
     </NavigationRoot>

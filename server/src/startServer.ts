@@ -4,6 +4,7 @@ import type {Context} from './context';
 import {openDatabase} from './database/connection';
 import {createSweepTasks, registerRoutes} from './features';
 import {createApp} from './http/createApp';
+import {registerInvitePage} from './invites/invitePage';
 import type {Mailer} from './mail/mailer';
 import type {PaymentGateway} from './payments/paymentGateway';
 import {attachRedisAdapter} from './realtime/redisAdapter';
@@ -13,6 +14,7 @@ import {startSweeper, type Sweeper} from './sweeper';
 import {createTableRuntime, drainTableQueues, type ShuffleDeck} from './tables/runtime';
 import {registerTableSockets} from './tables/socketHandlers';
 import {settleTournamentHand} from './tournaments/settleTournamentHand';
+import {registerAppAssociation} from './web/appAssociation';
 import {registerWebApp} from './web/webApp';
 
 /** What an entry point hands in. */
@@ -60,6 +62,8 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   registerSocketAuthentication(context);
   registerTableSockets(context);
   await registerWebApp(app, parts.webDirectory);
+  registerAppAssociation(app, settings);
+  registerInvitePage(app, context, parts.webDirectory);
   registerRoutes(app, context);
   parts.registerExtraRoutes?.(app, context);
 

@@ -3,13 +3,12 @@ import Lock1 from 'iconsax-react-nativejs/dist/esm/Lock1';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLanguage} from '../hooks/useLanguage';
+import {formatRating} from '../utils/ratings';
 import {ClubLogo} from './ClubLogo';
 import {Icon} from './Icon';
 import {OpeningStatusText} from './OpeningStatusText';
 import {StarGlyph} from './StarGlyph';
 import {Text} from './Text';
-
-const ONE_DECIMAL = {minimumFractionDigits: 1, maximumFractionDigits: 1};
 
 function ClubRating({club}: {club: ClubListing}) {
   const {t} = useTranslation('clubs');
@@ -21,7 +20,7 @@ function ClubRating({club}: {club: ClubListing}) {
       </Text>
     );
   }
-  const average = club.ratingAverage.toLocaleString(language, ONE_DECIMAL);
+  const average = formatRating(club.ratingAverage, language);
   return (
     <View
       accessible

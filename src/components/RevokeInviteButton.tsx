@@ -27,6 +27,7 @@ export function RevokeInviteButton({code, variant}: {code: string; variant: 'tex
       label={t('revoke.action')}
       variant={variant}
       size="small"
+      requiresConnection
       loading={revocation.isPending}
       onPress={() => revokeLink().catch(showErrorToast)}
     />

@@ -7,7 +7,10 @@ import {
   revokeInviteLink,
 } from '../services/invites';
 import {invalidateResources} from '../services/queryClient';
+import {useUser} from './useAccount';
 import {usePagedQuery} from './usePagedQuery';
+
+const FREE_SEAT_POLL_MS = 10_000;
 
 /** A cached copy could share a revoked link, or open a table that has since closed. */
 const UNCACHED = {gcTime: 0, meta: {persist: false}};
@@ -22,10 +25,14 @@ export function useInviteLink(target: InviteTarget) {
 }
 
 export function useInvitation(code: string) {
+  const userId = useUser()?.id;
   return useQuery({
     ...UNCACHED,
-    queryKey: ['invites', 'invitation', code],
+    queryKey: ['invites', 'invitation', code, userId],
     queryFn: () => fetchInvitation(code),
+    // No event tells a user who is not at a table that a seat has become free.
+    refetchInterval: ({state}) =>
+      state.data?.destination?.availability === 'table_full' && FREE_SEAT_POLL_MS,
   });
 }
 

@@ -1,14 +1,13 @@
 import {DefaultTheme, NavigationContainer, type Theme} from '@react-navigation/native';
 import {useMemo, type PropsWithChildren} from 'react';
-import {usePlatform} from '../platform/PlatformContext';
 import {navigationRef} from '../services/navigationRef';
 import {useTheme} from '../theme/ThemeScope';
-import {LINK_CONFIG} from './linking';
+import {openPendingLink} from './incomingLinks';
+import {useLinking} from './useLinking';
 
 export function NavigationRoot({children}: PropsWithChildren) {
-  const {linkPrefixes} = usePlatform();
   const {scheme, colors} = useTheme();
-  const linking = useMemo(() => ({prefixes: linkPrefixes, config: LINK_CONFIG}), [linkPrefixes]);
+  const linking = useLinking();
   const theme = useMemo<Theme>(
     () => ({
       ...DefaultTheme,
@@ -17,12 +16,17 @@ export function NavigationRoot({children}: PropsWithChildren) {
     }),
     [scheme, colors],
   );
+  if (!linking) {
+    return null;
+  }
   return (
     // Platform.setPageTitle owns the document's title.
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
       theme={theme}
+      onReady={openPendingLink}
+      onStateChange={openPendingLink}
       documentTitle={{enabled: false}}>
       {children}
     </NavigationContainer>

@@ -22,6 +22,9 @@ const SessionHandsScreen = lazyScreen(
 );
 
 // Invites and notifications
+const InviteLinksScreen = lazyScreen(
+  async () => (await import('../screens/invites/InviteLinksScreen')).InviteLinksScreen,
+);
 const NotificationsScreen = lazyScreen(
   async () => (await import('../screens/notifications/NotificationsScreen')).NotificationsScreen,
 );
@@ -75,6 +78,7 @@ export function RootNavigator() {
 
           {/* Invites and notifications */}
           <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen name="InviteLinks" component={InviteLinksScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="Requests" component={RequestsScreen} />
 

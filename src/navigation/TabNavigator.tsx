@@ -1,7 +1,9 @@
 import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {PlayScreen} from '../screens/play/PlayScreen';
+import {selectLatestPath, useLinkStore} from '../store/links';
 import type {TabParams} from '../types/navigation';
 import {lazyScreen} from './lazyScreen';
+import {findLinkedScreen} from './linkParsing';
 import {renderScreenBoundary} from './ScreenBoundary';
 import {TabBar} from './TabBar';
 
@@ -24,9 +26,17 @@ function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
 }
 
+/** Back from a linked table leads to Play, and a guest reaches it without downloading the map. */
+function getInitialTabName(): keyof TabParams {
+  const path = selectLatestPath(useLinkStore.getState());
+  const screenName = path && findLinkedScreen(path)?.name;
+  return screenName === 'Invite' || screenName === 'Table' ? 'Play' : 'Discover';
+}
+
 export function TabNavigator() {
   return (
     <Tab.Navigator
+      initialRouteName={getInitialTabName()}
       tabBar={renderTabBar}
       screenLayout={renderScreenBoundary}
       screenOptions={{headerShown: false}}>

@@ -27,6 +27,7 @@ export const LINK_CONFIG: LinkingOptions<RootStackParams>['config'] = {
 
     // Invites and notifications
     Invite: APP_PATHS.invite,
+    InviteLinks: '/clubs/:clubId/invites',
     Notifications: '/notifications',
     Requests: APP_PATHS.requests,
 

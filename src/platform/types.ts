@@ -76,6 +76,13 @@ export interface PushService {
   showLocal(notice: LocalNotice): () => void;
 }
 
+/** The phone app, as seen from that phone's browser. It may not be installed. */
+export interface PhoneApp {
+  system: 'ios' | 'android';
+  /** Opens an app path, such as `/i/<code>`, through the app's URL scheme. */
+  openPath(path: string): void;
+}
+
 export interface SignInAccessoryProps {
   /** The address that a code was sent to, or null on the e-mail step. */
   pendingEmail: string | null;
@@ -100,6 +107,8 @@ export interface Platform {
   openSettings?: () => Promise<void>;
   /** Sets the browser tab's title; null restores the default. Absent on phones. */
   setPageTitle?: (title: string | null) => void;
+  /** Present only in a phone's browser. */
+  phoneApp?: PhoneApp;
   push?: PushService;
   /** Rendered below the sign-in form. */
   SignInAccessory?: ComponentType<SignInAccessoryProps>;

@@ -1,3 +1,4 @@
+import {APP_PATHS, buildPath, extractInviteCode} from '@feltside/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
@@ -9,6 +10,7 @@ interface LinkState {
   openedPath: string | null;
 }
 
+const INVITE_PATH_PREFIX = buildPath(APP_PATHS.invite, {code: ''});
 const NO_LINKS: LinkState = {pendingPath: null, openedPath: null};
 
 export const useLinkStore = create<LinkState>()(
@@ -26,12 +28,15 @@ export function openLink(path: string): void {
 }
 
 /** The path of the link or notice that has opened in this session, or is about to. */
-export function getLatestLinkPath(): string | null {
-  const {pendingPath, openedPath} = useLinkStore.getState();
+export function selectLatestPath({pendingPath, openedPath}: LinkState): string | null {
   return pendingPath ?? openedPath;
+}
+
+export function selectPendingInviteCode({pendingPath}: LinkState): string | null {
+  return pendingPath?.startsWith(INVITE_PATH_PREFIX) ? extractInviteCode(pendingPath) : null;
 }
 
 /** True once a link or a notice has chosen the screen, which then wins over resuming a table. */
 export function wasOpenedByLink(): boolean {
-  return getLatestLinkPath() !== null;
+  return selectLatestPath(useLinkStore.getState()) !== null;
 }

@@ -23,6 +23,7 @@ export type RootStackParams = {
 
   // Invites and notifications
   Invite: {code: string};
+  InviteLinks: {clubId: string};
   Notifications: undefined;
   Requests: {clubId: string};
 

@@ -51,6 +51,7 @@ export const ERROR_STATUSES = {
   open_table_limit: 409,
 
   // Invites
+  invite_unknown: 404,
   invite_revoked: 404,
   invite_club_closed: 404,
   join_request_too_soon: 429,

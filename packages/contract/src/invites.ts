@@ -10,7 +10,7 @@ export const INVITE_TARGET_TYPES = ['table', 'event', 'club'] as const;
 const inviteTargetSchema = z.object({type: z.enum(INVITE_TARGET_TYPES), id: z.uuid()});
 export type InviteTarget = z.infer<typeof inviteTargetSchema>;
 
-/** A code as it appears in a link. A malformed one is reported as not found. */
+/** A code as it appears in a link. A malformed one is reported as unknown. */
 export const inviteCodeSchema = z.string().max(100);
 const inviteParamsSchema = z.object({code: inviteCodeSchema});
 

@@ -1,14 +1,23 @@
 import * as z from 'zod';
 import {clubParamsSchema, membershipSchema} from './clubs';
-import {chipAmountSchema} from './fields/chips';
+import {chipAmountSchema, integerInputSchema} from './fields/chips';
 import {inviteCodeSchema} from './invites';
 import {defineRoute} from './route';
 import {decisionSchema} from './wallets';
 
+const openingChipsSchema = z.literal(0).or(chipAmountSchema);
+
+/** An empty field means no chips. */
+export const openingChipsInputSchema = z
+  .string()
+  .transform(text => text.trim() || '0')
+  .pipe(integerInputSchema)
+  .pipe(openingChipsSchema);
+
 const joinDecisionSchema = z.object({
   decision: decisionSchema,
   /** Credited on approval. */
-  openingChips: chipAmountSchema.optional(),
+  openingChips: openingChipsSchema.optional(),
 });
 export type JoinDecision = z.infer<typeof joinDecisionSchema>;
 

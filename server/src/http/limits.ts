@@ -7,6 +7,6 @@ export const MAX_BODY_BYTES = 64 * 1024;
 export const RATE_LIMITS = {
   signIn: {max: 300, timeWindow: 10 * MINUTE_MS},
   reviewReport: {max: 30, timeWindow: 10 * MINUTE_MS},
-  inviteLookup: {max: 300, timeWindow: MINUTE_MS},
+  inviteLookup: {max: 600, timeWindow: MINUTE_MS},
   imageUpload: {max: 200, timeWindow: 10 * MINUTE_MS},
 } satisfies Record<string, RateLimitOptions>;

@@ -1,7 +1,7 @@
 import type {EventStatus, Invitation, InviteDestination} from '@feltside/contract';
 import {listSeats, type PublicTable} from '@feltside/poker';
 import {eq} from 'drizzle-orm';
-import {toClubReference, type ClubRow} from '../clubs/clubs';
+import {toClubReference} from '../clubs/clubs';
 import {findMembership} from '../clubs/memberships';
 import type {Context} from '../context';
 import {requireRow} from '../database/rows';
@@ -9,7 +9,7 @@ import {toEventSummary} from '../events/eventSummary';
 import {events} from '../events/schema';
 import {toTableSummary} from '../tables/tableQueries';
 import {loadTable} from '../tables/tableStore';
-import {requireActiveInvite, type InviteRow} from './requireInvite';
+import {requireActiveInvite, type StoredInvite} from './storedInvites';
 
 /** A table is full only to someone who could otherwise sit down at it. */
 function getTableAvailability(table: PublicTable, userId: string | null) {
@@ -30,8 +30,7 @@ function getEventAvailability(status: EventStatus) {
 
 async function getDestination(
   context: Context,
-  {targetType, targetId}: InviteRow,
-  club: ClubRow,
+  {invite: {targetType, targetId}, club}: StoredInvite,
   userId: string | null,
 ): Promise<InviteDestination> {
   switch (targetType) {
@@ -56,12 +55,13 @@ export async function getInvitation(
   code: string,
   userId: string | null,
 ): Promise<Invitation> {
-  const {invite, club, inviterName} = await requireActiveInvite(context, code);
+  const stored = await requireActiveInvite(context, code);
+  const {invite, club, inviter} = stored;
   const membership = userId === null ? null : await findMembership(context, club.id, userId);
   const isDestinationVisible = !club.isPrivate || membership?.status === 'active';
   return {
     targetType: invite.targetType,
-    inviterName,
+    inviterName: inviter.displayName,
     club: {
       ...toClubReference(club),
       isPrivate: club.isPrivate,
@@ -70,6 +70,6 @@ export async function getInvitation(
       ratingCount: club.ratingCount,
     },
     membershipStatus: membership?.status ?? null,
-    destination: isDestinationVisible ? await getDestination(context, invite, club, userId) : null,
+    destination: isDestinationVisible ? await getDestination(context, stored, userId) : null,
   };
 }

@@ -5,49 +5,33 @@ import {
   type InviteTarget,
   type Page,
 } from '@feltside/contract';
-import {and, desc, eq, isNull, type SQL} from 'drizzle-orm';
-import {users} from '../accounts/schema';
+import {and, eq, isNull} from 'drizzle-orm';
 import {getDate} from '../clock';
-import {clubReferenceColumns, requireClub, toClubReference} from '../clubs/clubs';
+import {requireClub, toClubReference} from '../clubs/clubs';
 import {listManagerIds, requireManager, requireMember} from '../clubs/memberships';
-import {clubs} from '../clubs/schema';
 import type {Context} from '../context';
-import {createPage, filterBeforeCursor, PAGE_QUERY_LIMIT} from '../database/paging';
+import {createPage, filterBeforeCursor} from '../database/paging';
 import {requireRow} from '../database/rows';
 import {events} from '../events/schema';
 import {publishChange} from '../realtime/publishChange';
 import {tables} from '../tables/schema';
 import {generateInviteCode} from './generateInviteCode';
-import {requireInvite} from './requireInvite';
 import {invites} from './schema';
+import {listInvites, requireInvite, type StoredInvite} from './storedInvites';
 
-async function listActiveLinks(context: Context, condition: SQL | undefined) {
-  const rows = await context.database
-    .select({
-      invite: invites,
-      club: {...clubReferenceColumns, isPrivate: clubs.isPrivate},
-      inviterName: users.displayName,
-      tableName: tables.name,
-      eventName: events.name,
-    })
-    .from(invites)
-    .innerJoin(clubs, eq(clubs.id, invites.clubId))
-    .innerJoin(users, eq(users.id, invites.createdBy))
-    .leftJoin(tables, eq(tables.id, invites.targetId))
-    .leftJoin(events, eq(events.id, invites.targetId))
-    .where(and(isNull(invites.revokedAt), condition))
-    .orderBy(desc(invites.id))
-    .limit(PAGE_QUERY_LIMIT);
-  return rows.map(({invite, club, inviterName, tableName, eventName}) => ({
-    id: invite.id,
+function toInviteLink(
+  {settings}: Context,
+  {invite, club, inviter, targetName}: StoredInvite,
+): InviteLink {
+  return {
     code: invite.code,
-    url: context.settings.PUBLIC_URL + buildPath(APP_PATHS.invite, {code: invite.code}),
+    url: settings.PUBLIC_URL + buildPath(APP_PATHS.invite, {code: invite.code}),
     targetType: invite.targetType,
-    targetName: tableName ?? eventName ?? club.name,
+    targetName,
     club: {...toClubReference(club), isPrivate: club.isPrivate},
-    inviterName,
+    inviterName: inviter.displayName,
     createdAt: invite.createdAt.toISOString(),
-  }));
+  };
 }
 
 async function getTargetClubId(context: Context, target: InviteTarget): Promise<string> {
@@ -83,15 +67,16 @@ export async function findOrCreateInviteLink(
       createdAt: getDate(context.clock),
     })
     .onConflictDoNothing();
-  const links = await listActiveLinks(
+  const rows = await listInvites(
     context,
     and(
+      isNull(invites.revokedAt),
       eq(invites.createdBy, userId),
       eq(invites.targetType, target.type),
       eq(invites.targetId, target.id),
     ),
   );
-  return requireRow(links, 'The invite');
+  return toInviteLink(context, requireRow(rows, 'The invite'));
 }
 
 export async function listClubInviteLinks(
@@ -99,11 +84,16 @@ export async function listClubInviteLinks(
   {clubId, managerId, cursor}: {clubId: string; managerId: string; cursor?: string},
 ): Promise<Page<InviteLink>> {
   await requireManager(context, clubId, managerId);
-  const links = await listActiveLinks(
+  const rows = await listInvites(
     context,
-    and(eq(invites.clubId, clubId), filterBeforeCursor(invites.id, cursor)),
+    and(
+      isNull(invites.revokedAt),
+      eq(invites.clubId, clubId),
+      filterBeforeCursor(invites.id, cursor),
+    ),
   );
-  return createPage(links, link => link.id);
+  const page = createPage(rows, row => row.invite.id);
+  return {...page, items: page.items.map(row => toInviteLink(context, row))};
 }
 
 export async function revokeInviteLink(

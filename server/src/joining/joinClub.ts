@@ -5,7 +5,7 @@ import {requireClub} from '../clubs/clubs';
 import {listManagerIds, saveMembership} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
 import type {Context, TransactionContext} from '../context';
-import {requireActiveInvite} from '../invites/requireInvite';
+import {requireActiveInvite} from '../invites/storedInvites';
 import {notifyUsers} from '../notifications/notify';
 import {publishChange} from '../realtime/publishChange';
 import {RequestError} from '../requestError';
@@ -29,7 +29,7 @@ async function lockMembership({database}: TransactionContext, clubId: string, us
 async function getInviteId(context: Context, clubId: string, code: string): Promise<number> {
   const {invite} = await requireActiveInvite(context, code);
   if (invite.clubId !== clubId) {
-    throw new RequestError('not_found', `inviteCode does not belong to club ${clubId}`);
+    throw new RequestError('invite_unknown', `inviteCode does not belong to club ${clubId}`);
   }
   return invite.id;
 }

@@ -1,6 +1,7 @@
 import type {Platform} from '../types';
 import {haptics} from './haptics';
 import {locationService} from './location';
+import {createPhoneApp} from './phoneApp';
 import {photoPicker} from './photoPicker';
 import {shareService} from './share';
 import {sounds} from './sounds';
@@ -18,6 +19,7 @@ export function createWebPlatform(): Platform {
     haptics,
     photoPicker,
     share: shareService,
+    phoneApp: createPhoneApp(),
     clipboard: {copyText: async text => navigator.clipboard.writeText(text)},
     setPageTitle(title) {
       document.title = title ?? 'Feltside';

@@ -1,7 +1,55 @@
-import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/Screen';
+import type {Invitation} from '@feltside/contract';
+import {QueryState} from '../../components/QueryState';
+import {useInvitation} from '../../hooks/useInvites';
+import {getInviteFailure} from '../../services/invites';
+import type {ScreenProps} from '../../types/navigation';
+import {DestinationRedirect} from './components/DestinationRedirect';
+import {FailedInvite} from './components/FailedInvite';
+import {InviteLayout, InviteSkeleton} from './components/InviteLayout';
+import {JoinPrompt} from './components/JoinPrompt';
+import {PendingJoinRequest, RejectedJoinRequest} from './components/JoinRequestStatus';
+import {UnavailableDestination} from './components/UnavailableDestination';
 
-export function InviteScreen() {
-  const {t} = useTranslation('invites');
-  return <Screen title={t('title')} />;
+function InvitationStep({code, invitation}: {code: string; invitation: Invitation}) {
+  const {club, destination, membershipStatus} = invitation;
+  const isMember = membershipStatus === 'active';
+  if (destination && destination.availability !== 'open') {
+    return (
+      <UnavailableDestination
+        reason={destination.availability}
+        destination={destination}
+        club={club}
+        isMember={isMember}
+      />
+    );
+  }
+  if (destination && isMember) {
+    return <DestinationRedirect destination={destination} clubId={club.id} />;
+  }
+  if (membershipStatus === 'requested') {
+    return <PendingJoinRequest invitation={invitation} />;
+  }
+  if (membershipStatus === 'rejected') {
+    return <RejectedJoinRequest code={code} club={club} />;
+  }
+  return <JoinPrompt code={code} invitation={invitation} />;
+}
+
+export function InviteScreen({route}: ScreenProps<'Invite'>) {
+  const {code} = route.params;
+  const query = useInvitation(code);
+  const failure = getInviteFailure(query.error);
+  if (failure) {
+    return <FailedInvite failure={failure} />;
+  }
+  if (query.data) {
+    return <InvitationStep code={code} invitation={query.data} />;
+  }
+  return (
+    <InviteLayout>
+      <QueryState query={query} skeleton={<InviteSkeleton />}>
+        {() => null}
+      </QueryState>
+    </InviteLayout>
+  );
 }
