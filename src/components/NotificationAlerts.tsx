@@ -6,6 +6,7 @@ import {usePlatform} from '../platform/PlatformContext';
 import {subscribeToNotifications} from '../services/notificationFeed';
 import {invalidateResources} from '../services/queryClient';
 import {openLink} from '../store/links';
+import {registerPush} from '../store/pushPermission';
 import {useSessionStore} from '../store/session';
 import {formatNotification} from '../utils/notifications';
 import {showToast} from './Toast';
@@ -38,7 +39,9 @@ export function NotificationAlerts() {
       });
     }
 
-    void push?.register();
+    if (push) {
+      void registerPush(push);
+    }
     return subscribeToNotifications(announceNotification);
   }, [playerId, push, markRead]);
 

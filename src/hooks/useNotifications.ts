@@ -1,5 +1,4 @@
-import {skipToken, useMutation, useQuery} from '@tanstack/react-query';
-import {usePlatform} from '../platform/PlatformContext';
+import {useMutation, useQuery} from '@tanstack/react-query';
 import {
   fetchNotifications,
   fetchUnreadSummary,
@@ -22,16 +21,4 @@ export function useMarkNotificationsRead() {
     mutationFn: markNotificationsRead,
     onSuccess: () => invalidateResources('notifications'),
   });
-}
-
-/** Checks again on each return to the app, such as from the system settings. */
-export function useIsPushDenied(): boolean {
-  const {push} = usePlatform();
-  const {data: isGranted} = useQuery({
-    queryKey: ['pushPermission'],
-    queryFn: push ? () => push.register() : skipToken,
-    networkMode: 'always',
-    meta: {persist: false},
-  });
-  return isGranted === false;
 }

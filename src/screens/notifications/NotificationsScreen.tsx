@@ -1,32 +1,20 @@
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
+import {PushDeniedBanner} from '../../components/PushDeniedBanner';
 import {Screen} from '../../components/Screen';
-import {useIsPushDenied, useNotifications} from '../../hooks/useNotifications';
-import {usePlatform} from '../../platform/PlatformContext';
+import {useNotifications} from '../../hooks/useNotifications';
+import {usePushPermissionStore} from '../../store/pushPermission';
 import type {ScreenProps} from '../../types/navigation';
 import {NotificationCard} from './components/NotificationCard';
 import {useMarkListRead} from './hooks/useMarkListRead';
-
-function PushDeniedBanner() {
-  const {t} = useTranslation(['notifications', 'common']);
-  const {openSettings} = usePlatform();
-  return (
-    <Banner
-      tone="warning"
-      message={t(openSettings ? 'denied.phone' : 'denied.browser')}
-      action={openSettings && {label: t('common:actions.openSettings'), onPress: openSettings}}
-    />
-  );
-}
 
 export function NotificationsScreen({navigation}: ScreenProps<'Notifications'>) {
   const {t} = useTranslation('notifications');
   const query = useNotifications();
   const newIds = useMarkListRead(query.data);
-  const isPushDenied = useIsPushDenied();
+  const isPushDenied = usePushPermissionStore(state => state.isDenied);
 
   return (
     <Screen title={t('title')} scroll={false}>
@@ -38,7 +26,7 @@ export function NotificationsScreen({navigation}: ScreenProps<'Notifications'>) 
         renderItem={notification => (
           <NotificationCard notification={notification} isNew={newIds.has(notification.id)} />
         )}
-        header={isPushDenied && <PushDeniedBanner />}
+        header={isPushDenied && <PushDeniedBanner message={t('pushDenied')} />}
         empty={
           <EmptyState
             icon={Notification}

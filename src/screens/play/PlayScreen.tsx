@@ -4,7 +4,9 @@ import {useTranslation} from 'react-i18next';
 import type {BuyInTable} from '../../components/BuyInForm';
 import {BuyInSheet} from '../../components/BuyInSheet';
 import {EmptyState} from '../../components/EmptyState';
+import {EnterInviteButton} from '../../components/EnterInviteButton';
 import {PlayingCardsGlyph} from '../../components/glyphs';
+import {OpenInAppBar} from '../../components/OpenInAppBar';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {useSeatedTableIds} from '../../hooks/useLiveTables';
@@ -41,7 +43,13 @@ export function PlayScreen() {
     <Screen title={t('tabs.play')} scroll={false}>
       <PagedList
         query={tablesQuery}
-        header={seatedTableIds.length > 0 && <MySeats tableIds={seatedTableIds} />}
+        header={
+          <>
+            <OpenInAppBar />
+            {seatedTableIds.length > 0 && <MySeats tableIds={seatedTableIds} />}
+            <EnterInviteButton />
+          </>
+        }
         items={groupTablesByClub(tablesQuery.data ?? [])}
         keyExtractor={row => row.id}
         getItemType={row => row.type}

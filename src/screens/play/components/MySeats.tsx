@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {PushDeniedBanner} from '../../../components/PushDeniedBanner';
 import {Section} from '../../../components/Section';
 import {resetBubblePositions, useBubblesStore} from '../../../store/bubbles';
 import {MySeatCard} from './MySeatCard';
-import {PushDeniedBanner} from './PushDeniedBanner';
 
 export function MySeats({tableIds}: {tableIds: string[]}) {
   const {t} = useTranslation('play');
@@ -24,7 +24,7 @@ export function MySeats({tableIds}: {tableIds: string[]}) {
       {tableIds.map(tableId => (
         <MySeatCard key={tableId} tableId={tableId} />
       ))}
-      <PushDeniedBanner />
+      <PushDeniedBanner message={t('seats.pushDenied')} />
     </Section>
   );
 }
