@@ -8,6 +8,8 @@ import type {
 import {applyUpdate, type PlayerAction, type TableView} from '@feltside/poker';
 import {io, type Socket} from 'socket.io-client';
 
+const MAX_RECONNECT_DELAY_MS = 1000;
+
 type ViewListener = (tableId: string, view: TableView) => void;
 
 /** A table client for programs that run in Node: practice players, tests and benchmarks. */
@@ -23,7 +25,13 @@ export class TableClient {
       autoConnect: false,
       forceNew: true,
       reconnectionDelay: 200,
-      reconnectionDelayMax: 1000,
+      reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+    });
+    // Socket.IO does not retry a handshake that the server refused, as it does in a database outage.
+    this.socket.on('connect_error', ({message}) => {
+      if (message === 'internal_error') {
+        setTimeout(() => this.socket.connect(), MAX_RECONNECT_DELAY_MS);
+      }
     });
     this.socket.on('table:seats', ({snapshots}) => {
       this.views.clear();

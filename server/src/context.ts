@@ -1,6 +1,8 @@
 import type {FastifyBaseLogger} from 'fastify';
+import {Pool, type PoolClient} from 'pg';
 import type {Clock} from './clock';
 import type {Database, Transaction} from './database/connection';
+import {runPooledTransaction} from './database/transaction';
 import type {Mailer} from './mail/mailer';
 import type {PaymentGateway} from './payments/paymentGateway';
 import type {SocketServer} from './realtime/socketTypes';
@@ -11,6 +13,8 @@ import type {TableRuntime} from './tables/runtime';
 export interface Context {
   settings: Settings;
   database: Database;
+  /** The driver under `database`, for prepared statements that Drizzle cannot build. */
+  driver: Pool | PoolClient;
   clock: Clock;
   mailer: Mailer;
   paymentGateway: PaymentGateway;
@@ -26,15 +30,23 @@ export interface TransactionContext extends Context {
   database: Transaction;
 }
 
-/** A nested call uses a savepoint. A rollback discards the `afterCommit` callbacks. */
+/**
+ * A nested call uses a savepoint. A rollback discards the `afterCommit` callbacks. `operation` runs
+ * again after a deadlock, so any effect outside the database belongs in `afterCommit`.
+ */
 export async function runTransaction<Result>(
   context: Context,
   operation: (transaction: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
-  const callbacks: (() => void)[] = [];
-  const result = await context.database.transaction(database =>
-    operation({...context, database, afterCommit: callback => callbacks.push(callback)}),
-  );
+  async function runOperation(database: Transaction, driver = context.driver) {
+    const callbacks: (() => void)[] = [];
+    const afterCommit = (callback: () => void) => callbacks.push(callback);
+    return {result: await operation({...context, database, driver, afterCommit}), callbacks};
+  }
+
+  const {result, callbacks} = await (context.driver instanceof Pool
+    ? runPooledTransaction(context.driver, runOperation)
+    : context.database.transaction(runOperation));
   for (const callback of callbacks) {
     context.afterCommit(callback);
   }

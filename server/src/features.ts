@@ -19,6 +19,7 @@ import {registerInviteRoutes} from './invites/routes';
 import {registerJoinRoutes} from './joining/routes';
 import {registerNotificationRoutes} from './notifications/routes';
 import {registerRequestRoutes} from './requests/routes';
+import {createSocketPolls} from './realtime/socketPolls';
 import type {SweepTask} from './sweeper';
 import {createDeadlineSweep} from './tables/deadlineSweep';
 import {createRepairPolls} from './tables/repairPolls';
@@ -51,6 +52,7 @@ export function createSweepTasks(context: Context): SweepTask[] {
     {name: 'tournament starts', run: () => startDueTournaments(context)},
     createDeadlineSweep(context),
     ...createRepairPolls(context),
+    ...createSocketPolls(context),
     {name: 'booking expiry', run: () => expireBookings(context)},
     {name: 'live events', intervalMs: 10 * SECOND_MS, run: () => advanceLiveEvents(context)},
     {name: 'auth sessions', intervalMs: HOUR_MS, run: () => deleteExpiredAuthSessions(context)},

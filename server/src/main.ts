@@ -21,8 +21,9 @@ async function main(): Promise<void> {
     paymentGateway: clubPaymentGateway,
     webDirectory: path.join(DIST_DIRECTORY, 'web'),
   });
-  process.once('SIGTERM', server.stop);
-  process.once('SIGINT', server.stop);
+  // The listeners stay: under npm, Ctrl-C delivers SIGINT twice.
+  await new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  await server.stop();
 }
 
 main().catch((error: Error) => {

@@ -64,6 +64,21 @@ const releaseSettingsSchema = serverSettingsSchema.extend({
 
 export class SettingsError extends Error {}
 
+function describeRootCause(error: unknown): string {
+  if (error instanceof AggregateError) {
+    return describeRootCause(error.errors[0]);
+  }
+  if (error instanceof Error) {
+    return error.cause ? describeRootCause(error.cause) : error.message;
+  }
+  return String(error);
+}
+
+/** For a well-formed setting that fails on first use. The value is omitted: it can hold a password. */
+export function createUnusableSettingError(name: keyof Settings, cause: unknown): SettingsError {
+  return new SettingsError(`${name} is not usable: ${describeRootCause(cause)}`);
+}
+
 type Environment = Record<string, string | undefined>;
 
 function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {

@@ -9,7 +9,7 @@ import type {Mailer} from './mail/mailer';
 import type {PaymentGateway} from './payments/paymentGateway';
 import {attachRedisAdapter} from './realtime/redisAdapter';
 import {createSocketServer, registerSocketAuthentication} from './realtime/socketServer';
-import type {Settings} from './settings';
+import {createUnusableSettingError, type Settings} from './settings';
 import {startSweeper, type Sweeper} from './sweeper';
 import {createTableRuntime, drainTableQueues, type ShuffleDeck} from './tables/runtime';
 import {registerTableSockets} from './tables/socketHandlers';
@@ -38,6 +38,15 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+/** Returns the URL that the server listens on. */
+async function startListening(app: FastifyInstance, {HOST, PORT}: Settings): Promise<string> {
+  await app.ready();
+  return app.listen({host: HOST, port: PORT}).catch((error: NodeJS.ErrnoException) => {
+    const isPortError = error.code === 'EADDRINUSE' || error.code === 'EACCES';
+    throw createUnusableSettingError(isPortError ? 'PORT' : 'HOST', error);
+  });
+}
+
 /** The database must already be migrated. */
 export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const {settings, clock, mailer, paymentGateway} = parts;
@@ -45,17 +54,18 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const {database, pool} = openDatabase(settings, app.log);
   const io = createSocketServer(app.server);
   const disconnectRedis = settings.REDIS_URL
-    ? attachRedisAdapter(io, settings.REDIS_URL, app.log)
+    ? await attachRedisAdapter(io, settings.REDIS_URL, app.log)
     : undefined;
   const context: Context = {
     settings,
     database,
+    driver: pool,
     clock,
     mailer,
     paymentGateway,
     logger: app.log,
     io,
-    tables: createTableRuntime({shuffleDeck: parts.shuffleDeck, settleTournamentHand}),
+    tables: createTableRuntime(pool, {shuffleDeck: parts.shuffleDeck, settleTournamentHand}),
     afterCommit: callback => callback(),
   };
 
@@ -67,7 +77,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   registerRoutes(app, context);
   parts.registerExtraRoutes?.(app, context);
 
-  const url = await app.listen({host: settings.HOST, port: settings.PORT});
+  const url = await startListening(app, settings);
   const sweeper = startSweeper(context, createSweepTasks(context));
 
   async function stop(): Promise<void> {

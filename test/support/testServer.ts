@@ -74,6 +74,9 @@ export async function startTestServer({environment, ...partOverrides}: TestServe
     get context() {
       return running.context;
     },
+    get sweeper() {
+      return running.sweeper;
+    },
     /** Sends a request without a token. */
     call: createApiClient(url),
     createUser,

@@ -1,7 +1,7 @@
 import {configRoutes} from '@feltside/contract';
-import {sql} from 'drizzle-orm';
 import type {FastifyInstance} from 'fastify';
 import type {Context} from '../context';
+import {isDatabaseReachable} from '../database/connection';
 import type {Router} from './router';
 
 export function registerSystemRoutes(app: FastifyInstance, router: Router, context: Context): void {
@@ -10,14 +10,11 @@ export function registerSystemRoutes(app: FastifyInstance, router: Router, conte
 
   app.get('/health', probeOptions, async () => ({status: 'ok'}));
 
-  app.get('/ready', probeOptions, async (_request, reply) => {
-    try {
-      await database.execute(sql`SELECT 1`);
-      return {status: 'ok'};
-    } catch {
-      return reply.code(503).send({status: 'database_unavailable'});
-    }
-  });
+  app.get('/ready', probeOptions, async (_request, reply) =>
+    (await isDatabaseReachable(database))
+      ? {status: 'ok'}
+      : reply.code(503).send({status: 'database_unavailable'}),
+  );
 
   app.get('/api/openapi.json', {schema: {hide: true}}, async () => app.swagger());
 

@@ -4,13 +4,15 @@ import {authenticateToken, requirePlayer} from '../accounts/authSessions';
 import {SECOND_MS} from '../clock';
 import type {Context} from '../context';
 import {RequestError} from '../requestError';
+import {limitMessageRate} from './messageRateLimit';
 import {getAuthSessionRoom, getUserRoom} from './rooms';
 import type {SocketServer, UserSocket} from './socketTypes';
 
 const MAX_MESSAGE_BYTES = 4096;
+const CLOSE_HANDSHAKE_TIMEOUT_MS = 2 * SECOND_MS;
 
 export function createSocketServer(httpServer: HttpServer): SocketServer {
-  return new Server(httpServer, {
+  const io: SocketServer = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
@@ -18,6 +20,14 @@ export function createSocketServer(httpServer: HttpServer): SocketServer {
     pingInterval: 5 * SECOND_MS,
     pingTimeout: 10 * SECOND_MS,
   });
+  // A suspended phone never answers a close frame, and would delay a shutdown by 30 seconds.
+  io.engine.on('connection', (connection: UserSocket['conn']) => {
+    const {socket} = connection.request;
+    connection.once('close', () =>
+      socket.setTimeout(CLOSE_HANDSHAKE_TIMEOUT_MS, () => socket.destroy()),
+    );
+  });
+  return io;
 }
 
 async function authenticateSocket(context: Context, socket: UserSocket): Promise<void> {
@@ -48,6 +58,7 @@ export function registerSocketAuthentication(context: Context): void {
       getUserRoom(socket.data.userId),
       getAuthSessionRoom(socket.data.authSessionId),
     ]);
+    limitMessageRate(socket, context.clock);
     socket.on('connection:check', acknowledge => {
       if (typeof acknowledge === 'function') {
         acknowledge();

@@ -11,7 +11,8 @@ import {RequestError} from '../requestError';
 import {publishCommit} from './delivery';
 import {saveEffects, WalletError} from './effects';
 import {cacheTable, type StoredTable} from './runtime';
-import {loadTable, saveTableState} from './tableStore';
+import {saveTableState} from './saveTableState';
+import {loadTable} from './tableStore';
 
 function applyRules(context: Context, table: StoredTable, commands: TableCommand[]): Transition {
   try {
@@ -28,13 +29,13 @@ function getNextTable(table: StoredTable, {state}: Transition): StoredTable {
   return {info: table.info, version: table.version + 1, state};
 }
 
-/** Costs one statement. Returns false on a version conflict. */
+/** Needs no transaction. Returns false on a version conflict. */
 async function commitState(
   context: Context,
   table: StoredTable,
   transition: Transition,
 ): Promise<boolean> {
-  const isSaved = await saveTableState(context, table, transition.state);
+  const isSaved = await saveTableState(context, table, transition);
   if (isSaved) {
     publishCommit(context, getNextTable(table, transition), transition, []);
   }
@@ -47,7 +48,7 @@ async function commitStateAndEffects(
   table: StoredTable,
   transition: Transition,
 ): Promise<boolean> {
-  if (!(await saveTableState(transaction, table, transition.state))) {
+  if (!(await saveTableState(transaction, table, transition))) {
     return false;
   }
   const nextTable = getNextTable(table, transition);
@@ -88,7 +89,7 @@ async function commitTransition(
   table: StoredTable,
   transition: Transition,
 ): Promise<boolean> {
-  if (transition.effects.length === 0) {
+  if (transition.effects.every(effect => effect.type === 'handFinished')) {
     return commitState(context, table, transition);
   }
   const settlement = transition.effects.find(effect => effect.type === 'tournamentHandSettled');
@@ -122,10 +123,14 @@ export async function runTableCommands(
       return;
     }
   } catch (error) {
+    if (!(error instanceof RequestError)) {
+      context.tables.interruptedTableIds.add(tableId);
+      throw error;
+    }
     // A top-up that the wallet no longer covers must not hold up the next hand.
     if (error instanceof WalletError && table.state.players[error.userId]?.view.pendingTopUp) {
       await runTableCommands(context, tableId, [{type: 'cancelTopUp', userId: error.userId}]);
-    } else if (!(cached && error instanceof RequestError)) {
+    } else if (!cached) {
       throw error;
     }
   }

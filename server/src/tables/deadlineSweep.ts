@@ -1,4 +1,3 @@
-import type {TableCommand} from '@feltside/poker';
 import {isNotNull, lte} from 'drizzle-orm';
 import {getDate, SECOND_MS} from '../clock';
 import type {Context} from '../context';
@@ -29,25 +28,29 @@ async function listActiveTableIds({database}: Context): Promise<string[]> {
   return rows.map(row => row.id);
 }
 
+async function runTick(context: Context, tableId: string): Promise<void> {
+  const {interruptedTableIds} = context.tables;
+  if (interruptedTableIds.has(tableId)) {
+    await runTableCommands(context, tableId, [{type: 'resumeAfterOutage'}, {type: 'tick'}]);
+    interruptedTableIds.delete(tableId);
+  } else {
+    await runTableCommands(context, tableId, [{type: 'tick'}]);
+  }
+}
+
+async function tickTable(context: Context, tableId: string): Promise<void> {
+  try {
+    await enqueueTableTask(context.tables, tableId, () => runTick(context, tableId));
+  } catch (error) {
+    context.logger.error({err: error, tableId}, 'Table tick failed');
+  }
+}
+
 /** Ticks each table whose deadline has passed. After boot or an outage, restarts its clocks first. */
 export function createDeadlineSweep(context: Context): SweepTask {
-  let interruptedTableIds = new Set<string>();
+  const {interruptedTableIds} = context.tables;
   /** Monotonic time of the database's last answer, or -Infinity after boot or a failure. */
   let lastContactAt = -Infinity;
-
-  async function tickTable(tableId: string): Promise<void> {
-    const commands: TableCommand[] = interruptedTableIds.has(tableId)
-      ? [{type: 'resumeAfterOutage'}, {type: 'tick'}]
-      : [{type: 'tick'}];
-    try {
-      await enqueueTableTask(context.tables, tableId, () =>
-        runTableCommands(context, tableId, commands),
-      );
-      interruptedTableIds.delete(tableId);
-    } catch (error) {
-      context.logger.error({err: error, tableId}, 'Table tick failed');
-    }
-  }
 
   async function run(): Promise<void> {
     const previousContactAt = lastContactAt;
@@ -56,9 +59,12 @@ export function createDeadlineSweep(context: Context): SweepTask {
     const contactAt = performance.now();
     const wasInterrupted = contactAt - previousContactAt > MAX_SWEEP_GAP_MS;
     if (wasInterrupted) {
-      interruptedTableIds = new Set(await listActiveTableIds(context));
+      for (const tableId of await listActiveTableIds(context)) {
+        interruptedTableIds.add(tableId);
+      }
     }
-    await Promise.all([...new Set([...dueTableIds, ...interruptedTableIds])].map(tickTable));
+    const tableIds = [...new Set([...dueTableIds, ...interruptedTableIds])];
+    await Promise.all(tableIds.map(tableId => tickTable(context, tableId)));
     // Resuming every table can be slow, and must not count as another outage.
     lastContactAt = wasInterrupted ? performance.now() : contactAt;
   }

@@ -12,6 +12,8 @@ function deliverCommit(context: Context, commit: TableCommit): void {
   const {rowVersion, publicUpdate, privateUpdates, arrivals} = commit;
   const room = getTableRoom(publicUpdate.tableId);
   const watched = context.tables.watched.get(publicUpdate.tableId);
+  // A private update has no version of its own, so a client would apply one that is out of date.
+  const isOvertaken = rowVersion <= (watched?.deliveredVersion ?? -1);
   if (watched?.deliveredVersion === rowVersion - 1) {
     watched.deliveredVersion = rowVersion;
   }
@@ -26,7 +28,7 @@ function deliverCommit(context: Context, commit: TableCommit): void {
     for (const socket of listLocalSockets(context, getUserRoom(userId))) {
       if (arrival) {
         sendArrival(context, socket, arrival, rowVersion);
-      } else if (socket.rooms.has(room)) {
+      } else if (socket.rooms.has(room) && !isOvertaken) {
         socket.emit('table:update', update);
       }
     }

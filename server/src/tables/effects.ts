@@ -14,7 +14,6 @@ import {createNotifications} from '../notifications/notify';
 import {publishChange} from '../realtime/publishChange';
 import {RequestError} from '../requestError';
 import {moveChips} from '../wallets/ledger';
-import {storeHand} from './handHistory';
 import type {StoredTable} from './runtime';
 import {tableSessions} from './schema';
 
@@ -118,7 +117,7 @@ function listNotifications(
   return [];
 }
 
-/** `table` holds the state that the effects led to. */
+/** `table` holds the state that the effects led to. A finished hand is saved with that state. */
 export async function saveEffects(
   transaction: TransactionContext,
   table: StoredTable,
@@ -133,9 +132,6 @@ export async function saveEffects(
     await changeWallet(transaction, table.info, change);
   }
 
-  for (const {record} of effects.filter(effect => effect.type === 'handFinished')) {
-    await storeHand(transaction, table.info.id, record);
-  }
   if (table.state.table.settings.mode === 'cash') {
     const drafts = effects.flatMap(effect => listNotifications(table.info, effect));
     await createNotifications(transaction, drafts);

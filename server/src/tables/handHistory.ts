@@ -1,6 +1,6 @@
 import type {PlayedHand, SessionHands} from '@feltside/contract';
 import {getVisibleCards, type HandRecord} from '@feltside/poker';
-import {and, desc, eq, inArray, sql} from 'drizzle-orm';
+import {and, desc, eq, inArray} from 'drizzle-orm';
 import {users} from '../accounts/schema';
 import type {Context} from '../context';
 import {createPage, filterBeforeCursor, PAGE_QUERY_LIMIT} from '../database/paging';
@@ -8,31 +8,6 @@ import {requireRow} from '../database/rows';
 import {hands, sessionHands, tables, tableSessions} from './schema';
 
 type NamesByUserId = Map<string, string | null>;
-
-/** One statement stores the hand, links it to its sessions and updates their totals. */
-export async function storeHand(
-  context: Context,
-  tableId: string,
-  record: HandRecord,
-): Promise<void> {
-  const sessionIds = sql.param(record.players.map(player => player.sessionId));
-  const nets = sql.param(record.players.map(player => player.net));
-  await context.database.execute(sql`
-    WITH results AS (
-      SELECT * FROM unnest(${sessionIds}::uuid[], ${nets}::bigint[]) AS result (session_id, net)
-    ), hand AS (
-      INSERT INTO ${hands} (table_id, number, record)
-      VALUES (${tableId}, ${record.number}, ${JSON.stringify(record)})
-      RETURNING id
-    ), links AS (
-      INSERT INTO ${sessionHands} (session_id, hand_id)
-      SELECT results.session_id, hand.id FROM results, hand
-    )
-    UPDATE ${tableSessions} AS sessions
-    SET hand_count = sessions.hand_count + 1, net = sessions.net + results.net
-    FROM results WHERE sessions.id = results.session_id
-  `);
-}
 
 async function loadPlayerNames(context: Context, records: HandRecord[]): Promise<NamesByUserId> {
   const userIds = new Set(records.flatMap(record => record.players.map(player => player.userId)));

@@ -4,6 +4,7 @@ import {test} from '../../../test/support/serverTest';
 import {connectMember, startHeadsUpHand} from '../../../test/support/tableScenarios';
 import {saveMembership} from '../clubs/memberships';
 import {startServer} from '../startServer';
+import {loadTable} from './tableStore';
 
 /** Connects `user` to a second node that shares only the database, so that no message is relayed. */
 async function connectToSecondNode(server, user) {
@@ -113,4 +114,25 @@ test('the poll evicts a former member whose eviction was never relayed', async (
   await server.advanceClock(0);
 
   expect(await eviction).toEqual({tableId});
+});
+
+test('a late relay of a private update does not replace a newer one', async ({server}) => {
+  const {tableId, ben} = await startHeadsUpHand(server);
+  const intent = {type: 'setPreAction', tableId, handNumber: 1, street: 'preflop'};
+  const firstUpdate = waitForEvent(ben.player.socket, 'table:update');
+  await ben.player.sendIntent({...intent, preAction: {type: 'check_fold'}});
+  const {version: rowVersion} = await loadTable(server.context, tableId);
+  await ben.player.sendIntent({...intent, preAction: null});
+
+  const {me, ...publicUpdate} = await firstUpdate;
+  const [handleRelay] = server.context.io.listeners('table:commit');
+  handleRelay({
+    rowVersion,
+    publicUpdate,
+    privateUpdates: {[ben.id]: {...publicUpdate, me}},
+    arrivals: {},
+  });
+
+  await ben.player.flushMessages();
+  expect(ben.player.views.get(tableId).me.preAction).toBeNull();
 });

@@ -1,6 +1,9 @@
 import type {TableInfo} from '@feltside/contract';
 import type {Card, Elimination, TableState} from '@feltside/poker';
+import type {Pool} from 'pg';
 import type {Context} from '../context';
+import {createBatcher, type Batcher} from '../database/batcher';
+import {writeUnlockedStates, type StateWrite} from './stateStatement';
 
 export interface StoredTable {
   info: TableInfo;
@@ -36,10 +39,21 @@ export interface TableRuntime extends TableDependencies {
   /** The last task in each table's queue. */
   queues: Map<string, Promise<unknown>>;
   watched: Map<string, WatchedTable>;
+  /** Tables whose players could not act. Their clocks restart before their next tick. */
+  interruptedTableIds: Set<string>;
+  /** Resolves with the ids of the tables that the batch saved. */
+  addToBatch: Batcher<StateWrite, Set<string>>;
 }
 
-export function createTableRuntime(dependencies: TableDependencies): TableRuntime {
-  return {...dependencies, cache: new Map(), queues: new Map(), watched: new Map()};
+export function createTableRuntime(pool: Pool, dependencies: TableDependencies): TableRuntime {
+  return {
+    ...dependencies,
+    cache: new Map(),
+    queues: new Map(),
+    watched: new Map(),
+    interruptedTableIds: new Set(),
+    addToBatch: createBatcher(writes => writeUnlockedStates(pool, writes)),
+  };
 }
 
 /**

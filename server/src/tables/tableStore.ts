@@ -1,16 +1,10 @@
-import {
-  createTableState,
-  getNextDeadline,
-  type TableSettings,
-  type TableState,
-} from '@feltside/poker';
-import {and, eq, inArray, isNull, sql, type SQL} from 'drizzle-orm';
+import {createTableState, type TableSettings} from '@feltside/poker';
+import {and, eq, inArray, isNull, type SQL} from 'drizzle-orm';
 import {getDate} from '../clock';
 import {clubReferenceColumns, toClubReference} from '../clubs/clubs';
 import {matchActiveMember} from '../clubs/memberships';
 import {clubs, memberships} from '../clubs/schema';
 import type {Context, TransactionContext} from '../context';
-import type {Database} from '../database/connection';
 import {getOnlyRow, requireRow} from '../database/rows';
 import type {StoredTable} from './runtime';
 import {tables, tableSessions} from './schema';
@@ -99,40 +93,4 @@ export async function insertTables(context: Context, newTables: NewTable[]): Pro
       createdAt: getDate(context.clock),
     })),
   );
-}
-
-function prepareStateUpdate(database: Database) {
-  return database
-    .update(tables)
-    .set({
-      state: sql`${sql.placeholder('state')}`,
-      status: sql`${sql.placeholder('status')}`,
-      deadline: sql`${sql.placeholder('deadline')}`,
-      version: sql`${tables.version} + 1`,
-    })
-    .where(
-      and(eq(tables.id, sql.placeholder('id')), eq(tables.version, sql.placeholder('version'))),
-    )
-    .prepare('update_table_state');
-}
-
-const stateUpdates = new WeakMap<Database, ReturnType<typeof prepareStateUpdate>>();
-
-/** The only write to a table's row. Returns false if the row is no longer at `table.version`. */
-export async function saveTableState(
-  {database}: Context,
-  table: StoredTable,
-  state: TableState,
-): Promise<boolean> {
-  const statement = stateUpdates.get(database) ?? prepareStateUpdate(database);
-  stateUpdates.set(database, statement);
-  const deadline = getNextDeadline(state);
-  const {rowCount} = await statement.execute({
-    id: table.info.id,
-    version: table.version,
-    state: JSON.stringify(state),
-    status: state.table.status,
-    deadline: deadline === null ? null : new Date(deadline).toISOString(),
-  });
-  return rowCount === 1;
 }
