@@ -4,6 +4,7 @@ import {AppFrame} from './src/components/AppFrame';
 import {MultiTableLayer} from './src/components/bubbles/MultiTableLayer';
 import {NotificationAlerts} from './src/components/NotificationAlerts';
 import {OverlayHost} from './src/components/OverlayHost';
+import {TournamentReminders} from './src/components/TournamentReminders';
 import {useServerSync} from './src/hooks/useServerSync';
 import {useStartup} from './src/hooks/useStartup';
 import {NavigationRoot} from './src/navigation/NavigationRoot';
@@ -19,6 +20,7 @@ function AppContent() {
       <OverlayHost>
         <RootNavigator />
       </OverlayHost>
+      <TournamentReminders />
       <NotificationAlerts />
       {/* The top layer: what follows is drawn above every screen, sheet, dialog and toast. */}
       <MultiTableLayer />

@@ -10,10 +10,9 @@ import * as z from 'zod';
 import {useFormSubmit} from '../hooks/useFormSubmit';
 import {sendIntent} from '../services/tableSocket';
 import {formatChips} from '../utils/chips';
-import {Banner} from './Banner';
 import {Button} from './Button';
 import {Chip} from './Chip';
-import {ChipRequestBanner} from './ChipRequestBanner';
+import {ChipShortfall} from './ChipShortfall';
 import {ClubLogo} from './ClubLogo';
 import {ErrorBanner} from './ErrorBanner';
 import {FormSwitchRow, FormTextField} from './FormFields';
@@ -41,22 +40,6 @@ function WalletBalance({wallet}: {wallet: Wallet}) {
       </Text>
       <Text variant="subheading">{formatChips(wallet.balance)}</Text>
     </View>
-  );
-}
-
-function ChipShortfall({
-  wallet,
-  onRequestChips,
-}: Pick<BuyInFormProps, 'wallet' | 'onRequestChips'>) {
-  const {t} = useTranslation('play');
-  if (wallet.latestChipRequest?.status === 'open') {
-    return <ChipRequestBanner request={wallet.latestChipRequest} />;
-  }
-  return (
-    <>
-      <Banner tone="warning" message={t('buyIn.notEnoughChips')} />
-      <Button label={t('chipRequest.title')} requiresConnection onPress={onRequestChips} />
-    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {BOOKING_PERIODS} from './bookings';
 import {eventParamsSchema, eventSummarySchema, type EventStatus} from './events';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {defineRoute} from './route';
@@ -45,12 +46,9 @@ const tournamentSchema = z.object({
 });
 export type Tournament = z.infer<typeof tournamentSchema>;
 
-const registrationSchema = entrySchema.extend({id: z.number(), event: eventSummarySchema});
+/** A registration has the id of its event. */
+const registrationSchema = entrySchema.extend({id: z.uuid(), event: eventSummarySchema});
 export type Registration = z.infer<typeof registrationSchema>;
-
-/** `upcoming` includes a tournament that the user is still playing. */
-const registrationPeriodSchema = z.enum(['upcoming', 'past']);
-export type RegistrationPeriod = z.infer<typeof registrationPeriodSchema>;
 
 export const tournamentRoutes = {
   get: defineRoute({
@@ -93,7 +91,8 @@ export const tournamentRoutes = {
     path: '/api/registrations',
     summary: "List the user's registrations: upcoming ones soonest first, past ones latest first",
     access: 'player',
-    query: pageQuerySchema.extend({period: registrationPeriodSchema}),
+    /** `upcoming` includes a tournament that the user is still playing. */
+    query: pageQuerySchema.extend({period: z.enum(BOOKING_PERIODS)}),
     response: createPageSchema(registrationSchema),
   }),
 };

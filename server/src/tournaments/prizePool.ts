@@ -1,8 +1,9 @@
-import {APP_PATHS, buildPath, UNSTARTED_STATUSES} from '@feltside/contract';
+import {APP_PATHS, buildPath} from '@feltside/contract';
 import type {Finish} from '@feltside/poker';
-import {and, eq, inArray, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import type {Context, TransactionContext} from '../context';
 import {getOnlyRow} from '../database/rows';
+import {IS_CURRENT_EVENT} from '../events/eventQueries';
 import {events} from '../events/schema';
 import {createNotifications} from '../notifications/notify';
 import {publishChange} from '../realtime/publishChange';
@@ -70,8 +71,6 @@ export async function sumUnpaidPrizePools({database}: Context, clubId: string): 
     .select({total: sumChips(sql`${tournamentEntries.buyIn} - ${tournamentEntries.prize}`)})
     .from(events)
     .innerJoin(tournamentEntries, eq(tournamentEntries.eventId, events.id))
-    .where(
-      and(eq(events.clubId, clubId), inArray(events.status, [...UNSTARTED_STATUSES, 'running'])),
-    );
+    .where(and(eq(events.clubId, clubId), IS_CURRENT_EVENT));
   return getOnlyRow(rows).total;
 }

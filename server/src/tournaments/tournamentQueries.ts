@@ -1,22 +1,23 @@
 import {
   getImageUrl,
-  UNSTARTED_STATUSES,
+  type BookingPeriod,
   type Entrant,
   type Page,
   type Registration,
-  type RegistrationPeriod,
   type Tournament,
   type TournamentEntry,
 } from '@feltside/contract';
 import {listLevels, listPrizes, MIN_ENTRANTS} from '@feltside/poker';
-import {and, asc, desc, eq, gt, inArray, not, sql} from 'drizzle-orm';
+import {and, eq, gt, not, sql} from 'drizzle-orm';
 import * as z from 'zod';
 import {users} from '../accounts/schema';
 import {clubs} from '../clubs/schema';
 import type {Context} from '../context';
 import {createPage, decodeCursor, PAGE_QUERY_LIMIT} from '../database/paging';
+import {createTimeKeyset} from '../database/timeKeyset';
 import {eventSummaryColumns, toEventSummary} from '../events/eventSummary';
 import {requireVisibleEvent} from '../events/requireVisibleEvent';
+import {IS_CURRENT_EVENT} from '../events/eventQueries';
 import {events} from '../events/schema';
 import {loadField, matchEntry} from './entryStore';
 import {tournamentEntries} from './schema';
@@ -27,8 +28,7 @@ interface TournamentQuery {
   userId: string;
 }
 
-/** The start in epoch milliseconds, and the entry's id. */
-const registrationKeySchema = z.tuple([z.int().min(0).max(Date.UTC(9999)), z.int()]);
+const IS_UPCOMING = sql`(${IS_CURRENT_EVENT} AND ${tournamentEntries.place} IS NULL)`;
 
 function toEntry(row: typeof tournamentEntries.$inferSelect): TournamentEntry {
   const {tableId, tableNumber, stack, place, prize} = row;
@@ -105,29 +105,22 @@ export async function listEntrants(
 
 export async function listRegistrations(
   {database}: Context,
-  {userId, period, cursor}: {userId: string; period: RegistrationPeriod; cursor?: string},
+  {userId, period, cursor}: {userId: string; period: BookingPeriod; cursor?: string},
 ): Promise<Page<Registration>> {
-  const {id, place} = tournamentEntries;
-  const isUnfinished = inArray(events.status, [...UNSTARTED_STATUSES, 'running']);
-  const isUpcoming = sql`(${isUnfinished} AND ${place} IS NULL)`;
-  const {inPeriod, order, follows} =
-    period === 'upcoming'
-      ? {inPeriod: isUpcoming, order: asc, follows: sql`>`}
-      : {inPeriod: not(isUpcoming), order: desc, follows: sql`<`};
-  const key = cursor === undefined ? undefined : decodeCursor(cursor, registrationKeySchema);
-  const followsCursor =
-    key && sql`(${events.startAt}, ${id}) ${follows} (${new Date(key[0])}, ${key[1]})`;
-
+  const isUpcoming = period === 'upcoming';
+  const inPeriod = isUpcoming ? IS_UPCOMING : not(IS_UPCOMING);
+  const direction = isUpcoming ? 'ascending' : 'descending';
+  const keyset = createTimeKeyset([events.startAt, events.id], direction, cursor);
   const rows = await database
     .select({entry: tournamentEntries, ...eventSummaryColumns})
     .from(tournamentEntries)
     .innerJoin(events, eq(events.id, tournamentEntries.eventId))
     .innerJoin(clubs, eq(clubs.id, events.clubId))
-    .where(and(eq(tournamentEntries.userId, userId), inPeriod, followsCursor))
-    .orderBy(order(events.startAt), order(id))
+    .where(and(eq(tournamentEntries.userId, userId), inPeriod, keyset.afterCursor))
+    .orderBy(...keyset.order)
     .limit(PAGE_QUERY_LIMIT);
   return createPage(
-    rows.map(row => ({...toEntry(row.entry), id: row.entry.id, event: toEventSummary(row)})),
-    registration => [Date.parse(registration.event.startAt), registration.id],
+    rows.map(row => ({...toEntry(row.entry), id: row.event.id, event: toEventSummary(row)})),
+    registration => [registration.event.startAt, registration.id],
   );
 }

@@ -1,5 +1,6 @@
 import {useAutoSwitch} from '../../hooks/useAutoSwitch';
 import {useResumeTable} from '../../hooks/useResumeTable';
+import {useTournamentSeats} from '../../hooks/useTournamentSeats';
 import {BubbleOverlay} from './BubbleOverlay';
 import {TurnAlerts} from './TurnAlerts';
 
@@ -7,6 +8,7 @@ import {TurnAlerts} from './TurnAlerts';
 export function MultiTableLayer() {
   useResumeTable();
   useAutoSwitch();
+  useTournamentSeats();
   return (
     <>
       <TurnAlerts />

@@ -5,16 +5,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
+import {RegistrationCard} from '../../components/RegistrationCard';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {useBookings} from '../../hooks/useBookings';
 import {BookingCard} from './components/BookingCard';
+import {useBookingsAndRegistrations} from './useBookingsAndRegistrations';
 
 export function BookingsScreen() {
   const {t} = useTranslation('bookings');
   const navigation = useNavigation();
   const [period, setPeriod] = useState<BookingPeriod>('upcoming');
-  const bookingsQuery = useBookings(period);
+  const bookingsQuery = useBookingsAndRegistrations(period);
   const periodOptions = BOOKING_PERIODS.map(value => ({value, label: t(`periods.${value}`)}));
   return (
     <Screen
@@ -27,8 +28,14 @@ export function BookingsScreen() {
         key={period}
         query={bookingsQuery}
         items={bookingsQuery.data}
-        keyExtractor={booking => booking.id}
-        renderItem={booking => <BookingCard booking={booking} />}
+        keyExtractor={item => item.id}
+        renderItem={item =>
+          'prize' in item ? (
+            <RegistrationCard registration={item} />
+          ) : (
+            <BookingCard booking={item} />
+          )
+        }
         empty={
           <EmptyState
             icon={Ticket}

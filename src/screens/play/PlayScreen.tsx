@@ -11,8 +11,10 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {useSeatedTableIds} from '../../hooks/useLiveTables';
 import {useOpenTables} from '../../hooks/useOpenTables';
+import {useRegistrations} from '../../hooks/useTournaments';
 import {openTable} from '../../services/tableNavigation';
 import {ClubHeading} from './components/ClubHeading';
+import {MyRegistrations} from './components/MyRegistrations';
 import {MySeats} from './components/MySeats';
 import {OpenTableCard} from './components/OpenTableCard';
 import {groupTablesByClub} from './groupTablesByClub';
@@ -37,6 +39,9 @@ export function PlayScreen() {
   const {t} = useTranslation();
   const tablesQuery = useOpenTables();
   const seatedTableIds = useSeatedTableIds();
+  // A tournament that has started is listed among the seats.
+  const registrations = useRegistrations('upcoming').data?.filter(({table}) => !table) ?? [];
+  const hasOwnGames = seatedTableIds.length + registrations.length > 0;
   const [buyIn, setBuyIn] = useState<{table: BuyInTable; visible: boolean} | null>(null);
 
   return (
@@ -64,7 +69,7 @@ export function PlayScreen() {
             />
           )
         }
-        empty={seatedTableIds.length === 0 && <NoOpenTables />}
+        empty={!hasOwnGames && <NoOpenTables />}
       />
       {buyIn && (
         <BuyInSheet

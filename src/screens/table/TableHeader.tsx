@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
 import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import {memo} from 'react';
@@ -15,6 +17,8 @@ import type {OpenPanel} from './panels/usePanel';
 
 interface HeaderActionsProps {
   hasHistory: boolean;
+  /** Null at a cash table. */
+  tournamentId: string | null;
   canInvite: boolean;
   canLeave: boolean;
   openPanel: OpenPanel;
@@ -24,17 +28,20 @@ const MemoizedBackButton = memo(BackButton);
 
 const HeaderActions = memo(function HeaderActionsView({
   hasHistory,
+  tournamentId,
   canInvite,
   canLeave,
   openPanel,
 }: HeaderActionsProps) {
   const {t} = useTranslation(['table', 'history']);
+  const navigation = useNavigation();
   return (
     <View className="flex-row gap-1">
       {hasHistory && (
         <IconButton icon={Clock} label={t('history:title')} onPress={() => openPanel('history')} />
       )}
-      {canInvite && (
+      {tournamentId !== null && <IconButton icon={Cup} label={t('watching.viewTournament')} onPress={() => navigation.navigate('Event', {eventId: tournamentId})} />}
+      {tournamentId === null && canInvite && (
         <IconButton icon={UserAdd} label={t('invite')} onPress={() => openPanel('invite')} />
       )}
       {canLeave && (
@@ -69,6 +76,7 @@ export function TableHeader({
       {table && (
         <HeaderActions
           hasHistory={getSessionId(table) !== undefined}
+          tournamentId={table.view.settings.mode === 'tournament' ? table.info.eventId : null}
           canInvite={table.view.status === 'open'}
           canLeave={table.view.me !== null}
           openPanel={openPanel}

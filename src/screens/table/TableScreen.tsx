@@ -14,6 +14,8 @@ import {usePanel} from './panels/usePanel';
 import {ReconnectingOverlay} from './ReconnectingOverlay';
 import {TableHeader} from './TableHeader';
 import {TablePlaceholder} from './TablePlaceholder';
+import {FinishDialog} from './tournament/FinishDialog';
+import {TournamentStrip} from './tournament/TournamentStrip';
 
 /** One screen serves every table: a switch changes `tableId` and keeps the screen mounted. */
 export function TableScreen({route}: ScreenProps<'Table'>) {
@@ -21,6 +23,7 @@ export function TableScreen({route}: ScreenProps<'Table'>) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const table = useLiveTable(tableId);
+  const isTournament = table?.view.settings.mode === 'tournament';
   const {panel, openPanel, closePanel} = usePanel(tableId);
   useEffect(() => watchTable(tableId), [tableId]);
   useTableSounds(tableId);
@@ -37,6 +40,7 @@ export function TableScreen({route}: ScreenProps<'Table'>) {
           style={styles.viewport}
           contentContainerStyle={styles.content}>
           <Felt table={table} openPanel={openPanel} />
+          {isTournament && <TournamentStrip eventId={table.info.eventId} handNumber={table.view.hand?.number} />}
           <TableControls table={table} openPanel={openPanel} />
           {table.isStale && <ReconnectingOverlay isSeated={table.view.me !== null} />}
         </KeyboardAvoidingView>
@@ -44,6 +48,7 @@ export function TableScreen({route}: ScreenProps<'Table'>) {
         <TablePlaceholder tableId={tableId} />
       )}
       {table && panel && <TablePanel table={table} panel={panel} onClose={closePanel} />}
+      {isTournament && table.endedSession && <FinishDialog eventId={table.info.eventId} />}
     </ThemeScope>
   );
 }

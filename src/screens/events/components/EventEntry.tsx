@@ -1,4 +1,5 @@
 import type {EventDetail} from '@feltside/contract';
+import {TournamentEntry} from '../tournament/TournamentEntry';
 import {CashTableEntry} from './CashTableEntry';
 import {LiveEventEntry} from './LiveEventEntry';
 
@@ -12,6 +13,5 @@ export function EventEntry({event}: {event: EventDetail}) {
     return <CashTableEntry event={event} />;
   }
 
-  // Online tournaments and sit & gos: Register, entrants, levels and prizes.
-  return null;
+  return <TournamentEntry event={event} />;
 }

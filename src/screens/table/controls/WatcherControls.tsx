@@ -32,7 +32,7 @@ function useOffer({table, openPanel}: ControlsProps): Offer {
 
   if (view.settings.mode === 'tournament') {
     return {
-      message: t('watching.tournament'),
+      message: t(view.status === 'closed' ? 'watching.closed' : 'watching.tournament'),
       label: t('watching.viewTournament'),
       onPress: () => navigation.navigate('Event', {eventId: info.eventId}),
     };
