@@ -16,7 +16,7 @@ async function renderReminders(items) {
   const showLocal = jest.fn(() => withdrawNotice);
   const replies = {'GET /api/registrations': {items, nextCursor: null}};
   useSessionStore.setState({token: 'token', user: {profile: {}}});
-  renderScreen(TournamentReminders, {platform: {push: {showLocal, register: async () => true}}, replies});
+  renderScreen(TournamentReminders, {platform: {push: {showLocal}}, replies});
   await waitFor(() => expect(showLocal).toHaveBeenCalled());
   return {showLocal, withdrawNotice, replies};
 }

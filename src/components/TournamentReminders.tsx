@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {useRegistrations} from '../hooks/useTournaments';
 import {usePlatform} from '../platform/PlatformContext';
 import type {PushService} from '../platform/types';
-import {registerPush} from '../store/pushPermission';
 import {useSessionStore} from '../store/session';
 import {useTablesStore} from '../store/tables';
 
@@ -26,12 +25,6 @@ function Reminder({push, event: {id, name, startAt}}: {push: PushService; event:
 
 function RegistrationReminders({push}: {push: PushService}) {
   const registrations = useRegistrations('upcoming').data ?? [];
-  const isRegistered = registrations.length > 0;
-  useEffect(() => {
-    if (isRegistered) {
-      void registerPush(push);
-    }
-  }, [push, isRegistered]);
   return registrations
     .filter(({event}) => event.type === 'tournament')
     .map(({event}) => <Reminder key={event.id} push={push} event={event} />);

@@ -52,6 +52,7 @@ export function PlayScreen() {
           <>
             <OpenInAppBar />
             {seatedTableIds.length > 0 && <MySeats tableIds={seatedTableIds} />}
+            {registrations.length > 0 && <MyRegistrations registrations={registrations} />}
             <EnterInviteButton />
           </>
         }

@@ -40,7 +40,13 @@ const HeaderActions = memo(function HeaderActionsView({
       {hasHistory && (
         <IconButton icon={Clock} label={t('history:title')} onPress={() => openPanel('history')} />
       )}
-      {tournamentId !== null && <IconButton icon={Cup} label={t('watching.viewTournament')} onPress={() => navigation.navigate('Event', {eventId: tournamentId})} />}
+      {tournamentId !== null && (
+        <IconButton
+          icon={Cup}
+          label={t('watching.viewTournament')}
+          onPress={() => navigation.navigate('Event', {eventId: tournamentId})}
+        />
+      )}
       {tournamentId === null && canInvite && (
         <IconButton icon={UserAdd} label={t('invite')} onPress={() => openPanel('invite')} />
       )}

@@ -40,7 +40,9 @@ export function TableScreen({route}: ScreenProps<'Table'>) {
           style={styles.viewport}
           contentContainerStyle={styles.content}>
           <Felt table={table} openPanel={openPanel} />
-          {isTournament && <TournamentStrip eventId={table.info.eventId} handNumber={table.view.hand?.number} />}
+          {isTournament && (
+            <TournamentStrip eventId={table.info.eventId} handNumber={table.view.hand?.number} />
+          )}
           <TableControls table={table} openPanel={openPanel} />
           {table.isStale && <ReconnectingOverlay isSeated={table.view.me !== null} />}
         </KeyboardAvoidingView>

@@ -6,6 +6,7 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {ChipShortfall} from '../../../components/ChipShortfall';
 import {ErrorBanner} from '../../../components/ErrorBanner';
+import {JoinButton} from '../../../components/JoinButton';
 import {RequestChipsSheet} from '../../../components/RequestChipsSheet';
 import {Text} from '../../../components/Text';
 import {useRegister} from '../../../hooks/useTournaments';
@@ -51,10 +52,14 @@ export function RegisterAction({event}: {event: EventDetail}) {
   if (event.seatsTaken === event.seatsTotal) {
     return <Banner message={t('full')} />;
   }
+  if (event.membership?.status === 'requested') {
+    return <Banner message={t('joinRequested')} />;
+  }
   if (event.membership?.status !== 'active') {
     return (
       <View className="gap-2">
         <Banner message={t('membersOnly', {club: event.club.name})} />
+        <JoinButton clubId={event.club.id} label={t('joinClub')} />
       </View>
     );
   }

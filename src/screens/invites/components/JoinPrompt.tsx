@@ -1,12 +1,12 @@
 import type {Invitation} from '@feltside/contract';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {JoinButton} from '../../../components/JoinButton';
 import {useInvitationHeadline} from '../../../hooks/useInvitationHeadline';
 import {useInviteNavigation} from '../hooks/useInviteNavigation';
 import {InvitationDetails} from './InvitationDetails';
 import {InviteHeading} from './InviteHeading';
 import {InviteLayout} from './InviteLayout';
-import {JoinButton} from './JoinButton';
 
 function getAdmission({club, membershipStatus}: Invitation) {
   if (membershipStatus === 'removed') {

@@ -3,11 +3,11 @@ import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {JoinButton} from '../../../components/JoinButton';
 import {useInviteNavigation} from '../hooks/useInviteNavigation';
 import {InvitationDetails} from './InvitationDetails';
 import {InviteHeading} from './InviteHeading';
 import {InviteLayout} from './InviteLayout';
-import {JoinButton} from './JoinButton';
 
 export function PendingJoinRequest({invitation}: {invitation: Invitation}) {
   const {t} = useTranslation('invites');

@@ -17,7 +17,10 @@ export function FinishDialog({eventId}: {eventId: string}) {
   }
   const dismissDialog = () => setIsDismissed(true);
   return (
-    <Dialog {...describeFinish(entry.place, entry.prize)} visible={!isDismissed} onClose={dismissDialog}>
+    <Dialog
+      {...describeFinish(entry.place, entry.prize)}
+      visible={!isDismissed}
+      onClose={dismissDialog}>
       <Button
         label={t('finish.viewResults')}
         onPress={() => navigation.dispatch(StackActions.popTo('Event', {eventId}))}

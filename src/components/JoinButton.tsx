@@ -1,10 +1,11 @@
-import {Button} from '../../../components/Button';
-import {ErrorBanner} from '../../../components/ErrorBanner';
-import {useJoinClub} from '../../../hooks/useJoinClub';
+import {Button} from './Button';
+import {ErrorBanner} from './ErrorBanner';
+import {useJoinClub} from '../hooks/useJoinClub';
 
 interface JoinButtonProps {
   clubId: string;
-  code: string;
+  /** The invite that the user came by. */
+  code?: string;
   label: string;
   variant?: 'filled' | 'text';
 }
