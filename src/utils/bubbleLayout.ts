@@ -65,7 +65,8 @@ function getRowCenter(index: number, {area, bubbleCount, surface}: Arrangement):
   const width = area.right - area.left;
   const columnCount = Math.min(bubbleCount, getRowCapacity(width));
   const pitch = Math.min(MAX_ROW_PITCH, (width - 2 * EDGE_MARGIN) / columnCount);
-  const left = area.left + Math.min(ROW_MARGIN, (width - pitch * columnCount) / 2);
+  const centeringMargin = (width - pitch * columnCount) / 2;
+  const left = area.left + (surface === 'sheet' ? centeringMargin : Math.min(ROW_MARGIN, centeringMargin));
   const top = area.top + ROW_TOPS[surface];
   return {
     x: Math.round(left + pitch * ((index % columnCount) + 0.5)),

@@ -47,9 +47,11 @@ export const BubbleFace = memo(function BubbleFaceView({
     <View aria-hidden className="flex-1 items-center justify-center">
       <View style={{width: diameter, height: diameter}}>
         {isTurn && color && <TurnPulse color={color} isMostUrgent={isMostUrgent} />}
-        <View
-          className="absolute inset-0 items-center justify-center rounded-full border border-soft/30 bg-card"
-          style={DISC_SHADOW}>
+        <View className="absolute inset-0 rounded-full border border-soft/30 bg-card" style={DISC_SHADOW} />
+        {deadline !== null && (
+          <CountdownRing deadline={deadline} durationMs={durationMs} size={diameter} color={color} />
+        )}
+        <View className="absolute inset-0 items-center justify-center">
           <MiniHand cards={cards} status={status} variant={variant} />
           {isFull && (
             <Text variant="caption" weight="bold" allowFontScaling={false}>
@@ -57,14 +59,6 @@ export const BubbleFace = memo(function BubbleFaceView({
             </Text>
           )}
         </View>
-        {deadline !== null && (
-          <CountdownRing
-            deadline={deadline}
-            durationMs={durationMs}
-            size={diameter}
-            color={color}
-          />
-        )}
       </View>
       <View className="pointer-events-none absolute -inset-x-1 inset-y-0 items-center justify-between">
         <Tags seat={seat} secondsLeft={secondsLeft} color={color} isMostUrgent={isMostUrgent} />

@@ -16,7 +16,7 @@ import {formatSeatStatus} from '../../../utils/seatStatusText';
 import type {SeatStatus} from '../../../utils/seatSummary';
 import {formatStakes} from '../../../utils/stakes';
 
-const CARD_CLASSES = 'min-h-[82px] flex-row items-center gap-3 py-3 pl-3 pr-4';
+const CARD_CLASSES = 'min-h-[94px] flex-row items-center gap-3 p-3';
 
 const STATUS_TONES: Partial<Record<SeatStatus, BadgeTone>> = {
   turn: 'accent',
@@ -32,7 +32,7 @@ function StatusBadge({seat, actorName}: {seat: MySeat; actorName: string | undef
     seat.status === 'waiting' && actorName
       ? t('seats.playerTurn', {name: actorName})
       : formatSeatStatus(seat, secondsLeft);
-  return <Badge label={label} tone={STATUS_TONES[seat.status]} className="max-w-[60%]" />;
+  return <Badge label={label} tone={STATUS_TONES[seat.status]} className="shrink" />;
 }
 
 function LiveSeatCard({tableId}: {tableId: string}) {
@@ -51,20 +51,14 @@ function LiveSeatCard({tableId}: {tableId: string}) {
       className={CARD_CLASSES}>
       <ThemeScope
         scheme="dark"
-        className="h-14 w-16 items-center justify-center rounded-field bg-felt-edge">
+        className="h-[68px] w-[68px] items-center justify-center rounded-field bg-felt-edge">
         <MiniHand cards={seat.cards} status={seat.status} variant="full" />
       </ThemeScope>
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text weight="semibold" numberOfLines={1} className="flex-1">
-            {seat.tableName}
-          </Text>
+      <View className="flex-1">
+        <Text weight="semibold" numberOfLines={1}>{seat.tableName}</Text>
+        <Text variant="detail" color="soft" numberOfLines={1}>{formatStakes(view.settings)}</Text>
+        <View className="mt-0.5 flex-row items-center gap-2">
           <Text weight="bold">{formatChips(seat.stack)}</Text>
-        </View>
-        <View className="flex-row items-center gap-2">
-          <Text variant="detail" color="soft" numberOfLines={1} className="flex-1">
-            {formatStakes(view.settings)}
-          </Text>
           <StatusBadge seat={seat} actorName={actor?.name} />
         </View>
       </View>
