@@ -5,6 +5,8 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePlatform} from '../platform/PlatformContext';
+import type {PhotoPickerResult} from '../platform/types';
+import {ApiError} from '../services/apiError';
 import {uploadImage} from '../services/images';
 import {Banner} from './Banner';
 import {Button} from './Button';
@@ -30,7 +32,7 @@ export function useIsUploadingImage(): boolean {
 export function ImageField({label, imageId, onChange, renderPreview}: ImageFieldProps) {
   const {t} = useTranslation();
   const {photoPicker, openSettings} = usePlatform();
-  const [isDenied, setIsDenied] = useState(false);
+  const [pickerStatus, setPickerStatus] = useState<PhotoPickerResult['status'] | 'failed'>();
   const upload = useMutation({
     mutationKey: UPLOAD_KEY,
     mutationFn: uploadImage,
@@ -38,8 +40,8 @@ export function ImageField({label, imageId, onChange, renderPreview}: ImageField
   });
 
   async function pickImage() {
-    const result = await photoPicker.pickPhoto();
-    setIsDenied(result.status === 'denied');
+    const result = await photoPicker.pickPhoto().catch(() => ({status: 'failed'}) as const);
+    setPickerStatus(result.status);
     if (result.status === 'picked') {
       upload.mutate(result.photo);
     }
@@ -54,6 +56,7 @@ export function ImageField({label, imageId, onChange, renderPreview}: ImageField
           variant="outline"
           size="small"
           loading={upload.isPending}
+          requiresConnection
           onPress={pickImage}
           className="shrink"
         />
@@ -61,14 +64,16 @@ export function ImageField({label, imageId, onChange, renderPreview}: ImageField
           <IconButton icon={Trash} label={t('actions.remove')} onPress={() => onChange(null)} />
         )}
       </View>
-      {isDenied && (
+      {pickerStatus === 'denied' && (
         <Banner
           tone="warning"
           message={t('photos.denied')}
           action={openSettings && {label: t('actions.openSettings'), onPress: openSettings}}
         />
       )}
-      <ErrorBanner error={upload.error} />
+      <ErrorBanner
+        error={pickerStatus === 'failed' ? new ApiError('image_unsupported') : upload.error}
+      />
     </View>
   );
 }
