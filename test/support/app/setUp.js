@@ -4,6 +4,7 @@ require('@shopify/flash-list/jestSetup');
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
+  css: {keyframes: definitions => definitions},
   useReducedMotion: () => false,
 }));
 jest.mock(
