@@ -15,6 +15,9 @@ const CreateProfileScreen = lazyScreen(
 const EditProfileScreen = lazyScreen(
   async () => (await import('../screens/account/EditProfileScreen')).EditProfileScreen,
 );
+const DeleteAccountScreen = lazyScreen(
+  async () => (await import('../screens/account/DeleteAccountScreen')).DeleteAccountScreen,
+);
 
 // Tables
 const SessionHandsScreen = lazyScreen(
@@ -71,6 +74,7 @@ export function RootNavigator() {
 
           {/* Account */}
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 
           {/* Tables */}
           <Stack.Screen name="Table" component={TableScreen} />

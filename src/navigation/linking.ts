@@ -20,6 +20,7 @@ export const LINK_CONFIG: LinkingOptions<RootStackParams>['config'] = {
     SignIn: '/sign-in',
     CreateProfile: '/welcome',
     EditProfile: '/profile/edit',
+    DeleteAccount: '/profile/delete',
 
     // Tables
     Table: APP_PATHS.table,

@@ -20,3 +20,11 @@ export function fetchUser() {
 export function saveProfile(body: ProfileInput) {
   return callRoute(accountRoutes.saveProfile, {body});
 }
+
+export function fetchSoleManagedClubs() {
+  return callRoute(accountRoutes.listSoleManagedClubs);
+}
+
+export function deleteUser() {
+  return callRoute(accountRoutes.deleteUser);
+}

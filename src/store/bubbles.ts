@@ -3,6 +3,7 @@ import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import type {Point} from '../utils/bubbleLayout';
 import {assignSlots, type BubbleSlots} from '../utils/bubbleSlots';
+import {onSessionEnd} from './session';
 
 interface BubblesState {
   slots: BubbleSlots;
@@ -17,6 +18,8 @@ export const useBubblesStore = create<BubblesState>()(
     skipHydration: true,
   }),
 );
+
+onSessionEnd(() => useBubblesStore.setState(useBubblesStore.getInitialState()));
 
 export function setBubbleTables(tableIds: string[]): void {
   useBubblesStore.setState(({slots}) => ({slots: assignSlots(slots, tableIds)}));

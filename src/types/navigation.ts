@@ -16,6 +16,7 @@ export type RootStackParams = {
   SignIn: undefined;
   CreateProfile: undefined;
   EditProfile: undefined;
+  DeleteAccount: undefined;
 
   // Tables
   Table: {tableId: string};

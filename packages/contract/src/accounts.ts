@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {clubReferenceSchema} from './clubs';
 import {emailSchema, phoneSchema} from './fields/contact';
 import {countrySchema, currencySchema, languageSchema} from './fields/locale';
 import {createRequiredLineSchema} from './fields/text';
@@ -82,5 +83,18 @@ export const accountRoutes = {
     access: 'session',
     body: profileInputSchema,
     response: userSchema,
+  }),
+  listSoleManagedClubs: defineRoute({
+    method: 'GET',
+    path: '/api/me/sole-managed-clubs',
+    summary: 'List the clubs that the user must hand over or close before deleting the account',
+    access: 'player',
+    response: z.array(clubReferenceSchema),
+  }),
+  deleteUser: defineRoute({
+    method: 'DELETE',
+    path: '/api/me',
+    summary: "Delete the account: settle the user's seats and erase their personal data",
+    access: 'session',
   }),
 };

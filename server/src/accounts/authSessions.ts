@@ -3,7 +3,7 @@ import type {Profile, Session, User} from '@feltside/contract';
 import {and, eq, gt, lte} from 'drizzle-orm';
 import {DAY_MS, getDate, HOUR_MS} from '../clock';
 import type {Context} from '../context';
-import {getAuthSessionRoom} from '../realtime/rooms';
+import {getAuthSessionRoom, getUserRoom} from '../realtime/rooms';
 import {RequestError} from '../requestError';
 import {hashSecret} from './hashSecret';
 import {authSessions, users} from './schema';
@@ -68,6 +68,11 @@ export async function revokeAuthSession(context: Context, authSessionId: string)
   context.afterCommit(() =>
     context.io.in(getAuthSessionRoom(authSessionId)).disconnectSockets(true),
   );
+}
+
+export async function revokeUserAuthSessions(context: Context, userId: string): Promise<void> {
+  await context.database.delete(authSessions).where(eq(authSessions.userId, userId));
+  context.afterCommit(() => context.io.in(getUserRoom(userId)).disconnectSockets(true));
 }
 
 export async function deleteExpiredAuthSessions(context: Context): Promise<void> {

@@ -4,7 +4,9 @@ import {RATE_LIMITS} from '../http/limits';
 import type {Router} from '../http/router';
 import {refreshSeatedProfile} from '../tables/userSeats';
 import {createAuthSession, revokeAuthSession} from './authSessions';
+import {deleteAccount} from './deleteAccount';
 import {consumeSignInCode, sendSignInCode} from './signInCodes';
+import {listSoleManagedClubs} from './soleManagedClubs';
 import {saveProfile} from './users';
 
 export function registerAccountRoutes(router: Router, context: Context): void {
@@ -31,5 +33,13 @@ export function registerAccountRoutes(router: Router, context: Context): void {
       await refreshSeatedProfile(transaction, user.id);
       return savedUser;
     }),
+  );
+
+  router.add(accountRoutes.listSoleManagedClubs, ({user}) =>
+    listSoleManagedClubs(context, user.id),
+  );
+
+  router.add(accountRoutes.deleteUser, ({user}) =>
+    runTransaction(context, transaction => deleteAccount(transaction, user)),
   );
 }

@@ -7,6 +7,13 @@ async function chooseSetting(page, title, optionLabel) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+async function leaveClub(page, clubName) {
+  await page.getByRole('button', {name: clubName}).click();
+  await page.getByRole('button', {name: 'Leave club'}).click();
+  const confirmation = page.getByRole('dialog', {name: `Leave ${clubName}?`});
+  await confirmation.getByRole('button', {name: 'Leave club'}).click();
+}
+
 test('the table settings survive a restart', async ({server, openApp}) => {
   const page = await openApp({user: await server.createUser(), path: '/profile'});
   for (const name of ['Sounds', 'Four-colour deck', 'Auto-switch tables']) {
@@ -65,6 +72,25 @@ test('a manager reaches the console from My clubs', async ({server, openApp}) =>
   await page.getByRole('button', {name: 'Manage club'}).click();
 
   await expect(page).toHaveURL(`/clubs/${club.id}/console`);
+});
+
+test('leaving a club removes it from My clubs', async ({server, openApp}) => {
+  const user = await server.createMember(await server.createClub(), {chips: 1000});
+  const page = await openApp({user, path: '/profile'});
+
+  await leaveClub(page, 'River Room');
+
+  await expect(page.getByText('River Room')).toHaveCount(0);
+  await expect(page.getByRole('button', {name: 'Create a club'})).toBeVisible();
+});
+
+test('the last manager is told how to leave', async ({server, openApp}) => {
+  const club = await server.createClub();
+  const page = await openApp({user: club.manager, path: '/profile'});
+
+  await leaveClub(page, 'River Room');
+
+  await expect(page.getByText('Make another member a manager first')).toBeVisible();
 });
 
 test.describe('with legal pages in the server settings', () => {

@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
+import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -12,6 +14,7 @@ import {usePublicConfig} from '../../../hooks/usePublicConfig';
 
 export function AccountSection() {
   const {t} = useTranslation('account');
+  const navigation = useNavigation();
   const {termsUrl, privacyUrl} = usePublicConfig().data ?? {};
   const confirm = useConfirm();
   const signOut = useSignOut();
@@ -49,6 +52,13 @@ export function AccountSection() {
           icon={Logout}
           disabled={signOut.isPending}
           onPress={confirmSignOut}
+        />
+        <ListRow
+          title={t('deletion.title')}
+          icon={Trash}
+          destructive
+          requiresConnection
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Card>
     </Section>

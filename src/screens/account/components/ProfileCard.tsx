@@ -22,9 +22,6 @@ export function ProfileCard({email, profile}: {email: string; profile: Profile})
           <Text variant="detail" color="soft" numberOfLines={1}>
             {email}
           </Text>
-          <Text variant="detail" color="soft">
-            {profile.phone}
-          </Text>
         </View>
       </View>
       <Button
