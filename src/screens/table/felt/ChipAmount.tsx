@@ -1,19 +1,7 @@
-import {memo} from 'react';
 import {View} from 'react-native';
-import Svg, {Circle} from 'react-native-svg';
-import {PALETTES} from '../../../theme/palettes';
+import {ChipIcon} from '../../../components/ChipIcon';
 import {formatChipsWithin} from '../../../utils/chips';
 import {FeltText} from './FeltText';
-
-const ChipIcon = memo(function ChipIconView({size}: {size: number}) {
-  return (
-    <Svg width={size} height={size} viewBox="-10 -10 20 20">
-      <Circle r={10} fill={PALETTES.dark.gold} />
-      <Circle r={8} fill="none" stroke="white" strokeWidth={4} strokeDasharray={[3.4, 4.98]} />
-      <Circle r={4.6} fill="black" fillOpacity={0.18} />
-    </Svg>
-  );
-});
 
 /** A bet on the felt, or chips on their way to or from the pot. */
 export function ChipAmount({amount, scale}: {amount: number; scale: number}) {

@@ -1,9 +1,9 @@
 import type {Wallet} from '@feltside/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {ChipIcon} from '../../../components/ChipIcon';
 import {Text} from '../../../components/Text';
 import {formatChips} from '../../../utils/chips';
-import {ChipMark} from './ChipMark';
 
 export function WalletTotals({wallet}: {wallet: Wallet}) {
   const {t} = useTranslation('wallets');
@@ -14,7 +14,7 @@ export function WalletTotals({wallet}: {wallet: Wallet}) {
           {t('balance')}
         </Text>
         <View className="flex-row items-center gap-2">
-          <ChipMark size={24} />
+          <ChipIcon size={24} />
           <Text variant="display" testID="wallet-balance">
             {formatChips(wallet.balance)}
           </Text>
