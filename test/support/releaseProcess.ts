@@ -20,7 +20,9 @@ export function spawnReleaseProcess(releaseDirectory: string, environment: Recor
       ...environment,
     },
   });
-  const closeEvent = once(child, 'close');
+  const killChild = () => child.kill('SIGKILL');
+  process.once('exit', killChild);
+  const closeEvent = once(child, 'close').finally(() => process.off('exit', killChild));
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', text => (output += text));
