@@ -26,15 +26,25 @@ function ClubTile({size}: {size: number}) {
   );
 }
 
+interface ClubLogoProps {
+  logoUrl?: string | null;
+  size?: number;
+  onLoadEnd?: () => void;
+}
+
 /** A club's logo, or the violet tile for a club without one. */
-export function ClubLogo({logoUrl, size = 48}: {logoUrl?: string | null; size?: number}) {
+export function ClubLogo({logoUrl, size = 48, onLoadEnd}: ClubLogoProps) {
   return (
     <View
       aria-hidden
       className="overflow-hidden bg-tonal"
       style={{width: size, height: size, borderRadius: size * 0.3}}>
       {logoUrl ? (
-        <Image source={{uri: resolveImageUrl(logoUrl)}} className="absolute inset-0" />
+        <Image
+          source={{uri: resolveImageUrl(logoUrl)}}
+          onLoadEnd={onLoadEnd}
+          className="absolute inset-0"
+        />
       ) : (
         <ClubTile size={size} />
       )}

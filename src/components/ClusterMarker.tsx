@@ -1,7 +1,9 @@
+import i18next from 'i18next';
 import {View} from 'react-native';
+import type {MarkerContent} from '../platform/map';
 import {Text} from './Text';
 
-export function ClusterMarker({clubCount}: {clubCount: number}) {
+function ClusterMarker({clubCount}: {clubCount: number}) {
   return (
     <View className="rounded-full bg-ink/20 p-1">
       <View className="h-10 min-w-10 items-center justify-center rounded-full bg-ink px-1.5">
@@ -16,4 +18,12 @@ export function ClusterMarker({clubCount}: {clubCount: number}) {
       </View>
     </View>
   );
+}
+
+export function getClusterContent(clubCount: number): MarkerContent {
+  return {
+    label: i18next.t('discover:map.clubCount', {count: clubCount}),
+    appearanceKey: String(clubCount),
+    render: () => <ClusterMarker clubCount={clubCount} />,
+  };
 }

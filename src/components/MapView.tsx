@@ -1,10 +1,9 @@
 import {useQuery} from '@tanstack/react-query';
-import {useTranslation} from 'react-i18next';
 import {useCountryNames} from '../hooks/useLocaleOptions';
 import {usePublicConfig} from '../hooks/usePublicConfig';
-import type {MapPin, MapProps, MarkerContent} from '../platform/map';
+import type {MapPin, MapProps} from '../platform/map';
 import {usePlatform} from '../platform/PlatformContext';
-import {ClusterMarker} from './ClusterMarker';
+import {getClusterContent} from './ClusterMarker';
 import {QueryState} from './QueryState';
 import {Skeleton} from './Skeleton';
 
@@ -16,7 +15,6 @@ type MapViewProps = Omit<MapProps, 'pins' | 'padding' | 'background' | 'getClust
 
 /** The platform's map, loaded on demand. It fills its parent view. */
 export function MapView({pins = NO_PINS, padding = NO_PADDING, ...mapProps}: MapViewProps) {
-  const {t} = useTranslation('discover');
   const {loadMap} = usePlatform();
   const config = usePublicConfig().data;
   const countryNames = useCountryNames();
@@ -27,14 +25,6 @@ export function MapView({pins = NO_PINS, padding = NO_PADDING, ...mapProps}: Map
     networkMode: 'always',
     meta: {persist: false},
   });
-
-  function getClusterContent(clubCount: number): MarkerContent {
-    return {
-      label: t('map.clubCount', {count: clubCount}),
-      appearanceKey: String(clubCount),
-      render: () => <ClusterMarker clubCount={clubCount} />,
-    };
-  }
 
   return (
     <QueryState query={componentQuery} skeleton={<Skeleton className="flex-1" />}>

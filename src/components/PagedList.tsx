@@ -9,7 +9,7 @@ import {Banner} from './Banner';
 import {QueryState, type QueryResult} from './QueryState';
 import {Spinner} from './Spinner';
 
-interface ListQuery extends QueryResult<unknown> {
+export interface ListQuery<Data = unknown> extends QueryResult<Data> {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;

@@ -1,5 +1,10 @@
 import type {Page} from '@feltside/contract';
-import {useInfiniteQuery, type InfiniteData, type QueryKey} from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type QueryOptions,
+} from '@tanstack/react-query';
 
 type Cursor = string | undefined;
 
@@ -11,8 +16,10 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
+  options: Pick<QueryOptions, 'gcTime' | 'meta'> = {},
 ) {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, Cursor>({
+    ...options,
     queryKey,
     queryFn: ({pageParam}) => fetchPage(pageParam),
     initialPageParam: undefined,

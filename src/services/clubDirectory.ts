@@ -14,6 +14,11 @@ export function fetchMapArea(bounds: MapBounds, filters: ClubFilters) {
   return callRoute(clubDirectoryRoutes.getArea, {query: {...bounds, ...filters}});
 }
 
+/** `origin` can be the user's position, so it is rounded to about 100 m. */
 export function fetchNearestClubs(origin: Coordinates, filters: ClubFilters, cursor?: string) {
-  return callRoute(clubDirectoryRoutes.listNearest, {query: {...origin, ...filters, cursor}});
+  const latitude = Number(origin.latitude.toFixed(3));
+  const longitude = Number(origin.longitude.toFixed(3));
+  return callRoute(clubDirectoryRoutes.listNearest, {
+    query: {latitude, longitude, ...filters, cursor},
+  });
 }

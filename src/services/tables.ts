@@ -1,8 +1,10 @@
 import {handRoutes, tableRoutes} from '@feltside/contract';
 import {callRoute} from './apiClient';
 
-export function fetchOpenTables() {
-  return callRoute(tableRoutes.list);
+export function fetchOpenTables(clubId?: string) {
+  return clubId
+    ? callRoute(tableRoutes.listByClub, {params: {clubId}})
+    : callRoute(tableRoutes.list);
 }
 
 export function fetchTable(tableId: string) {

@@ -3,6 +3,7 @@ import {getLongitudeSpan, type Coordinates, type MapBounds} from '@feltside/cont
 const EARTH_RADIUS_METERS = 6_371_000;
 /** The limit of the Web Mercator projection. */
 const MAX_LATITUDE = 85;
+const MIN_GRID_STEP_DEGREES = 1 / 128;
 
 function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -33,6 +34,13 @@ export function normalizeBounds({west, south, east, north}: MapBounds): MapBound
   };
 }
 
+export function getCenter(bounds: MapBounds): Coordinates {
+  return {
+    latitude: (bounds.south + bounds.north) / 2,
+    longitude: wrapLongitude(bounds.west + getLongitudeSpan(bounds) / 2),
+  };
+}
+
 export function containsPoint(bounds: MapBounds, {latitude, longitude}: Coordinates): boolean {
   return (
     latitude >= bounds.south &&
@@ -54,5 +62,23 @@ export function framePoints(points: Coordinates[], minMarginDegrees: number): Ma
     south: south - latitudeMargin,
     east: east + longitudeMargin,
     north: north + latitudeMargin,
+  });
+}
+
+/**
+ * Widens `bounds` by at least a quarter on each side, out to a grid. Small pans then stay inside
+ * the same result, and its centre does not give away the user's position.
+ */
+export function expandToGrid(bounds: MapBounds): MapBounds {
+  const width = getLongitudeSpan(bounds);
+  const height = bounds.north - bounds.south;
+  const step = 2 ** Math.floor(Math.log2(Math.max(width, MIN_GRID_STEP_DEGREES)));
+  const roundDown = (degrees: number) => Math.floor(degrees / step) * step;
+  const roundUp = (degrees: number) => Math.ceil(degrees / step) * step;
+  return normalizeBounds({
+    west: roundDown(bounds.west - width / 4),
+    south: roundDown(bounds.south - height / 4),
+    east: roundUp(bounds.west + width + width / 4),
+    north: roundUp(bounds.north + height / 4),
   });
 }

@@ -1,6 +1,7 @@
 import {users} from '../../../server/src/accounts/schema';
 import {runTransaction, type Context} from '../../../server/src/context';
 import {seedHomeClubs} from './homeClubs';
+import {seedSampleClubs} from './sampleClubs';
 import {seedSampleTables} from './sampleTables';
 import {seedSampleTournaments} from './sampleTournaments';
 
@@ -11,6 +12,7 @@ export async function seedSampleData(context: Context): Promise<void> {
   }
   await runTransaction(context, async transaction => {
     const homeClubs = await seedHomeClubs(transaction);
+    await seedSampleClubs(transaction, homeClubs);
     await seedSampleTables(transaction, homeClubs);
     await seedSampleTournaments(transaction, homeClubs);
   });

@@ -18,7 +18,7 @@ const reviewSchema = z.object({
 export type Review = z.infer<typeof reviewSchema>;
 
 export const reviewInputSchema = z.object({
-  stars: z.int(withMessage('stars_required')).min(1).max(MAX_REVIEW_STARS),
+  stars: z.int().min(1, withMessage('stars_required')).max(MAX_REVIEW_STARS),
   text: createMultilineSchema(MAX_REVIEW_LENGTH),
 });
 export type ReviewInput = z.infer<typeof reviewInputSchema>;

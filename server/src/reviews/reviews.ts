@@ -21,7 +21,10 @@ function matchReview({clubId, userId}: ReviewKey): SQL | undefined {
 }
 
 /** Locks the club before counting, so that the count includes concurrent reviews. */
-async function updateClubRating({database}: TransactionContext, clubId: string): Promise<void> {
+export async function updateClubRating(
+  {database}: TransactionContext,
+  clubId: string,
+): Promise<void> {
   await database
     .select({id: clubs.id})
     .from(clubs)

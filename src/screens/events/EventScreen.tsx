@@ -1,4 +1,8 @@
+import Export from 'iconsax-react-nativejs/dist/esm/Export';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/IconButton';
+import {InviteSheet} from '../../components/InviteSheet';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {useEvent} from '../../hooks/useEvents';
@@ -10,9 +14,22 @@ import {EventOverview} from './components/EventOverview';
 
 export function EventScreen({route}: ScreenProps<'Event'>) {
   const {t} = useTranslation('events');
-  const eventQuery = useEvent(route.params.eventId);
+  const {eventId} = route.params;
+  const eventQuery = useEvent(eventId);
+  const [isSharing, setIsSharing] = useState(false);
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      actions={
+        eventQuery.data && (
+          <IconButton
+            icon={Export}
+            label={t('share')}
+            requiresConnection
+            onPress={() => setIsSharing(true)}
+          />
+        )
+      }>
       <QueryState query={eventQuery}>
         {event => (
           <>
@@ -23,6 +40,11 @@ export function EventScreen({route}: ScreenProps<'Event'>) {
           </>
         )}
       </QueryState>
+      <InviteSheet
+        target={{type: 'event', id: eventId}}
+        visible={isSharing}
+        onClose={() => setIsSharing(false)}
+      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {EnterInviteButton} from '../../components/EnterInviteButton';
 import {PlayingCardsGlyph} from '../../components/glyphs';
 import {OpenInAppBar} from '../../components/OpenInAppBar';
+import {OpenTableCard} from '../../components/OpenTableCard';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {useSeatedTableIds} from '../../hooks/useLiveTables';
@@ -16,7 +17,6 @@ import {openTable} from '../../services/tableNavigation';
 import {ClubHeading} from './components/ClubHeading';
 import {MyRegistrations} from './components/MyRegistrations';
 import {MySeats} from './components/MySeats';
-import {OpenTableCard} from './components/OpenTableCard';
 import {groupTablesByClub} from './groupTablesByClub';
 
 function NoOpenTables() {

@@ -3,16 +3,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
+import {openTable} from '../../../services/tableNavigation';
 
 /** An online cash event has the id of its table. */
 export function CashTableEntry({event}: {event: EventDetail}) {
   const {t} = useTranslation('events');
   const navigation = useNavigation();
   return event.status === 'running' ? (
-    <Button
-      label={t('goToTable')}
-      onPress={() => navigation.navigate('Table', {tableId: event.id})}
-    />
+    <Button label={t('goToTable')} onPress={() => openTable(event.id)} />
   ) : (
     <Banner
       message={t('tableClosed')}

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import {Text} from '../../../components/Text';
-import {PALETTES} from '../../../theme/palettes';
-import {useTheme} from '../../../theme/ThemeScope';
+import {Text} from './Text';
+import {PALETTES} from '../theme/palettes';
+import {useTheme} from '../theme/ThemeScope';
 
 const SIZE = 56;
 const CENTER = SIZE / 2;

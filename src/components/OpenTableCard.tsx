@@ -1,17 +1,18 @@
 import type {TableSummary} from '@feltside/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
-import {openTable} from '../../../services/tableNavigation';
-import {formatStakes} from '../../../utils/stakes';
+import {Button} from './Button';
+import {Card} from './Card';
+import {Text} from './Text';
+import {openTable} from '../services/tableNavigation';
+import {formatStakes} from '../utils/stakes';
 import {SeatMap} from './SeatMap';
 
 interface OpenTableCardProps {
   table: TableSummary;
   isSeated: boolean;
-  onSit: () => void;
+  /** Absent for a user who may only watch. */
+  onSit?: () => void;
 }
 
 function TableActions({table, isSeated, onSit}: OpenTableCardProps) {
@@ -27,7 +28,7 @@ function TableActions({table, isSeated, onSit}: OpenTableCardProps) {
         onPress={() => openTable(table.id)}
         className="flex-1"
       />
-      {!isSeated && (
+      {!isSeated && onSit && (
         <Button
           variant={isFull ? 'tonal' : 'filled'}
           size="small"

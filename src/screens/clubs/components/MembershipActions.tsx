@@ -1,0 +1,56 @@
+import type {ClubDetail} from '@feltside/contract';
+import {useNavigation} from '@react-navigation/native';
+import EmptyWallet from 'iconsax-react-nativejs/dist/esm/EmptyWallet';
+import Setting4 from 'iconsax-react-nativejs/dist/esm/Setting4';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {ErrorBanner} from '../../../components/ErrorBanner';
+import {useJoinClub} from '../../../hooks/useJoinClub';
+
+export function MembershipActions({club}: {club: ClubDetail}) {
+  const {id: clubId, membership} = club;
+  const {t} = useTranslation('clubs');
+  const navigation = useNavigation();
+  const join = useJoinClub(clubId);
+
+  if (membership?.status === 'active') {
+    return (
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={t('wallet')}
+          icon={EmptyWallet}
+          variant="tonal"
+          onPress={() => navigation.navigate('Wallet', {clubId})}
+          className="grow"
+        />
+        {membership.role === 'manager' && (
+          <Button
+            label={t('manage')}
+            icon={Setting4}
+            onPress={() => navigation.navigate('Console', {clubId})}
+            className="grow"
+          />
+        )}
+      </View>
+    );
+  }
+  if (membership?.status === 'requested') {
+    return <Banner message={t('membership.requested')} />;
+  }
+  return (
+    <>
+      {membership?.status === 'rejected' && (
+        <Banner tone="warning" message={t('membership.rejected')} />
+      )}
+      <ErrorBanner error={join.error} />
+      <Button
+        label={t(club.isPrivate || membership ? 'membership.request' : 'membership.join')}
+        loading={join.isPending}
+        requiresConnection
+        onPress={join.mutate}
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type {ClubFilters, Coordinates} from '@feltside/contract';
+import {useMemo} from 'react';
+import {usePagedQuery} from '../../../hooks/usePagedQuery';
+import {fetchNearestClubs} from '../../../services/clubDirectory';
+import {getDistanceMeters} from '../../../utils/geography';
+import {useSavedClubs} from './useSavedClubs';
+
+const CACHE_LIFETIME_MS = 60_000;
+
+/** The clubs that pass `filters`, nearest to `origin` first. Offline, these are the saved clubs. */
+export function useNearestClubs(origin: Coordinates, filters: ClubFilters) {
+  const query = usePagedQuery(
+    ['clubs', 'nearest', origin, filters],
+    cursor => fetchNearestClubs(origin, filters, cursor),
+    {gcTime: CACHE_LIFETIME_MS, meta: {persist: false}},
+  );
+  const savedClubs = useSavedClubs(filters, !query.data && (query.isPaused || query.isError));
+  const clubs = query.data ?? savedClubs;
+  const sortedClubs = useMemo(
+    () =>
+      clubs &&
+      [...clubs].sort(
+        (first, second) =>
+          getDistanceMeters(origin, first.coordinates) -
+          getDistanceMeters(origin, second.coordinates),
+      ),
+    [clubs, origin],
+  );
+  return {...query, data: sortedClubs};
+}
