@@ -1,9 +1,13 @@
 import type {WalletAdjustment} from '@feltside/contract';
 import {useMutation, useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
+import {v4 as createUuid} from 'uuid';
+import {hasErrorCode} from '../services/apiError';
 import {
   adjustWallet,
   fetchChipTotals,
   fetchClubLedger,
+  fetchMember,
   fetchMembers,
   leaveClub,
   removeMember,
@@ -17,6 +21,13 @@ export function useMembers(clubId: string, search: string) {
   return usePagedQuery(['console', 'members', clubId, search], cursor =>
     fetchMembers(clubId, search, cursor),
   );
+}
+
+export function useMember({clubId, userId}: MemberKey) {
+  return useQuery({
+    queryKey: ['console', 'member', clubId, userId],
+    queryFn: () => fetchMember({clubId, userId}),
+  });
 }
 
 export function useSetMemberRole() {
@@ -36,9 +47,17 @@ export function useLeaveClub() {
 }
 
 export function useAdjustWallet(member: MemberKey) {
+  // The id is kept until the ledger is known to hold it, so a retry after a lost reply is safe.
+  const [requestId, setRequestId] = useState(() => createUuid());
   return useMutation({
-    mutationFn: (adjustment: WalletAdjustment) => adjustWallet(member, adjustment),
-    onSuccess: () => invalidateResources('console'),
+    mutationFn: (adjustment: Omit<WalletAdjustment, 'requestId'>) =>
+      adjustWallet(member, {...adjustment, requestId}),
+    onSettled: (entry, error) => {
+      if (entry || hasErrorCode(error, 'request_id_reused')) {
+        setRequestId(createUuid());
+      }
+      void invalidateResources('console');
+    },
   });
 }
 

@@ -51,10 +51,46 @@ const WalletScreen = lazyScreen(
 
 // Console
 const CreateClubScreen = lazyScreen(
-  async () => (await import('../screens/console/CreateClubScreen')).CreateClubScreen,
+  async () => (await import('../screens/console/profile/CreateClubScreen')).CreateClubScreen,
 );
 const ConsoleScreen = lazyScreen(
   async () => (await import('../screens/console/ConsoleScreen')).ConsoleScreen,
+);
+const ClubProfileScreen = lazyScreen(
+  async () => (await import('../screens/console/profile/ClubProfileScreen')).ClubProfileScreen,
+);
+const MembersScreen = lazyScreen(
+  async () => (await import('../screens/console/members/MembersScreen')).MembersScreen,
+);
+const MemberScreen = lazyScreen(
+  async () => (await import('../screens/console/members/MemberScreen')).MemberScreen,
+);
+const LedgerScreen = lazyScreen(
+  async () => (await import('../screens/console/ledger/LedgerScreen')).LedgerScreen,
+);
+const ClubTablesScreen = lazyScreen(
+  async () => (await import('../screens/console/tables/ClubTablesScreen')).ClubTablesScreen,
+);
+const OpenTableScreen = lazyScreen(
+  async () => (await import('../screens/console/tables/OpenTableScreen')).OpenTableScreen,
+);
+const ClubEventsScreen = lazyScreen(
+  async () => (await import('../screens/console/events/ClubEventsScreen')).ClubEventsScreen,
+);
+const NewEventScreen = lazyScreen(
+  async () => (await import('../screens/console/events/NewEventScreen')).NewEventScreen,
+);
+const ManagedEventScreen = lazyScreen(
+  async () => (await import('../screens/console/events/ManagedEventScreen')).ManagedEventScreen,
+);
+const EditEventScreen = lazyScreen(
+  async () => (await import('../screens/console/events/EditEventScreen')).EditEventScreen,
+);
+const SeatingScreen = lazyScreen(
+  async () => (await import('../screens/console/seating/SeatingScreen')).SeatingScreen,
+);
+const PaymentScreen = lazyScreen(
+  async () => (await import('../screens/console/PaymentScreen')).PaymentScreen,
 );
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -97,6 +133,19 @@ export function RootNavigator() {
           {/* Console */}
           <Stack.Screen name="CreateClub" component={CreateClubScreen} />
           <Stack.Screen name="Console" component={ConsoleScreen} />
+          <Stack.Screen name="ClubProfile" component={ClubProfileScreen} />
+          <Stack.Screen name="Members" component={MembersScreen} />
+          <Stack.Screen name="Member" component={MemberScreen} />
+          <Stack.Screen name="Ledger" component={LedgerScreen} />
+          <Stack.Screen name="ClubTables" component={ClubTablesScreen} />
+          <Stack.Screen name="OpenTable" component={OpenTableScreen} />
+          <Stack.Screen name="ClubEvents" component={ClubEventsScreen} />
+          <Stack.Screen name="NewEvent" component={NewEventScreen} />
+          <Stack.Screen name="ManagedEvent" component={ManagedEventScreen} />
+          <Stack.Screen name="EditEvent" component={EditEventScreen} />
+          <Stack.Screen name="DuplicateEvent" component={EditEventScreen} />
+          <Stack.Screen name="Seating" component={SeatingScreen} />
+          <Stack.Screen name="Payment" component={PaymentScreen} />
         </>
       )}
     </Stack.Navigator>

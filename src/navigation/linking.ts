@@ -43,5 +43,18 @@ export const LINK_CONFIG: LinkingOptions<RootStackParams>['config'] = {
     // Console
     CreateClub: '/new-club',
     Console: APP_PATHS.console,
+    ClubProfile: '/clubs/:clubId/console/profile',
+    Members: '/clubs/:clubId/console/members',
+    Member: '/clubs/:clubId/console/members/:userId',
+    Ledger: '/clubs/:clubId/console/ledger',
+    ClubTables: '/clubs/:clubId/console/tables',
+    OpenTable: '/clubs/:clubId/console/tables/new',
+    ClubEvents: '/clubs/:clubId/console/events',
+    NewEvent: '/clubs/:clubId/console/events/new',
+    ManagedEvent: '/events/:eventId/manage',
+    EditEvent: '/events/:eventId/edit',
+    DuplicateEvent: '/events/:eventId/duplicate',
+    Seating: '/events/:eventId/seating',
+    Payment: APP_PATHS.payment,
   },
 };

@@ -15,6 +15,10 @@ export function fetchMembers(clubId: string, search: string, cursor?: string) {
   return callRoute(memberRoutes.list, {params: {clubId}, query: {search, cursor}});
 }
 
+export function fetchMember(params: MemberKey) {
+  return callRoute(memberRoutes.get, {params});
+}
+
 export function setMemberRole({role, ...params}: MemberKey & {role: MemberRole}) {
   return callRoute(memberRoutes.setRole, {params, body: {role}});
 }

@@ -39,6 +39,19 @@ export type RootStackParams = {
   // Console
   CreateClub: undefined;
   Console: {clubId: string};
+  ClubProfile: {clubId: string};
+  Members: {clubId: string};
+  Member: {clubId: string; userId: string};
+  Ledger: {clubId: string};
+  ClubTables: {clubId: string};
+  OpenTable: {clubId: string};
+  ClubEvents: {clubId: string};
+  NewEvent: {clubId: string};
+  ManagedEvent: {eventId: string};
+  EditEvent: {eventId: string};
+  DuplicateEvent: {eventId: string};
+  Seating: {eventId: string};
+  Payment: {paymentId: string};
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -15,6 +15,13 @@ export function getBookingState({
   return status === 'paid' && payment === null ? 'confirmed' : status;
 }
 
+export function findSeat(
+  {seats}: Pick<BookingSummary, 'seats'>,
+  dayIndex: number,
+): SeatAssignment | undefined {
+  return seats.find(seat => seat.dayIndex === dayIndex);
+}
+
 export function formatSeat({tableNumber, seatNumber, stack}: SeatAssignment): string {
   return i18next.t('seat.summary', {
     ns: 'bookings',

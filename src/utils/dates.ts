@@ -1,3 +1,4 @@
+import {WEEKDAYS, type Weekday} from '@feltside/contract';
 import i18next from 'i18next';
 import moment, {type Moment} from 'moment';
 
@@ -6,7 +7,7 @@ type Instant = string | number;
 /** Minutes east of UTC, from the server. Without it the device's time zone applies. */
 type UtcOffset = number | null;
 
-function createMoment(instant: Instant, utcOffset: UtcOffset): Moment {
+export function createMoment(instant: Instant, utcOffset: UtcOffset): Moment {
   return utcOffset === null ? moment(instant) : moment(instant).utcOffset(utcOffset);
 }
 
@@ -35,6 +36,14 @@ export function formatDay(instant: Instant, utcOffset: UtcOffset = null): string
 
 export function formatDateTime(instant: Instant, utcOffset: UtcOffset = null): string {
   return `${formatDay(instant, utcOffset)}, ${formatTime(instant, utcOffset)}`;
+}
+
+/** `Monday`, capitalized in every language. */
+export function formatWeekday(weekday: Weekday): string {
+  const name = moment()
+    .isoWeekday(WEEKDAYS.indexOf(weekday) + 1)
+    .format('dddd');
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
 /** `m:ss`. Rounds up, so that `0:00` shows only when no time is left. */

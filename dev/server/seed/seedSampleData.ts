@@ -2,6 +2,7 @@ import {users} from '../../../server/src/accounts/schema';
 import {runTransaction, type Context} from '../../../server/src/context';
 import {seedHomeClubs} from './homeClubs';
 import {seedSampleClubs} from './sampleClubs';
+import {seedSampleBookings} from './sampleBookings';
 import {seedSampleTables} from './sampleTables';
 import {seedSampleTournaments} from './sampleTournaments';
 
@@ -14,6 +15,7 @@ export async function seedSampleData(context: Context): Promise<void> {
     const homeClubs = await seedHomeClubs(transaction);
     await seedSampleClubs(transaction, homeClubs);
     await seedSampleTables(transaction, homeClubs);
+    await seedSampleBookings(transaction, homeClubs);
     await seedSampleTournaments(transaction, homeClubs);
   });
 }

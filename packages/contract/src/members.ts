@@ -53,6 +53,14 @@ export const memberRoutes = {
     query: pageQuerySchema.extend({search: createLineSchema(MAX_MEMBER_SEARCH_LENGTH).default('')}),
     response: createPageSchema(memberSchema),
   }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/api/clubs/:clubId/members/:userId',
+    summary: 'Get an active member (managers)',
+    access: 'player',
+    params: memberParamsSchema,
+    response: memberSchema,
+  }),
   setRole: defineRoute({
     method: 'PUT',
     path: '/api/clubs/:clubId/members/:userId/role',

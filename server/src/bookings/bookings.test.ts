@@ -120,7 +120,9 @@ test('a booking moves from upcoming to past when its event finishes', async ({se
 
 test("the pages of an event's bookings hold each booking once", async ({server}) => {
   const {manager, params, createPendingBooking} = await publishEvent(server);
-  const created = await Promise.all(Array.from({length: PAGE_SIZE + 2}, () => createPendingBooking()));
+  const created = await Promise.all(
+    Array.from({length: PAGE_SIZE + 2}, () => createPendingBooking()),
+  );
   const fetchPage = cursor => manager.call(bookingRoutes.listByEvent, {params, query: {cursor}});
   const firstPage = await fetchPage(undefined);
   const secondPage = await fetchPage(firstPage.nextCursor);

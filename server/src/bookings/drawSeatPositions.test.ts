@@ -11,7 +11,10 @@ function getSeatKey({tableNumber, seatNumber}) {
 
 test('every player gets a seat that nobody else has', () => {
   const takenSeatLists = fc.uniqueArray(
-    fc.record({tableNumber: fc.integer({min: 1, max: 4}), seatNumber: fc.integer({min: 1, max: 10})}),
+    fc.record({
+      tableNumber: fc.integer({min: 1, max: 4}),
+      seatNumber: fc.integer({min: 1, max: 10}),
+    }),
     {selector: getSeatKey},
   );
   fc.assert(

@@ -12,7 +12,10 @@ async function createTwoPaidBookings(server) {
 
 test('two simultaneous assignments of one seat give it once', async ({server}) => {
   const {first, second, assignSeat} = await createTwoPaidBookings(server);
-  const results = await Promise.allSettled([assignSeat(first.bookingId), assignSeat(second.bookingId)]);
+  const results = await Promise.allSettled([
+    assignSeat(first.bookingId),
+    assignSeat(second.bookingId),
+  ]);
   expect(results.filter(result => result.status === 'rejected')).toMatchObject([
     {reason: {issues: [{path: 'seatNumber', message: 'seat_occupied'}]}},
   ]);

@@ -35,7 +35,15 @@ async function createValidRequest(server) {
     player,
     params: {...params, bookingId, paymentId: payment.id, userId: player.id, dayIndex: 0},
     query: {period: 'upcoming'},
-    body: {...profile, ...event, ...seating, ...adjustment, days, role: 'manager', decision: 'approved'},
+    body: {
+      ...profile,
+      ...event,
+      ...seating,
+      ...adjustment,
+      days,
+      role: 'manager',
+      decision: 'approved',
+    },
   };
 }
 
@@ -45,7 +53,9 @@ test.for(MANAGER_ROUTES)(
     const {player, params, query, body} = await createValidRequest(server);
     const otherClub = await server.createClub();
     for (const user of [player, otherClub.manager]) {
-      await expect(user.call(route, {params, query, body: route.body && body})).rejects.toMatchObject({
+      await expect(
+        user.call(route, {params, query, body: route.body && body}),
+      ).rejects.toMatchObject({
         code: 'manager_required',
       });
     }

@@ -36,12 +36,19 @@ test('a retried creation makes one club, managed by its creator', async ({server
 });
 
 test('input as people type it is stored like clean input', async ({server}) => {
-  const typedFields = {name: ' Sala  Norte ', phone: '912 34 56 78', paymentLink: ' pay.test/norte'};
+  const typedFields = {
+    name: ' Sala  Norte ',
+    phone: '912 34 56 78',
+    paymentLink: ' pay.test/norte',
+  };
   expect(await saveAndLoadProfile(server, typedFields)).toEqual(PROFILE);
 });
 
 test('removing the address removes the pin', async ({server}) => {
-  expect(await saveAndLoadProfile(server, {address: ' '})).toMatchObject({address: '', location: null});
+  expect(await saveAndLoadProfile(server, {address: ' '})).toMatchObject({
+    address: '',
+    location: null,
+  });
 });
 
 test.for([

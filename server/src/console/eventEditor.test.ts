@@ -61,7 +61,9 @@ test('a day with seated players cannot be removed', async ({server}) => {
 });
 
 test("Dealer's Choice is live only", async ({server}) => {
-  await expect(publishEvent(server, {mode: 'online', game: 'dealers_choice'})).rejects.toMatchObject({
+  await expect(
+    publishEvent(server, {mode: 'online', game: 'dealers_choice'}),
+  ).rejects.toMatchObject({
     issues: [{path: 'game'}],
   });
 });
@@ -108,7 +110,9 @@ test('an online event in play cannot be edited', async ({server}) => {
   const scenario = await publishEvent(server, SIT_AND_GO);
   await registerEntrant(server, scenario);
   await registerEntrant(server, scenario);
-  await expect(scenario.saveEvent({blindMinutes: 5})).rejects.toMatchObject({code: 'event_started'});
+  await expect(scenario.saveEvent({blindMinutes: 5})).rejects.toMatchObject({
+    code: 'event_started',
+  });
 });
 
 test('cancelling an online event refunds its buy-ins', async ({server}) => {

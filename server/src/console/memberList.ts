@@ -7,6 +7,7 @@ import {matchActiveMember} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
 import type {Context} from '../context';
 import {createPage, decodeCursor, PAGE_QUERY_LIMIT} from '../database/paging';
+import {requireRow} from '../database/rows';
 import {requesterColumns, toRequester} from '../requests/requester';
 import {wallets} from '../wallets/schema';
 
@@ -26,16 +27,31 @@ function filterAfterCursor({database}: Context, cursor: string): SQL {
   return sql`(${foldName(users.displayName)}, ${users.id}) > ${sortKey}`;
 }
 
+function selectMembers({database}: Context, clubId: string) {
+  return database
+    .select({user: requesterColumns, membership: memberships, balance: wallets.balance})
+    .from(users)
+    .innerJoin(memberships, matchActiveMember(clubId, users.id))
+    .leftJoin(wallets, and(eq(wallets.clubId, clubId), eq(wallets.userId, users.id)));
+}
+
+type MemberRow = Awaited<ReturnType<typeof selectMembers>>[number];
+
+function toMember({user, membership, balance}: MemberRow): Member {
+  return {
+    ...toRequester(user),
+    role: membership.role,
+    balance: balance ?? 0,
+    joinedAt: membership.createdAt.toISOString(),
+  };
+}
+
 export async function listMembers(
   context: Context,
   {clubId, search, cursor}: {clubId: string; search: string; cursor?: string},
 ): Promise<Page<Member>> {
   const name = foldName(users.displayName);
-  const rows = await context.database
-    .select({user: requesterColumns, membership: memberships, balance: wallets.balance})
-    .from(users)
-    .innerJoin(memberships, matchActiveMember(clubId, users.id))
-    .leftJoin(wallets, and(eq(wallets.clubId, clubId), eq(wallets.userId, users.id)))
+  const rows = await selectMembers(context, clubId)
     .where(
       and(
         sql`strpos(${name}, ${normalizeSearchText(search)}) > 0`,
@@ -44,11 +60,10 @@ export async function listMembers(
     )
     .orderBy(name, users.id)
     .limit(PAGE_QUERY_LIMIT);
-  const members = rows.map(({user, membership, balance}) => ({
-    ...toRequester(user),
-    role: membership.role,
-    balance: balance ?? 0,
-    joinedAt: membership.createdAt.toISOString(),
-  }));
-  return createPage(members, member => member.id);
+  return createPage(rows.map(toMember), member => member.id);
+}
+
+export async function getMember(context: Context, clubId: string, userId: string): Promise<Member> {
+  const rows = await selectMembers(context, clubId).where(eq(users.id, userId));
+  return toMember(requireRow(rows, `Member ${userId}`));
 }

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {joiningRoutes, memberRoutes, PAGE_SIZE, walletRoutes} from '@feltside/contract';
+import {joinRoutes, memberRoutes, PAGE_SIZE, walletRoutes} from '@feltside/contract';
 import {expect} from 'vitest';
 import {publishEvent} from '../../../test/support/bookingScenarios';
 import {test} from '../../../test/support/serverTest';
@@ -56,14 +56,16 @@ test('a removed member needs approval to return to a public club', async ({serve
   const {manager, member, params} = await createClubWithMember(server);
   await manager.call(memberRoutes.remove, {params});
   await member.call(memberRoutes.leave, {params});
-  expect(await member.call(joiningRoutes.join, {params, body: {}})).toMatchObject({status: 'requested'});
+  expect(await member.call(joinRoutes.join, {params, body: {}})).toMatchObject({
+    status: 'requested',
+  });
 });
 
 test('a member who left a public club rejoins at once, with the same balance', async ({server}) => {
   const {member, params} = await createClubWithMember(server, {chips: 500});
   await member.call(memberRoutes.leave, {params});
   expect(await member.call(walletRoutes.list)).toEqual([]);
-  await member.call(joiningRoutes.join, {params, body: {}});
+  await member.call(joinRoutes.join, {params, body: {}});
   expect(await member.call(walletRoutes.list)).toMatchObject([{balance: 500}]);
 });
 

@@ -16,7 +16,7 @@ import {listClubEvents} from './clubEventList';
 import {getChipTotals, listClubLedgerEntries} from './clubLedger';
 import {getManagedClub, saveClubProfile} from './clubProfile';
 import {runAsManager} from './lockClub';
-import {listMembers} from './memberList';
+import {getMember, listMembers} from './memberList';
 import {adjustWallet, leaveClub, removeMember, setMemberRole} from './members';
 import {saveEvent} from './saveEvent';
 
@@ -45,6 +45,11 @@ function registerMemberRoutes(router: Router, context: Context): void {
   router.add(memberRoutes.list, async ({user, params: {clubId}, query}) => {
     await requireManager(context, clubId, user.id);
     return listMembers(context, {...query, clubId});
+  });
+
+  router.add(memberRoutes.get, async ({user, params: {clubId, userId}}) => {
+    await requireManager(context, clubId, user.id);
+    return getMember(context, clubId, userId);
   });
 
   router.add(memberRoutes.setRole, ({user, params: {clubId, userId}, body: {role}}) =>

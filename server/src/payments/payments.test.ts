@@ -12,7 +12,9 @@ test.for([
   ['https://pay.test/river?id=7', '/river?id=7&amount=25.50&currency=EUR&reference=REF'],
 ])('the QR code fills in the payment link %s', async ([paymentLink, expectedPath], {server}) => {
   const {payment} = await (await publishEvent(server, {}, {paymentLink})).createOpenPayment();
-  expect(payment.qrData).toBe(`https://pay.test${expectedPath.replace('REF', payment.providerRef)}`);
+  expect(payment.qrData).toBe(
+    `https://pay.test${expectedPath.replace('REF', payment.providerRef)}`,
+  );
 });
 
 test('the QR code of a club without a payment link holds the desk link', async ({server}) => {
@@ -62,7 +64,10 @@ test('a repeated approval after expiry takes one free seat', async ({server}) =>
   const {createOpenPayment, resolvePayment} = await publishEvent(server);
   const {payment, getBooking} = await createOpenPayment();
   await server.advanceClock(HOLD_MS);
-  await Promise.all([resolvePayment(payment.id, 'approved'), resolvePayment(payment.id, 'approved')]);
+  await Promise.all([
+    resolvePayment(payment.id, 'approved'),
+    resolvePayment(payment.id, 'approved'),
+  ]);
   expect(await getBooking()).toMatchObject({status: 'paid', event: {seatsTaken: 1}});
 });
 

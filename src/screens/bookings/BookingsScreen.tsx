@@ -1,13 +1,13 @@
-import {BOOKING_PERIODS, type BookingPeriod} from '@feltside/contract';
+import type {BookingPeriod} from '@feltside/contract';
 import {useNavigation} from '@react-navigation/native';
 import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
+import {PeriodControl} from '../../components/PeriodControl';
 import {RegistrationCard} from '../../components/RegistrationCard';
 import {Screen} from '../../components/Screen';
-import {SegmentedControl} from '../../components/SegmentedControl';
 import {BookingCard} from './components/BookingCard';
 import {useBookingsAndRegistrations} from './useBookingsAndRegistrations';
 
@@ -16,14 +16,11 @@ export function BookingsScreen() {
   const navigation = useNavigation();
   const [period, setPeriod] = useState<BookingPeriod>('upcoming');
   const bookingsQuery = useBookingsAndRegistrations(period);
-  const periodOptions = BOOKING_PERIODS.map(value => ({value, label: t(`periods.${value}`)}));
   return (
     <Screen
       title={t('listTitle')}
       scroll={false}
-      headerContent={
-        <SegmentedControl options={periodOptions} value={period} onChange={setPeriod} />
-      }>
+      headerContent={<PeriodControl value={period} onChange={setPeriod} />}>
       <PagedList
         key={period}
         query={bookingsQuery}

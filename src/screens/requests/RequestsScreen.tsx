@@ -1,6 +1,7 @@
 import DirectInbox from 'iconsax-react-nativejs/dist/esm/DirectInbox';
 import Link21 from 'iconsax-react-nativejs/dist/esm/Link21';
 import {useTranslation} from 'react-i18next';
+import {ClubPaymentCard} from '../../components/ClubPaymentCard';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {QueryState} from '../../components/QueryState';
@@ -13,7 +14,7 @@ import {JoinRequestCard} from './components/JoinRequestCard';
 
 export function RequestsScreen({route, navigation}: ScreenProps<'Requests'>) {
   const {clubId} = route.params;
-  const {t} = useTranslation(['requests', 'invites']);
+  const {t} = useTranslation(['requests', 'invites', 'console']);
   const query = useInbox(clubId);
   const inviteLinksAction = {
     label: t('invites:links.title'),
@@ -28,6 +29,11 @@ export function RequestsScreen({route, navigation}: ScreenProps<'Requests'>) {
       <QueryState query={query}>
         {inbox => (
           <>
+            <InboxSection
+              title={t('console:payments.toConfirm')}
+              items={inbox.sections.paymentsToConfirm}>
+              {payment => <ClubPaymentCard key={payment.id} payment={payment} />}
+            </InboxSection>
             <InboxSection title={t('join.title')} items={inbox.sections.joinRequests}>
               {request => (
                 <JoinRequestCard key={request.user.id} clubId={clubId} request={request} />
@@ -35,6 +41,11 @@ export function RequestsScreen({route, navigation}: ScreenProps<'Requests'>) {
             </InboxSection>
             <InboxSection title={t('chips.title')} items={inbox.sections.chipRequests}>
               {request => <ChipRequestCard key={request.id} clubId={clubId} request={request} />}
+            </InboxSection>
+            <InboxSection
+              title={t('console:payments.refundsDue')}
+              items={inbox.sections.refundsDue}>
+              {payment => <ClubPaymentCard key={payment.id} payment={payment} />}
             </InboxSection>
             {countRequests(inbox) === 0 && (
               <EmptyState

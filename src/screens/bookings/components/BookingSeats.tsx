@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
-import {formatSeat} from '../../../utils/bookings';
+import {findSeat, formatSeat} from '../../../utils/bookings';
 import {formatChips} from '../../../utils/chips';
 import {formatDateTime} from '../../../utils/dates';
 
@@ -42,9 +42,10 @@ function SeatCard({seat}: {seat: SeatAssignment | undefined}) {
   );
 }
 
-export function BookingSeats({booking: {days, seats}}: {booking: Booking}) {
+export function BookingSeats({booking}: {booking: Booking}) {
+  const {days} = booking;
   if (days.length < 2) {
-    return <SeatCard seat={seats[0]} />;
+    return <SeatCard seat={findSeat(booking, 0)} />;
   }
   return days.map((day, dayIndex) => (
     <Section
@@ -55,7 +56,7 @@ export function BookingSeats({booking: {days, seats}}: {booking: Booking}) {
           {formatDateTime(day.startAt, day.utcOffsetMinutes)}
         </Text>
       }>
-      <SeatCard seat={seats.find(seat => seat.dayIndex === dayIndex)} />
+      <SeatCard seat={findSeat(booking, dayIndex)} />
     </Section>
   ));
 }

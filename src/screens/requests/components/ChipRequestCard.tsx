@@ -1,9 +1,9 @@
 import type {Decision, InboxChipRequest} from '@feltside/contract';
 import {useTranslation} from 'react-i18next';
+import {DecisionButtons} from '../../../components/DecisionButtons';
 import {showErrorToast, showToast} from '../../../components/Toast';
 import {useResolveChipRequest} from '../../../hooks/useRequests';
 import {formatChips} from '../../../utils/chips';
-import {DecisionButtons} from './DecisionButtons';
 import {RequestCard} from './RequestCard';
 
 export function ChipRequestCard({clubId, request}: {clubId: string; request: InboxChipRequest}) {

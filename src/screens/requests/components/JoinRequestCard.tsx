@@ -1,10 +1,10 @@
 import type {InboxJoinRequest, JoinDecision} from '@feltside/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {DecisionButtons} from '../../../components/DecisionButtons';
 import {Sheet} from '../../../components/Sheet';
 import {showErrorToast, showToast} from '../../../components/Toast';
 import {useResolveJoinRequest} from '../../../hooks/useRequests';
-import {DecisionButtons} from './DecisionButtons';
 import {OpeningChipsForm} from './OpeningChipsForm';
 import {RequestCard} from './RequestCard';
 

@@ -1,8 +1,8 @@
 import type {Decision} from '@feltside/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {useConfirm} from '../../../hooks/useConfirm';
+import {useConfirm} from '../hooks/useConfirm';
+import {Button} from './Button';
 
 interface DecisionButtonsProps {
   /** The question that confirms a rejection. */

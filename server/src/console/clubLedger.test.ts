@@ -1,0 +1,50 @@
+import {randomUUID} from 'node:crypto';
+import {clubLedgerRoutes, memberRoutes, tournamentRoutes} from '@feltside/contract';
+import {expect} from 'vitest';
+import {test} from '../../../test/support/serverTest';
+import {startHeadsUpHand} from '../../../test/support/tableScenarios';
+
+function fetchTotals(club) {
+  return club.manager.call(clubLedgerRoutes.getTotals, {params: {clubId: club.id}});
+}
+
+test('the totals add up during a hand and after its result', async ({server}) => {
+  const {club, tableId, ana, ben} = await startHeadsUpHand(server);
+  const expected = {issued: 2000, inWallets: 1200, onTables: 800, inPrizePools: 0};
+  await ana.player.play(tableId, 30);
+  expect(await fetchTotals(club)).toEqual(expected);
+  await ben.player.play(tableId, 'fold');
+  expect(await fetchTotals(club)).toEqual(expected);
+});
+
+test("a removed member's stack returns to the wallets", async ({server}) => {
+  const {club, tableId, ana} = await startHeadsUpHand(server);
+  await club.manager.call(memberRoutes.remove, {params: {clubId: club.id, userId: ana.id}});
+  await server.advanceTableUntil(tableId, table => !table.hand);
+  expect(await fetchTotals(club)).toMatchObject({issued: 2000, inWallets: 1595, onTables: 405});
+});
+
+test('a buy-in is in a prize pool until its entrant leaves the club', async ({server}) => {
+  const club = await server.createClub();
+  const member = await server.createMember(club, {chips: 500});
+  const event = await server.createEvent(club, {mode: 'online', buyIn: 100});
+  await member.call(tournamentRoutes.register, {params: {eventId: event.id}, body: {buyIn: 100}});
+  expect(await fetchTotals(club)).toMatchObject({issued: 500, inWallets: 400, inPrizePools: 100});
+  await member.call(memberRoutes.leave, {params: {clubId: club.id}});
+  expect(await fetchTotals(club)).toMatchObject({issued: 500, inWallets: 500, inPrizePools: 0});
+});
+
+test('an adjustment is listed with its player, manager and note', async ({server}) => {
+  const club = await server.createClub();
+  const member = await server.createMember(club, {chips: 500});
+  const params = {clubId: club.id, userId: member.id};
+  const body = {kind: 'debit', amount: 200, note: 'Correction', requestId: randomUUID()};
+  await club.manager.call(memberRoutes.adjustWallet, {params, body});
+  const {items} = await club.manager.call(clubLedgerRoutes.listEntries, {params, query: {}});
+  expect(items[0]).toMatchObject({
+    amount: -200,
+    note: 'Correction',
+    player: {displayName: 'Alex'},
+    actorName: 'Marta',
+  });
+});

@@ -1,7 +1,0 @@
-import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/Screen';
-
-export function CreateClubScreen() {
-  const {t} = useTranslation('console');
-  return <Screen title={t('createClub')} />;
-}

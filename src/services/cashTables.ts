@@ -1,0 +1,10 @@
+import {tableRoutes, type OpenTableInput} from '@feltside/contract';
+import {callRoute} from './apiClient';
+
+export function openCashTable(clubId: string, body: OpenTableInput) {
+  return callRoute(tableRoutes.open, {params: {clubId}, body});
+}
+
+export function closeCashTable(tableId: string) {
+  return callRoute(tableRoutes.close, {params: {tableId}});
+}
