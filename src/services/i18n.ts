@@ -20,6 +20,20 @@ void i18next.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
+type Texts = {[key: string]: string | Texts};
+
+/** Spanish and Portuguese select the plural `many` for whole millions, which read like `other`. */
+function addManyPlurals(texts: Texts): Texts {
+  const completedTexts: Texts = {};
+  for (const [key, value] of Object.entries(texts)) {
+    completedTexts[key] = typeof value === 'string' ? value : addManyPlurals(value);
+    if (key.endsWith('_other')) {
+      completedTexts[key.replace(/_other$/, '_many')] = value;
+    }
+  }
+  return completedTexts;
+}
+
 let requestedLanguage: Language = 'en';
 
 /** Loads a language's texts and date formats, then re-renders the app in it. */
@@ -28,7 +42,7 @@ export async function applyLanguage(language: Language): Promise<void> {
   if (language !== 'en') {
     const [translations] = await LAZY_LANGUAGES[language]();
     for (const [namespace, texts] of Object.entries(translations.default)) {
-      i18next.addResourceBundle(language, namespace, texts);
+      i18next.addResourceBundle(language, namespace, addManyPlurals(texts));
     }
   }
   moment.locale(MOMENT_LOCALES[requestedLanguage]);
