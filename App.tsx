@@ -3,6 +3,7 @@ import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {AppFrame} from './src/components/AppFrame';
 import {MultiTableLayer} from './src/components/bubbles/MultiTableLayer';
 import {NotificationAlerts} from './src/components/NotificationAlerts';
+import {OfflineDataSync} from './src/components/OfflineDataSync';
 import {OverlayHost} from './src/components/OverlayHost';
 import {TournamentReminders} from './src/components/TournamentReminders';
 import {useServerSync} from './src/hooks/useServerSync';
@@ -22,6 +23,7 @@ function AppContent() {
       </OverlayHost>
       <TournamentReminders />
       <NotificationAlerts />
+      <OfflineDataSync />
       {/* The top layer: what follows is drawn above every screen, sheet, dialog and toast. */}
       <MultiTableLayer />
     </NavigationRoot>

@@ -22,11 +22,17 @@ export function NotificationAlerts() {
       return undefined;
     }
 
+    const withdrawals: (() => void)[] = [];
+
     function announceNotification({id, payload}: UserNotification) {
       const {title, body} = formatNotification(payload);
       void invalidateResources('notifications');
       if (AppState.currentState === 'background') {
-        push?.showLocal({id: `notification-${id}`, title, body, link: payload.link});
+        if (push) {
+          withdrawals.push(
+            push.showLocal({id: `notification-${id}`, title, body, link: payload.link}),
+          );
+        }
         return;
       }
       showToast({
@@ -42,7 +48,12 @@ export function NotificationAlerts() {
     if (push) {
       void registerPush(push);
     }
-    return subscribeToNotifications(announceNotification);
+    const unsubscribe = subscribeToNotifications(announceNotification);
+    return () => {
+      unsubscribe();
+      // The next user of the device must not see this player's notices.
+      withdrawals.forEach(withdraw => withdraw());
+    };
   }, [playerId, push, markRead]);
 
   return null;

@@ -4,6 +4,7 @@ import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persist
 import {QueryClient, type QueryFilters} from '@tanstack/react-query';
 import type {PersistQueryClientProviderProps} from '@tanstack/react-query-persist-client';
 import {ApiError} from './apiError';
+import {serializeQueryCache} from './serializeQueryCache';
 
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 /** Change this when a cached response changes shape. */
@@ -25,7 +26,11 @@ export const queryClient = new QueryClient({
 });
 
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({storage: AsyncStorage, key: 'feltside.queries'}),
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'feltside.queries',
+    serialize: serializeQueryCache,
+  }),
   maxAge: CACHE_LIFETIME_MS,
   buster: CACHE_VERSION,
   dehydrateOptions: {

@@ -11,7 +11,7 @@ async function requestCode(page, server, email) {
 
 async function signIn(page, server, email) {
   const code = await requestCode(page, server, email);
-  await page.getByLabel('Six-digit code').fill(code);
+  await page.getByLabel('Six-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)} `);
 }
 
 async function submitProfile(page, phone) {
@@ -26,13 +26,18 @@ async function submitProfile(page, phone) {
 
 const getDiscoverTab = page => page.getByRole('tab', {name: 'Discover', selected: true});
 
-test('a new user completes the profile and lands on Discover', async ({server, openApp}) => {
+test('a new user completes the profile and lands on Discover, with no bookings', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp();
   await signIn(page, server, ' Lucia@Example.com ');
 
   await submitProfile(page, '011 4321-5678');
 
   await expect(getDiscoverTab(page)).toBeVisible();
+  await page.getByRole('tab', {name: 'Bookings'}).click();
+  await expect(page.getByText('No bookings yet')).toBeVisible();
 });
 
 test('a phone number that the server refuses is marked at its field', async ({server, openApp}) => {
