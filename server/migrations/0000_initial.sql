@@ -207,6 +207,7 @@ CREATE TABLE "tournament_entries" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"buy_in" bigint NOT NULL,
+	"session_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"table_id" uuid,
 	"table_number" integer DEFAULT 0 NOT NULL,
 	"stack" bigint DEFAULT 0 NOT NULL,

@@ -25,6 +25,14 @@ export const STARTING_STACK = 1000;
 /** A prime, so that prizes leave remainders. */
 export const BUY_IN = 97;
 
+export const sumValues = values => values.reduce((sum, value) => sum + value, 0);
+
+/** Once a hand has a result, the stacks include its pot. */
+export function countChips(table) {
+  const pot = table.hand && !table.hand.result ? table.hand.totalPot : 0;
+  return pot + sumValues(listSeats(table).map(seat => seat.stack));
+}
+
 /** Plays a tournament in memory, with random actions, timeouts and absences. */
 export class TournamentSimulation {
   /** The open tables, by id. */

@@ -42,7 +42,8 @@ const tournamentSchema = z.object({
   prizes: z.array(z.object({firstPlace: z.number(), lastPlace: z.number(), amount: z.number()})),
   levelMinutes: z.number(),
   levels: z.array(z.object({smallBlind: z.number(), bigBlind: z.number(), ante: z.number()})),
-  myEntry: rankedEntrySchema.nullable(),
+  /** From the start, `sessionId` lists the user's hands at all of the tournament's tables. */
+  myEntry: rankedEntrySchema.extend({sessionId: z.uuid()}).nullable(),
 });
 export type Tournament = z.infer<typeof tournamentSchema>;
 

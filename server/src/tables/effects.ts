@@ -6,7 +6,7 @@ import {
   type TableInfo,
 } from '@feltside/contract';
 import {listSeats, type ReleaseReason, type TableEffect, type TableEffectOf} from '@feltside/poker';
-import {eq, inArray} from 'drizzle-orm';
+import {eq, inArray, sql} from 'drizzle-orm';
 import {getDate} from '../clock';
 import type {TransactionContext} from '../context';
 import {events} from '../events/schema';
@@ -77,15 +77,27 @@ async function saveSessions(
       .where(inArray(tableSessions.id, sessionIds));
   }
   if (started.length > 0) {
-    await database.insert(tableSessions).values(
-      started.map(({sessionId, userId, seatIndex}) => ({
-        id: sessionId,
-        tableId: info.id,
-        userId,
-        seatIndex,
-        startedAt: getDate(clock),
-      })),
-    );
+    await database
+      .insert(tableSessions)
+      .values(
+        started.map(({sessionId, userId, seatIndex}) => ({
+          id: sessionId,
+          tableId: info.id,
+          userId,
+          seatIndex,
+          startedAt: getDate(clock),
+        })),
+      )
+      // A tournament player's session continues at the table that they move to.
+      .onConflictDoUpdate({
+        target: tableSessions.id,
+        set: {
+          tableId: info.id,
+          seatIndex: sql`excluded.seat_index`,
+          startedAt: getDate(clock),
+          endedAt: null,
+        },
+      });
   }
 
   const userIds = [...ended, ...started].map(effect => effect.userId);

@@ -17,6 +17,8 @@ export const tournamentEntries = pgTable(
       .references(() => users.id),
     /** The wallet chips that were paid, which a later edit of the event does not change. */
     buyIn: amount().notNull(),
+    /** One table session lasts through every move, which keeps the player's hands together. */
+    sessionId: uuid().notNull().defaultRandom(),
     /** Null before the start and after the player's finish. */
     tableId: uuid().references(() => tables.id),
     tableNumber: integer().notNull().default(0),

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {APP_PATHS, buildPath} from '@feltside/contract';
 import type {EntrantArrival} from '@feltside/poker';
 import type {TransactionContext} from '../context';
@@ -28,11 +27,7 @@ export async function seatEntrants(
     await applyTableCommands(transaction, table, [
       // A table that was waiting for an opponent may have missed a level.
       {type: 'setStakes', stakes},
-      ...arrivals.map(arrival => ({
-        ...arrival,
-        type: 'seatEntrant' as const,
-        sessionId: randomUUID(),
-      })),
+      ...arrivals.map(arrival => ({...arrival, type: 'seatEntrant' as const})),
     ]);
   }
 

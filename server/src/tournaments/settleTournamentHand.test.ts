@@ -1,4 +1,4 @@
-import {tournamentRoutes} from '@feltside/contract';
+import {handRoutes, tournamentRoutes} from '@feltside/contract';
 import {getMySeat} from '@feltside/poker';
 import {expect} from 'vitest';
 import {test} from '../../../test/support/serverTest';
@@ -140,6 +140,20 @@ test('a player from a broken table keeps the stack and is told the new seat', as
   expect((await listNotificationPayloads(server, winner)).at(-1)).toMatchObject({
     type: 'tournament_moved',
     values: {tableNumber: 2, seatNumber: seat.seatIndex + 1},
+  });
+});
+
+test('the hand history continues through a move', async ({server}) => {
+  const {tables} = await startTournament(server, 10);
+  const [winner, loser] = tables[0].entrants;
+  await playAllIn(server, tables[0], winner, [loser]);
+
+  await advanceToNextHand(server, tables[0]);
+
+  const {sessionId} = winner.player.views.get(tables[1].id).me;
+  expect(await winner.call(handRoutes.listBySession, {params: {sessionId}})).toMatchObject({
+    session: {tableId: tables[1].id, handCount: 1},
+    items: [{number: 1}],
   });
 });
 

@@ -5,7 +5,7 @@ import {
   drawSeats,
   GAME_RULES,
   MIN_ENTRANTS,
-  type PlayerProfile,
+  type EntrantArrival,
   type TableSettings,
 } from '@feltside/poker';
 import {and, eq, inArray, lte, or, type SQL} from 'drizzle-orm';
@@ -37,13 +37,21 @@ function matchDueTournaments({clock}: Context): SQL | undefined {
   );
 }
 
-async function listEntrantProfiles({database}: Context, eventId: string): Promise<PlayerProfile[]> {
+async function listRegisteredPlayers(
+  {database}: Context,
+  eventId: string,
+): Promise<Pick<EntrantArrival, 'player' | 'sessionId'>[]> {
   const rows = await database
-    .select({id: users.id, displayName: users.displayName, photoId: users.photoId})
+    .select({
+      id: users.id,
+      displayName: users.displayName,
+      photoId: users.photoId,
+      sessionId: tournamentEntries.sessionId,
+    })
     .from(tournamentEntries)
     .innerJoin(users, eq(users.id, tournamentEntries.userId))
     .where(eq(tournamentEntries.eventId, eventId));
-  return rows.map(toPlayerProfile);
+  return rows.map(row => ({player: toPlayerProfile(row), sessionId: row.sessionId}));
 }
 
 async function openTables(
@@ -58,8 +66,8 @@ async function openTables(
     maxSeats: Math.min(GAME_RULES[game].maxSeats, tournament.seatsTaken),
     turnSeconds: DEFAULT_TURN_SECONDS,
   };
-  const profiles = await listEntrantProfiles(transaction, eventId);
-  const draws = drawSeats(profiles, settings.maxSeats, randomInt).map((seats, index) => ({
+  const entrants = await listRegisteredPlayers(transaction, eventId);
+  const draws = drawSeats(entrants, settings.maxSeats, randomInt).map((seats, index) => ({
     id: randomUUID(),
     tableNumber: index + 1,
     seats,
@@ -79,8 +87,8 @@ async function openTables(
   const seatings = draws.map(({id, tableNumber, seats}) => ({
     table: pickTable(newTables, id),
     tableNumber,
-    arrivals: seats.flatMap((player, seatIndex) =>
-      player ? {player, seatIndex, stack, isSittingOut: false} : [],
+    arrivals: seats.flatMap((entrant, seatIndex) =>
+      entrant ? {...entrant, seatIndex, stack, isSittingOut: false} : [],
     ),
   }));
   await seatEntrants(transaction, tournament, seatings, 'tournament_started');

@@ -48,7 +48,7 @@ async function findRankedEntry(
     gt(tournamentEntries.stack, row.stack),
   );
   const rank = row.place ?? (await database.$count(tournamentEntries, hasLargerStack)) + 1;
-  return {...toEntry(row), rank};
+  return {...toEntry(row), rank, sessionId: row.sessionId};
 }
 
 /** How many more entries the tournament needs in order to start. */

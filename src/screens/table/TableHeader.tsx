@@ -1,4 +1,6 @@
+import type {TableSettings} from '@feltside/poker';
 import {useNavigation} from '@react-navigation/native';
+import i18next from 'i18next';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
@@ -11,7 +13,7 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {getSessionId, type LiveTable} from '../../store/tables';
 import {TABLE_HEADER_HEIGHT} from '../../theme/tableLayout';
-import {formatStakes} from '../../utils/stakes';
+import {formatBlinds, formatStakes} from '../../utils/stakes';
 import {MAX_FONT_SCALE} from './controls/ControlButton';
 import type {OpenPanel} from './panels/usePanel';
 
@@ -22,6 +24,13 @@ interface HeaderActionsProps {
   canInvite: boolean;
   canLeave: boolean;
   openPanel: OpenPanel;
+}
+
+/** A tournament's blinds can outgrow the line, so they come before the game. */
+function formatSubtitle(settings: TableSettings): string {
+  return settings.mode === 'cash'
+    ? formatStakes(settings)
+    : `${formatBlinds(settings)} · ${i18next.t(`games.${settings.game}`)}`;
 }
 
 const MemoizedBackButton = memo(BackButton);
@@ -75,7 +84,7 @@ export function TableHeader({
         </Text>
         {table && (
           <Text {...lineProps} variant="caption" color="soft">
-            {formatStakes(table.view.settings)}
+            {formatSubtitle(table.view.settings)}
           </Text>
         )}
       </View>

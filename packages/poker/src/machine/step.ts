@@ -29,7 +29,7 @@ export function changeSeat(step: Step, {seatIndex}: Seat, changes: SeatChanges):
   emitEvent(step, {type: 'seatChanged', seatIndex, changes});
 }
 
-export function getPlayer(step: Step, userId: string): PlayerState {
+export function getPlayer(step: Pick<Step, 'state'>, userId: string): PlayerState {
   const player = step.state.players[userId];
   if (!player) {
     throw new RuleError('not_seated');

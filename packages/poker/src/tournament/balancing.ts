@@ -1,5 +1,6 @@
 import type {TableCommand} from '../machine/commands';
 import type {TableState} from '../machine/state';
+import {getPlayer} from '../machine/step';
 import {type GetRandomIndex, shuffleItems} from '../random';
 import type {PlayerProfile, Seat, Stakes} from '../view/table';
 
@@ -10,6 +11,7 @@ export interface TableSize {
 
 interface Move {
   seat: Seat;
+  sessionId: string;
   tableId: string;
 }
 
@@ -21,6 +23,7 @@ interface MovePlan {
 
 export interface EntrantArrival {
   player: PlayerProfile;
+  sessionId: string;
   seatIndex: number;
   stack: number;
   isSittingOut: boolean;
@@ -71,7 +74,8 @@ export function planMoves(
       break;
     }
     smallest.playerCount += 1;
-    moves.push({seat, tableId: smallest.tableId});
+    const {sessionId} = getPlayer({state: source}, seat.userId).view;
+    moves.push({seat, sessionId, tableId: smallest.tableId});
   }
   const isWon = otherTables.length === 0 && survivors.length === 1;
   return {isClosing: isBreaking || isWon, moves};
@@ -104,12 +108,12 @@ export function listArrivals(
   const seatIndexes = plan.isClosing ? shuffleItems(emptyIndexes, getRandomIndex) : emptyIndexes;
   return plan.moves
     .filter(move => move.tableId === tableId)
-    .map(({seat: {userId, name, photoUrl, stack, state}}, moveIndex) => {
+    .map(({seat: {userId, name, photoUrl, stack, state}, sessionId}, moveIndex) => {
       const seatIndex = seatIndexes[moveIndex];
       if (seatIndex === undefined) {
         throw new RangeError(`tableId ${tableId} has no empty seat for userId ${userId}`);
       }
       const player = {userId, name, photoUrl};
-      return {player, seatIndex, stack, isSittingOut: state === 'sitting_out'};
+      return {player, sessionId, seatIndex, stack, isSittingOut: state === 'sitting_out'};
     });
 }

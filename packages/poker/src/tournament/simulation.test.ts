@@ -1,7 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {
   BUY_IN,
+  countChips,
   STARTING_STACK,
+  sumValues,
   TournamentSimulation,
 } from '../../../../test/support/TournamentSimulation';
 import {GAME_RULES, POKER_GAMES} from '../cards/games';
@@ -9,14 +11,6 @@ import {listSeats} from '../view/seats';
 
 /** Each side of the sizes at which a table is added, and some larger fields. */
 const ENTRANT_COUNTS = [2, 3, 6, 7, 8, 9, 10, 14, 15, 18, 19, 28, 50, 111, 200];
-
-const sumValues = values => values.reduce((sum, value) => sum + value, 0);
-
-/** Once a hand has a result, the stacks include its pot. */
-function countChips(table) {
-  const pot = table.hand && !table.hand.result ? table.hand.totalPot : 0;
-  return pot + sumValues(listSeats(table).map(seat => seat.stack));
-}
 
 /** Returns the finishes, and a summary of all tables after each hand. */
 function runSimulation(game, entrantCount) {

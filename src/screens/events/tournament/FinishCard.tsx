@@ -1,12 +1,17 @@
-import type {TournamentEntry} from '@feltside/contract';
+import type {Tournament} from '@feltside/contract';
+import {useNavigation} from '@react-navigation/native';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {describeFinish} from '../../../utils/places';
 
-export function FinishCard({entry}: {entry: TournamentEntry | null}) {
+export function FinishCard({entry}: {entry: Tournament['myEntry']}) {
+  const {t} = useTranslation('history');
+  const navigation = useNavigation();
   if (!entry?.place) {
     return null;
   }
@@ -20,6 +25,12 @@ export function FinishCard({entry}: {entry: TournamentEntry | null}) {
         }
         title={title}
         subtitle={message}
+      />
+      <Button
+        variant="tonal"
+        label={t('title')}
+        onPress={() => navigation.navigate('SessionHands', {sessionId: entry.sessionId})}
+        className="mb-3"
       />
     </Card>
   );

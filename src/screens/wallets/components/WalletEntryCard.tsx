@@ -26,19 +26,31 @@ const ICON_BY_KIND: Record<LedgerKind, Glyph> = {
   refund: RotateLeft,
 };
 
-/** An entry of a table session opens that session's hands. */
+/** An entry opens the hands of its table session, or its tournament. */
+function useEntryLink({sessionId, eventId}: LedgerEntry) {
+  const {t} = useTranslation(['wallets', 'table']);
+  const navigation = useNavigation();
+  if (sessionId) {
+    return {label: t('viewHands'), onPress: () => navigation.navigate('SessionHands', {sessionId})};
+  }
+  if (eventId) {
+    return {
+      label: t('table:watching.viewTournament'),
+      onPress: () => navigation.navigate('Event', {eventId}),
+    };
+  }
+  return null;
+}
+
 export function WalletEntryCard({entry}: {entry: LedgerEntry}) {
   const {t} = useTranslation('wallets');
-  const navigation = useNavigation();
-  const {kind, amount, sessionId} = entry;
+  const link = useEntryLink(entry);
+  const {kind, amount} = entry;
   const description = entry.subjectName ?? entry.note;
   const isIncoming = amount > 0;
   const color = isIncoming ? 'success' : 'ink';
   return (
-    <Card
-      testID="wallet-entry"
-      onPress={sessionId ? () => navigation.navigate('SessionHands', {sessionId}) : undefined}
-      className="flex-row gap-3">
+    <Card testID="wallet-entry" onPress={link?.onPress} className="flex-row gap-3">
       <View
         className={`h-10 w-10 items-center justify-center rounded-full ${isIncoming ? 'bg-success/15' : 'bg-tonal'}`}>
         <Icon icon={ICON_BY_KIND[kind]} color={color} size={20} />
@@ -61,10 +73,10 @@ export function WalletEntryCard({entry}: {entry: LedgerEntry}) {
             {t('balanceAfter', {amount: formatChips(entry.balanceAfter)})}
           </Text>
         </View>
-        {!!sessionId && (
+        {link && (
           <View className="flex-row items-center gap-1 pt-1">
             <Text variant="detail" weight="semibold" color="link">
-              {t('viewHands')}
+              {link.label}
             </Text>
             <Icon icon={ArrowRight2} color="link" size={14} />
           </View>
