@@ -79,6 +79,7 @@ export function CreateProfileScreen() {
         label={t('common:actions.continue')}
         loading={isSubmitting}
         disabled={isUploadingPhoto}
+        requiresConnection
         onPress={submit}
       />
     </Screen>

@@ -57,11 +57,17 @@ export function CodeForm({email}: {email: string}) {
       />
       <ErrorBanner error={signIn.error ?? sendCode.error} />
       <View className="gap-2">
-        <Button label={t('code.submit')} loading={isSubmitting} onPress={submit} />
+        <Button
+          label={t('code.submit')}
+          loading={isSubmitting}
+          requiresConnection
+          onPress={submit}
+        />
         <Button
           label={t('code.resend')}
           variant="text"
           loading={sendCode.isPending}
+          requiresConnection
           onPress={resendCode}
         />
       </View>

@@ -52,7 +52,12 @@ export function EmailForm({defaultEmail, onCodeSent}: EmailFormProps) {
         onSubmitEditing={submit}
       />
       <ErrorBanner error={error} />
-      <Button label={t('email.submit')} loading={isSubmitting} onPress={submit} />
+      <Button
+        label={t('email.submit')}
+        loading={isSubmitting}
+        requiresConnection
+        onPress={submit}
+      />
     </>
   );
 }
