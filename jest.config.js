@@ -29,7 +29,7 @@ const iosProject = {
 const androidProject = {
   ...iosProject,
   displayName: 'android',
-  roots: ['<rootDir>/src/platform/native'],
+  roots: ['<rootDir>/src/navigation', '<rootDir>/src/platform/native'],
   haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
 };
 
