@@ -1,6 +1,6 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, View} from 'react-native';
+import {create} from 'zustand';
 import {usePublicConfig} from '../hooks/usePublicConfig';
 import {usePlatform} from '../platform/PlatformContext';
 import type {PhoneApp} from '../platform/types';
@@ -12,6 +12,9 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const STORE_URL_KEYS = {ios: 'appStoreUrl', android: 'playStoreUrl'} as const;
+
+/** A dismissal holds for every screen that has the bar. */
+const useBarStore = create(() => ({isDismissed: false}));
 
 function StoreLink({system}: {system: PhoneApp['system']}) {
   const {t} = useTranslation('invites');
@@ -43,7 +46,7 @@ export function OpenInAppBar() {
   const {t} = useTranslation('invites');
   const {phoneApp} = usePlatform();
   const path = useLinkStore(selectLatestPath);
-  const [isDismissed, setIsDismissed] = useState(false);
+  const {isDismissed} = useBarStore();
   if (!phoneApp || path === null || isDismissed) {
     return null;
   }
@@ -53,7 +56,7 @@ export function OpenInAppBar() {
         icon={CloseGlyph}
         variant="plain"
         label={t('appBar.dismiss')}
-        onPress={() => setIsDismissed(true)}
+        onPress={() => useBarStore.setState({isDismissed: true})}
       />
       <StoreLink system={phoneApp.system} />
       <Button

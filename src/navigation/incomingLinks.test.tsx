@@ -57,7 +57,10 @@ beforeEach(async () => {
 
 function launchApp({url = null, isSignedIn = true, taps = createTapEmitter(), replies} = {}) {
   const push = {register: async () => true, onMessage: taps.subscribe, showLocal: jest.fn()};
-  const platform = createFakePlatform({linkPrefixes: ['feltside://', 'https://feltside.test'], push});
+  const platform = createFakePlatform({
+    linkPrefixes: ['feltside://', 'https://feltside.test'],
+    push,
+  });
   platform.tokenStore.load.mockResolvedValue(isSignedIn ? 'token-1' : null);
   installFakeApi({'GET /api/me': USER, [`GET /api/invites/${CODE}`]: INVITATION, ...replies});
   Linking.addEventListener.mockClear().mockReturnValue({remove: jest.fn()});

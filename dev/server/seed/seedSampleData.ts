@@ -3,6 +3,7 @@ import {runTransaction, type Context} from '../../../server/src/context';
 import {seedHomeClubs} from './homeClubs';
 import {seedSampleClubs} from './sampleClubs';
 import {seedSampleBookings} from './sampleBookings';
+import {seedSampleRequests} from './sampleRequests';
 import {seedSampleTables} from './sampleTables';
 import {seedSampleTournaments} from './sampleTournaments';
 
@@ -15,6 +16,7 @@ export async function seedSampleData(context: Context): Promise<void> {
     const homeClubs = await seedHomeClubs(transaction);
     await seedSampleClubs(transaction, homeClubs);
     await seedSampleTables(transaction, homeClubs);
+    await seedSampleRequests(transaction, homeClubs);
     await seedSampleBookings(transaction, homeClubs);
     await seedSampleTournaments(transaction, homeClubs);
   });

@@ -16,6 +16,10 @@ export function toClubReference(club: Pick<ClubRow, 'id' | 'name' | 'logoId'>): 
   return {id: club.id, name: club.name, logoUrl: getImageUrl(club.logoId)};
 }
 
+export function getRatingAverage(club: Pick<ClubRow, 'ratingSum' | 'ratingCount'>): number | null {
+  return club.ratingCount === 0 ? null : club.ratingSum / club.ratingCount;
+}
+
 export function buildClubSearchText(club: Pick<ClubValues, 'name' | 'address'>): string {
   return normalizeSearchText(`${club.name} ${club.address ?? ''}`);
 }

@@ -1,7 +1,7 @@
 import {getImageUrl, type ClubDetail, type ClubListing} from '@feltside/contract';
 import {formatIncompletePhoneNumber} from 'libphonenumber-js';
 import {getDate} from '../clock';
-import {requireClub, type ClubRow} from '../clubs/clubs';
+import {getRatingAverage, requireClub, type ClubRow} from '../clubs/clubs';
 import {findMembership} from '../clubs/memberships';
 import {clubs} from '../clubs/schema';
 import {getUtcOffsetMinutes} from '../clubs/timeZone';
@@ -35,7 +35,7 @@ export function toClubListing(
     hours: club.hours,
     utcOffsetMinutes: getUtcOffsetMinutes(club.timeZone, now),
     isPrivate: club.isPrivate,
-    ratingAverage: club.ratingCount === 0 ? null : club.ratingSum / club.ratingCount,
+    ratingAverage: getRatingAverage(club),
     ratingCount: club.ratingCount,
   };
 }

@@ -1,7 +1,7 @@
 import type {EventStatus, Invitation, InviteDestination} from '@feltside/contract';
 import {listSeats, type PublicTable} from '@feltside/poker';
 import {eq} from 'drizzle-orm';
-import {toClubReference} from '../clubs/clubs';
+import {getRatingAverage, toClubReference} from '../clubs/clubs';
 import {findMembership} from '../clubs/memberships';
 import type {Context} from '../context';
 import {requireRow} from '../database/rows';
@@ -66,7 +66,7 @@ export async function getInvitation(
       ...toClubReference(club),
       isPrivate: club.isPrivate,
       country: club.country,
-      ratingAverage: club.ratingCount > 0 ? club.ratingSum / club.ratingCount : null,
+      ratingAverage: getRatingAverage(club),
       ratingCount: club.ratingCount,
     },
     membershipStatus: membership?.status ?? null,

@@ -1,11 +1,7 @@
 import {extractInviteCode, inviteRoutes, PAGE_SIZE, tableRoutes} from '@feltside/contract';
 import {eq} from 'drizzle-orm';
 import {describe, expect} from 'vitest';
-import {
-  createInvite,
-  createTableInvite,
-  fillTable,
-} from '../../../test/support/inviteScenarios';
+import {createInvite, createTableInvite, fillTable} from '../../../test/support/inviteScenarios';
 import {test} from '../../../test/support/serverTest';
 import {getDate} from '../clock';
 import {clubs} from '../clubs/schema';

@@ -1,9 +1,4 @@
-import {
-  inviteRoutes,
-  notificationRoutes,
-  requestRoutes,
-  walletRoutes,
-} from '@feltside/contract';
+import {inviteRoutes, notificationRoutes, requestRoutes, walletRoutes} from '@feltside/contract';
 import {describe, expect, vi} from 'vitest';
 import {
   createTableInvite,
@@ -62,7 +57,11 @@ describe('joining', () => {
     await Promise.all([1, 2, 3, 4].map(() => joinClub(guest, club)));
 
     expect(await listPayloads(club.manager)).toEqual([
-      {type: 'join_requested', link: `/clubs/${club.id}/requests`, values: {clubName: 'River Room'}},
+      {
+        type: 'join_requested',
+        link: `/clubs/${club.id}/requests`,
+        values: {clubName: 'River Room'},
+      },
     ]);
   });
 

@@ -13,13 +13,14 @@ import {UnavailableDestination} from './components/UnavailableDestination';
 function InvitationStep({code, invitation}: {code: string; invitation: Invitation}) {
   const {club, destination, membershipStatus} = invitation;
   const isMember = membershipStatus === 'active';
-  if (destination && destination.availability !== 'open') {
+  // Only a member can watch a full table or wait for a seat, so anyone else joins first.
+  const mustJoinFirst = !isMember && destination?.availability === 'table_full';
+  if (destination && destination.availability !== 'open' && !mustJoinFirst) {
     return (
       <UnavailableDestination
         reason={destination.availability}
         destination={destination}
         club={club}
-        isMember={isMember}
       />
     );
   }

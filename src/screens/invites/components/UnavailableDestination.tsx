@@ -21,19 +21,13 @@ interface UnavailableDestinationProps {
   reason: keyof typeof ICONS;
   destination: Exclude<InviteDestination, {type: 'club'}>;
   club: ClubReference;
-  isMember: boolean;
 }
 
-export function UnavailableDestination({
-  reason,
-  destination,
-  club,
-  isMember,
-}: UnavailableDestinationProps) {
+export function UnavailableDestination({reason, destination, club}: UnavailableDestinationProps) {
   const {t} = useTranslation('invites');
   const {openClub, openDestination} = useInviteNavigation();
   const {name} = destination.type === 'table' ? destination.table : destination.event;
-  const canWatchTable = reason === 'table_full' && isMember;
+  const canWatchTable = reason === 'table_full';
 
   const actions = (
     <>
