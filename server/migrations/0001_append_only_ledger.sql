@@ -15,3 +15,8 @@ CREATE TRIGGER ledger_entries_append_only
 -- A table's row is rewritten on every action. Free space in its page keeps that update heap-only,
 -- and the higher TOAST target keeps the compressed state in the row, within half a page.
 ALTER TABLE tables SET (fillfactor = 50, toast_tuple_target = 3500);
+--> statement-breakpoint
+-- With the default, pglz, compression takes most of the time of a write.
+ALTER TABLE tables ALTER COLUMN state SET COMPRESSION lz4;
+--> statement-breakpoint
+ALTER TABLE hands ALTER COLUMN record SET COMPRESSION lz4;

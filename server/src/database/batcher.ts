@@ -1,20 +1,23 @@
 import {setImmediate} from 'node:timers/promises';
 
 /** Bounds the time for which one batch's results occupy the event loop. */
-const MAX_BATCH_SIZE = 100;
+const MAX_BATCH_SIZE = 50;
+/** The node prepares and delivers one batch while PostgreSQL writes another. */
+const MAX_CONCURRENT_BATCHES = 3;
 
 /** Adds an item to the next batch, and resolves with the result of that batch. */
 export type Batcher<Item, Result> = (item: Item) => Promise<Result>;
 
-/** Runs one batch at a time. There is no timer: a batch holds what arrived during the one before. */
+/** There is no timer: a batch holds the items that arrived while it waited for a free slot. */
 export function createBatcher<Item, Result>(
   runBatch: (items: Item[]) => Promise<Result>,
 ): Batcher<Item, Result> {
   let openBatch: {items: Item[]; result: Promise<Result>} | undefined;
-  let lastResult: Promise<unknown> | undefined;
+  /** The last batch given to each slot, oldest first. */
+  const slots = Array<Promise<Result> | null>(MAX_CONCURRENT_BATCHES).fill(null);
 
-  async function runInTurn(items: Item[]): Promise<Result> {
-    await Promise.allSettled([lastResult, setImmediate()]);
+  async function runInSlot(items: Item[]): Promise<Result> {
+    await Promise.allSettled([slots.shift(), setImmediate()]);
     if (openBatch?.items === items) {
       openBatch = undefined;
     }
@@ -24,8 +27,8 @@ export function createBatcher<Item, Result>(
   return item => {
     if (!openBatch || openBatch.items.length === MAX_BATCH_SIZE) {
       const items: Item[] = [];
-      openBatch = {items, result: runInTurn(items)};
-      lastResult = openBatch.result;
+      openBatch = {items, result: runInSlot(items)};
+      slots.push(openBatch.result);
     }
     openBatch.items.push(item);
     return openBatch.result;

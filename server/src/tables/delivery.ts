@@ -43,9 +43,9 @@ export function publishCommit(
   arrivalIds: string[],
 ): void {
   const createUpdate = (viewerId: string | null) => ({
-    ...getUpdate(transition, viewerId),
     tableId: table.info.id,
     serverTime: context.clock.now(),
+    ...getUpdate(transition, viewerId),
   });
   context.afterCommit(() => {
     const commit: TableCommit = {

@@ -3,6 +3,7 @@ import {SECOND_MS} from '../clock';
 import {matchActiveMember} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
 import type {Context} from '../context';
+import {toUuidArray} from '../database/uuidArray';
 import {getTableRoom, getUserRoom} from '../realtime/rooms';
 import type {SweepTask} from '../sweeper';
 import {cacheTable} from './runtime';
@@ -35,7 +36,7 @@ async function repairMissedCommits(context: Context): Promise<void> {
   const rows = await context.database
     .select({id: tables.id, version: tables.version})
     .from(tables)
-    .where(sql`${tables.id} = ANY(${sql.param([...watched.keys()])}::uuid[])`);
+    .where(sql`${tables.id} = ANY(${toUuidArray([...watched.keys()])})`);
   const staleIds = rows.filter(row => isMissed(row.id, row.version)).map(row => row.id);
   if (staleIds.length === 0) {
     return;
@@ -81,8 +82,10 @@ async function repairMissedEvictions(context: Context): Promise<void> {
       userId: data.userId,
     })),
   );
+  const clubIds = toUuidArray(viewers.map(viewer => viewer.clubId));
+  const userIds = toUuidArray(viewers.map(viewer => viewer.userId));
   const {rows} = await context.database.execute<{clubId: string; userId: string}>(sql`
-    SELECT * FROM json_to_recordset(${JSON.stringify(viewers)}) AS viewer ("clubId" uuid, "userId" uuid)
+    SELECT * FROM unnest(${clubIds}, ${userIds}) AS viewer ("clubId", "userId")
     WHERE NOT EXISTS (
       SELECT FROM ${memberships}
       WHERE club_id = viewer."clubId" AND user_id = viewer."userId" AND status = 'active'

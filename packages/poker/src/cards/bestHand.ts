@@ -9,12 +9,23 @@ export interface BestHand extends HandDescription {
 }
 
 function listCombinations(cards: readonly Card[], size: number): Card[][] {
-  if (size === 0) {
-    return [[]];
+  const combinations: Card[][] = [];
+  const chosen: Card[] = [];
+
+  function chooseFrom(index: number): void {
+    const card = cards[index];
+    if (chosen.length === size) {
+      combinations.push([...chosen]);
+    } else if (card) {
+      chosen.push(card);
+      chooseFrom(index + 1);
+      chosen.pop();
+      chooseFrom(index + 1);
+    }
   }
-  return cards.flatMap((card, index) =>
-    listCombinations(cards.slice(index + 1), size - 1).map(rest => [card, ...rest]),
-  );
+
+  chooseFrom(0);
+  return combinations;
 }
 
 function listCandidates(game: PokerGame, holeCards: readonly Card[], board: readonly Card[]) {

@@ -72,9 +72,9 @@ function hasChanged(previous: TableState, next: TableState): boolean {
 export function applyCommands(
   previousState: TableState,
   commands: TableCommand[],
-  context: CommandContext,
+  {now, shuffleDeck}: CommandContext,
 ): Transition {
-  const step: Step = {...context, state: {...previousState}, events: [], effects: []};
+  const step: Step = {now, shuffleDeck, state: {...previousState}, events: [], effects: []};
   for (const command of commands) {
     dispatchCommand(step, command);
     scheduleFirstDeal(step);

@@ -8,12 +8,19 @@ import type {Step} from './step';
 /** Call this after the action's event has been emitted. */
 export function logAction(
   step: Step,
-  action: Pick<LoggedAction, 'seatIndex' | 'type' | 'amount'>,
+  {seatIndex, type, amount}: Pick<LoggedAction, 'seatIndex' | 'type' | 'amount'>,
 ): void {
   const deal = requireDeal(step.state);
   const {street} = requireHand(step.state.table);
-  const seat = requireSeat(step.state.table, action.seatIndex);
-  const logged = {...action, street, to: seat.bet, isAllIn: seat.handStatus === 'all_in'};
+  const seat = requireSeat(step.state.table, seatIndex);
+  const logged = {
+    seatIndex,
+    type,
+    amount,
+    street,
+    to: seat.bet,
+    isAllIn: seat.handStatus === 'all_in',
+  };
   step.state.deal = {...deal, actions: [...deal.actions, logged]};
 }
 

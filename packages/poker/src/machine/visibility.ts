@@ -29,8 +29,9 @@ export function getUpdate(transition: Transition, viewerId: string | null): Tabl
 
 /** Lists the users whose update differs from a watcher's. */
 export function listPrivateRecipients(transition: Transition): string[] {
-  const userIds = Object.keys({...transition.previousState.players, ...transition.state.players});
-  return userIds.filter(userId => hasPrivateChange(transition, userId));
+  const {previousState, state} = transition;
+  const userIds = new Set([...Object.keys(previousState.players), ...Object.keys(state.players)]);
+  return [...userIds].filter(userId => hasPrivateChange(transition, userId));
 }
 
 /** Folded and mucked cards stay hidden after the hand too. */
