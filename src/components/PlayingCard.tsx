@@ -2,7 +2,7 @@ import {getRank, getSuit, type Card, type Rank} from '@feltside/poker';
 import i18next from 'i18next';
 import {memo} from 'react';
 import {View} from 'react-native';
-import Svg, {Path, Text as SvgText} from 'react-native-svg';
+import Svg, {Path, Rect, Text as SvgText} from 'react-native-svg';
 import {SUIT_PATHS} from '../assets/suitPaths';
 import {usePreferencesStore} from '../store/preferences';
 import {CARD_COLORS, PALETTES} from '../theme/palettes';
@@ -69,12 +69,12 @@ export const PlayingCard = memo(function PlayingCardView({
         width,
         height,
         borderRadius: width * 0.14,
-        backgroundColor: emphasis === 'dimmed' ? CARD_COLORS.dimmedFace : CARD_COLORS.face,
+        backgroundColor: CARD_COLORS.face,
         boxShadow: isLit
           ? `0 0 0 2.5px ${PALETTES.dark.accent}`
           : `0 0 2px 0.5px ${CARD_COLORS.edge}`,
       }}>
-      <Svg width={width} height={height} viewBox="0 0 100 140">
+      <Svg aria-hidden width={width} height={height} viewBox="0 0 100 140">
         <SvgText
           transform={`translate(${x} ${rankY}) scale(${RANK_WIDTH_SCALES[rank] ?? 1} 1)`}
           fill={fill}
@@ -90,6 +90,9 @@ export const PlayingCard = memo(function PlayingCardView({
         />
         {variant === 'regular' && (
           <Path d={SUIT_PATHS[suit]} fill={fill} transform="translate(68 105) scale(0.52)" />
+        )}
+        {emphasis === 'dimmed' && (
+          <Rect width={100} height={140} rx={13} fill="black" fillOpacity={0.4} />
         )}
       </Svg>
     </View>

@@ -52,7 +52,6 @@ export const AVATAR_COLORS = ['#f7c965', '#7dcdf7', '#eb9fc2', '#7fdcae', '#b9a5
 /** Playing cards look the same in both schemes. */
 export const CARD_COLORS = {
   face: '#ffffff',
-  dimmedFace: '#8f949c',
   edge: 'rgba(12, 13, 15, 0.35)',
   twoColorSuits: {s: '#17191d', h: '#d62839', d: '#d62839', c: '#17191d'},
   fourColorSuits: {s: '#17191d', h: '#d62839', d: '#1c5fe0', c: '#11833f'},

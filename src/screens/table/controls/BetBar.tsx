@@ -61,7 +61,7 @@ export function BetBar({table, legalActions, turn}: BetBarProps) {
         />
         <ControlButton
           testID="raise-button"
-          tone={raise ? 'accent' : 'neutral'}
+          tone={amount.to ? 'accent' : 'neutral'}
           label={raise && amount.to === raise.allInTo ? t('bet.allIn') : raiseLabel}
           amount={amount.to}
           disabled={amount.to === undefined}

@@ -24,10 +24,9 @@ interface RaiseSizingProps {
 }
 
 /** Floats above the field, so that it moves no button. */
-function AmountError({message, isCentered}: {message: string; isCentered: boolean}) {
+function AmountError({message}: {message: string}) {
   return (
-    <View
-      className={`pointer-events-none absolute inset-x-0 bottom-full pb-1 ${isCentered ? 'items-center' : 'items-end'}`}>
+    <View className="pointer-events-none absolute inset-x-0 bottom-full items-end pb-1">
       <View className="rounded-xl bg-danger px-3 py-1">
         <Text role="alert" aria-live="polite" variant="caption" weight="semibold" color="on-accent">
           {message}
@@ -61,7 +60,7 @@ export function RaiseSizing({table, range, amount, isLocked}: RaiseSizingProps) 
   );
   return (
     <View style={{gap: rowGap}}>
-      {!!amount.error && <AmountError message={amount.error} isCentered={isTall} />}
+      {!!amount.error && <AmountError message={amount.error} />}
       {isTall && (
         <OptionRow>
           <IconButton

@@ -20,8 +20,8 @@ export function CardBacks({layout, seatIndex, dealer, isAnimated}: CardBacksProp
   const {avatar, inward} = layout;
   const width = avatar.width * 0.42;
   const size = {width, height: width * CARD_ASPECT_RATIO};
-  const centerX = getCenter(avatar).x + inward * avatar.width * 0.5;
-  const rect = createCenteredRect(centerX, avatar.top - 2, size.width, size.height);
+  const centerX = getCenter(avatar).x + inward * avatar.width * 0.38;
+  const rect = createCenteredRect(centerX, avatar.top - 3, size.width, size.height);
   const outerTransform = [
     {translateX: inward * width * 0.4},
     {translateY: 2},

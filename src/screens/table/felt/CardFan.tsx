@@ -12,7 +12,7 @@ const LIT_CARD_LIFT = 3;
 interface CardFanProps {
   cards: Card[];
   rect: Rect;
-  /** How many cards fill `rect`. Defaults to all of `cards`. */
+  /** How many cards fill `rect`. Those still to come are outlined. */
   capacity?: number;
   /** These are lit and the others dimmed. Null leaves all of them plain. */
   litCards: Card[] | null;
@@ -35,6 +35,14 @@ export function CardFan({
   const step = (rect.width - cardWidth) / (capacity - 1);
   return (
     <Slot rect={rect} testID={testID}>
+      {cards.length > 0 &&
+        Array.from({length: capacity - cards.length}, (_, index) => (
+          <View
+            key={index}
+            className="absolute h-full rounded-md border border-white/10 bg-black/10"
+            style={{right: index * step, width: cardWidth}}
+          />
+        ))}
       {cards.map((card, index) => {
         const emphasis = getCardEmphasis(card, litCards);
         const top = emphasis === 'lit' ? -LIT_CARD_LIFT : 0;

@@ -12,22 +12,24 @@ import {Slot} from './Slot';
 /** More pots than this fit only as bare amounts, from the main pot to the last side pot. */
 const MAX_NAMED_POTS = 4;
 
-function listCaptionItems(view: TableView): string[] {
+function describePots(view: TableView): string {
   const {result, pots = []} = view.hand ?? {};
   if (result) {
     const winningHand = getPresentedPot(view)?.winners[0]?.hand;
     return [
       ...(result.pots.length > 1 ? [formatPotName(result.presentedPotIndex)] : []),
       ...(winningHand ? [formatHandName(winningHand)] : []),
-    ];
+    ].join(' · ');
   }
   if (pots.length < 2) {
-    return [];
+    return '';
   }
-  return pots.map((pot, index) => {
+  const labels = pots.map((pot, index) => {
     const amount = formatChipsWithin(pot.amount, 4);
     return pots.length > MAX_NAMED_POTS ? amount : `${formatPotName(index, 'short')} ${amount}`;
   });
+  // A line may break at the em space between pots, and not inside one.
+  return labels.map(label => label.replaceAll(' ', '\u00a0')).join('\u2003');
 }
 
 interface FeltCaptionProps {
@@ -39,13 +41,13 @@ interface FeltCaptionProps {
 /** Under the board: the side pots or the winning hand, and otherwise the club's logo. */
 export function FeltCaption({view, club, layout}: FeltCaptionProps) {
   const {caption, scale} = layout;
-  const items = listCaptionItems(view);
-  if (items.length > 0) {
+  const description = describePots(view);
+  if (description) {
     return (
       <Slot rect={caption}>
-        <View className="max-w-full rounded-xl bg-black/45 px-2 py-px">
+        <View className="max-w-full rounded-xl bg-black/45 px-1.5 py-px">
           <FeltText size={10.5 * scale} numberOfLines={2}>
-            {items.map(item => item.replaceAll(' ', '\u00a0')).join(' · ')}
+            {description}
           </FeltText>
         </View>
       </Slot>

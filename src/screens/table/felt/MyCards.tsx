@@ -43,10 +43,10 @@ export function MyCards({view, layout, litCards, isAnimated}: MyCardsProps) {
       />
       {isLive && (
         <Slot rect={myHandName} style={{alignItems: 'flex-start'}}>
-          <View
-            className="h-full max-w-full justify-center rounded-full border border-line bg-ground px-1.5"
-            style={{minWidth: myCards.width}}>
-            <FeltText size={10 * scale}>{formatHandName(bestHand)}</FeltText>
+          <View className="h-full max-w-full items-center" style={{minWidth: myCards.width}}>
+            <View className="h-full max-w-full justify-center rounded-full bg-line px-1.5">
+              <FeltText size={10 * scale}>{formatHandName(bestHand)}</FeltText>
+            </View>
           </View>
         </Slot>
       )}

@@ -56,7 +56,7 @@ export function PotLabel({view, layout}: {view: TableView; layout: FeltLayout}) 
       <Slot rect={layout.pot}>
         <View className="h-full max-w-full justify-center rounded-full bg-black/45 px-2">
           <FeltText size={12.5 * scale}>
-            {t('pot', {amount: formatChipsWithin(view.hand.totalPot, 5)})}
+            {t('pot', {amount: formatChipsWithin(view.hand.totalPot, 6)})}
           </FeltText>
         </View>
       </Slot>

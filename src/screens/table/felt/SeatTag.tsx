@@ -4,12 +4,11 @@ import {useCountdown} from '../../../hooks/useCountdown';
 import {PALETTES, type ColorToken} from '../../../theme/palettes';
 import {formatChipsWithin} from '../../../utils/chips';
 import {formatCountdown} from '../../../utils/dates';
+import {TURN_WARNING_SECONDS} from '../../../utils/seatSummary';
 import type {Rect} from '../layout/rect';
 import {FeltText} from './FeltText';
 import type {SeatStatus} from './seatStatus';
 import {Slot} from './Slot';
-
-const URGENT_SECONDS = 5;
 
 /** The other statuses are grey. */
 const BRIGHT_COLORS: Partial<Record<SeatStatus, ColorToken>> = {
@@ -35,7 +34,8 @@ export function SeatTag({status, deadline, wonAmount, rect, scale}: SeatTagProps
   const {t} = useTranslation('table');
   const isTimer = status === 'turn' || status === 'rebuy';
   const seconds = useCountdown(isTimer ? deadline : null);
-  const color = status === 'turn' && seconds <= URGENT_SECONDS ? 'danger' : BRIGHT_COLORS[status];
+  const color =
+    status === 'turn' && seconds <= TURN_WARNING_SECONDS ? 'danger' : BRIGHT_COLORS[status];
   return (
     <Slot rect={rect} aria-hidden={!isTimer}>
       <View

@@ -35,7 +35,7 @@ export interface FeltLayout extends CenterLayout {
 
 function computeCenterLayout({width, scale, rows}: Metrics, seatRects: Rect[]): CenterLayout {
   const centerX = width / 2;
-  const pot = createCenteredRect(centerX, rows.middle - 9 * scale, 96 * scale, 22 * scale);
+  const pot = createCenteredRect(centerX, rows.middle - 10 * scale, 96 * scale, 22 * scale);
   const createBoard = (cardWidth: number) =>
     createCenteredRect(
       centerX,
@@ -48,7 +48,7 @@ function computeCenterLayout({width, scale, rows}: Metrics, seatRects: Rect[]): 
     pot,
     result: createCenteredRect(centerX, pot.top, 200 * scale, pot.height),
     board,
-    caption: createCenteredRect(centerX, getBottom(board) + 5 * scale, 180 * scale, 30 * scale),
+    caption: createCenteredRect(centerX, getBottom(board) + 5 * scale, 168 * scale, 30 * scale),
   };
 }
 
@@ -137,9 +137,9 @@ export function computeFeltLayout(input: LayoutInput): FeltLayout {
     myCards,
     myHandName: {
       left: myCards.left,
-      top: getBottom(myCards) - 9 * scale,
+      top: getBottom(myCards) - 4 * scale,
       width: Math.max(myCards.width, 124 * scale),
-      height: 18 * scale,
+      height: 17 * scale,
     },
     extraTimeButton: {...cornerButton, left: CORNER_BUTTON_MARGIN},
     soundButton: {...cornerButton, left: width - CORNER_BUTTON_MARGIN - CORNER_BUTTON_SIZE},

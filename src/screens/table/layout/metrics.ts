@@ -6,6 +6,7 @@ const BASE_HEIGHT = 340;
 /** With this much spare height, photos and the user's cards reach their full size. */
 const FULL_GROWTH_HEIGHT = 110;
 const MIN_SCALE = 0.5;
+const SIDE_BY_SIDE_RATIO = 1.06;
 
 export interface LayoutInput {
   /** The area between the header and the controls. */
@@ -27,7 +28,13 @@ function measureFan(cardWidth: number, cardCount: number, stepRatio: number) {
 }
 
 /** The sizes of the felt's parts, and the top edge of each row of seats. */
-export function computeMetrics({width, height, holeCardCount, hasBubbleRow}: LayoutInput) {
+export function computeMetrics({
+  width,
+  height,
+  seatCount,
+  holeCardCount,
+  hasBubbleRow,
+}: LayoutInput) {
   const usableHeight = height - BUBBLE_ROW_HEIGHT;
   const scale = Math.max(MIN_SCALE, Math.min(width / BASE_WIDTH, usableHeight / BASE_HEIGHT));
   const spareHeight = Math.max(0, usableHeight - BASE_HEIGHT * scale);
@@ -37,17 +44,18 @@ export function computeMetrics({width, height, holeCardCount, hasBubbleRow}: Lay
   const isHoldem = holeCardCount === 2;
   const avatarSize = interpolateSize(36, 44);
   const seatHeight = avatarSize + 36 * scale;
-  const myCards = isHoldem
-    ? measureFan(interpolateSize(45, 58), holeCardCount, 0.72)
-    : measureFan(interpolateSize(44, 51), holeCardCount, CARD_CORNER_RATIO + 0.02);
-  const shownCards = isHoldem
-    ? measureFan(interpolateSize(26, 33), holeCardCount, 1.05)
-    : measureFan(26 * scale, holeCardCount, CARD_CORNER_RATIO);
+  const stepRatio = isHoldem ? SIDE_BY_SIDE_RATIO : CARD_CORNER_RATIO;
+  const myCards = measureFan(interpolateSize(42, 52), holeCardCount, stepRatio);
+  // Shown cards must clear the board where a seat lies beside it, and otherwise the next top seat.
+  const maxShownWidth = (seatCount > 7 ? 72 : 91) * scale;
+  const maxShownCardWidth = maxShownWidth / measureFan(1, holeCardCount, stepRatio).width;
+  const shownCardWidth = Math.min(interpolateSize(26, 33), maxShownCardWidth);
+  const shownCards = measureFan(shownCardWidth, holeCardCount, stepRatio);
 
-  const bottom = height - Math.max(seatHeight, myCards.height + 10 * scale);
+  const bottom = height - Math.max(seatHeight, myCards.height + 13 * scale);
   const upper = BUBBLE_ROW_HEIGHT + 41 * scale + spareHeight * 0.16;
   const lower = bottom - seatHeight - scale - spareHeight * 0.12;
-  const top = hasBubbleRow ? BUBBLE_ROW_HEIGHT + 5 * scale : 14 * scale + spareHeight * 0.12;
+  const top = hasBubbleRow ? BUBBLE_ROW_HEIGHT + 6 * scale : 14 * scale + spareHeight * 0.12;
   const rows = {top, upper, middle: (upper + lower) / 2, lower, bottom};
 
   return {width, height, scale, avatarSize, seatHeight, myCards, shownCards, rows};

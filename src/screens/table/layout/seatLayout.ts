@@ -37,7 +37,7 @@ function createSeatFrame(metrics: Metrics, row: SeatFrame['row'], centerX: numbe
     shownCards: {
       ...shownCards,
       left: Math.min(cardsLeft, width - margin - shownCards.width),
-      top: avatar.top - 4 * scale,
+      top: plate.top + 3 * scale - shownCards.height,
     },
   };
 }
