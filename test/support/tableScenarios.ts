@@ -17,13 +17,16 @@ export async function fetchBalance(user) {
 
 /**
  * Deals the first hand of a 5/10 Hold'em table. Ana has aces on the button and acts first; Ben has
- * kings. Both wallets held 1,000 chips before the buy-ins.
+ * kings. Both wallets held `chips` before the buy-ins.
  */
-export async function startHeadsUpHand(server: TestServer, {buyIns = [400, 400]} = {}) {
+export async function startHeadsUpHand(
+  server: TestServer,
+  {buyIns = [400, 400], chips = 1000, tableValues = {}} = {},
+) {
   const club = await server.createClub();
-  const {id: tableId} = await server.createTable(club);
-  const ana = await connectMember(server, club, {displayName: 'Ana'});
-  const ben = await connectMember(server, club, {displayName: 'Ben'});
+  const {id: tableId} = await server.createTable(club, tableValues);
+  const ana = await connectMember(server, club, {displayName: 'Ana', chips});
+  const ben = await connectMember(server, club, {displayName: 'Ben', chips});
   server.queueDeal(tableId, ACES_BEAT_KINGS);
   await ana.player.sit(tableId, buyIns[0]);
   await ben.player.sit(tableId, buyIns[1]);

@@ -5,6 +5,7 @@ import {Banner} from '../../../components/Banner';
 import {Sheet} from '../../../components/Sheet';
 import {ChipPurchaseForm} from './ChipPurchaseForm';
 import type {PanelProps} from './panelProps';
+import {TurnReminder} from './TurnReminder';
 
 function TopUpForm({table: {info, view}, onClose}: Omit<PanelProps, 'visible'>) {
   const {t} = useTranslation('errors');
@@ -25,6 +26,7 @@ export function AddChipsSheet({table, visible, onClose}: PanelProps) {
       onClose={onClose}
       title={t('addChips.title')}
       subtitle={t('addChips.subtitle')}>
+      <TurnReminder table={table} onReturn={onClose} />
       <TopUpForm table={table} onClose={onClose} />
     </Sheet>
   );

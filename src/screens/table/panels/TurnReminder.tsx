@@ -8,7 +8,7 @@ import {formatCountdown} from '../../../utils/dates';
 
 interface TurnReminderProps {
   table: LiveTable;
-  className: string;
+  className?: string;
   onReturn: () => void;
 }
 
