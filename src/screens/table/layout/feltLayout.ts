@@ -33,7 +33,11 @@ export interface FeltLayout extends CenterLayout {
   soundButton: Rect;
 }
 
-function computeCenterLayout({width, scale, rows}: Metrics, seatRects: Rect[]): CenterLayout {
+function listSeatRects({avatar, plate, tag, shownCards}: SeatFrame): Rect[] {
+  return [avatar, plate, tag, shownCards];
+}
+
+function computeCenterLayout({width, scale, rows}: Metrics, seats: SeatFrame[]): CenterLayout {
   const centerX = width / 2;
   const pot = createCenteredRect(centerX, rows.middle - 10 * scale, 96 * scale, 22 * scale);
   const createBoard = (cardWidth: number) =>
@@ -43,7 +47,8 @@ function computeCenterLayout({width, scale, rows}: Metrics, seatRects: Rect[]): 
       (cardWidth * BOARD_SIZE + 3 * (BOARD_SIZE - 1)) * scale,
       cardWidth * CARD_ASPECT_RATIO * scale,
     );
-  const board = findFreeRect([46, 42].map(createBoard), seatRects) ?? createBoard(38);
+  const wideBoards = seats.some(seat => seat.row === 'middle') ? [] : [46, 42].map(createBoard);
+  const board = findFreeRect(wideBoards, seats.flatMap(listSeatRects)) ?? createBoard(38);
   return {
     pot,
     result: createCenteredRect(centerX, pot.top, 200 * scale, pot.height),
@@ -74,7 +79,7 @@ function computeBetRect({width, scale}: Metrics, seat: SeatFrame, center: Center
         top: getBottom(seat.tag) + 2 * scale,
       };
     case 'upper':
-      return createSideBet(seat.tag.top);
+      return createSideBet(seat.tag.top - 2 * scale);
     case 'middle':
       return createSideBet(center.pot.top + 9 * scale);
     case 'lower':
@@ -110,10 +115,13 @@ export function computeFeltLayout(input: LayoutInput): FeltLayout {
   const metrics = computeMetrics(input);
   const {width, height, scale, rows, avatarSize} = metrics;
   const frames = listSeatFrames(metrics, input.seatCount, input.isSeated);
-  const seatRects = frames.flatMap(seat => [seat.avatar, seat.plate, seat.tag, seat.shownCards]);
-  const center = computeCenterLayout(metrics, seatRects);
+  const center = computeCenterLayout(metrics, frames);
   const seats = frames.map(seat => ({...seat, bet: computeBetRect(metrics, seat, center)}));
-  const obstacles = [...seatRects, ...Object.values(center), ...seats.map(seat => seat.bet)];
+  const obstacles = [
+    ...frames.flatMap(listSeatRects),
+    ...Object.values(center),
+    ...seats.map(seat => seat.bet),
+  ];
 
   const myCards = createAdjacentRect(frames[0].plate, 1, MY_CARDS_GAP * scale, {
     ...metrics.myCards,

@@ -2,7 +2,7 @@ import {BUBBLE_ROW_HEIGHT, CARD_ASPECT_RATIO, CARD_CORNER_RATIO} from '../../../
 
 /** The smallest area under the bubble row that holds nine seats at a scale of 1. */
 const BASE_WIDTH = 360;
-const BASE_HEIGHT = 340;
+const BASE_HEIGHT = 343;
 /** With this much spare height, photos and the user's cards reach their full size. */
 const FULL_GROWTH_HEIGHT = 110;
 const MIN_SCALE = 0.5;
@@ -53,7 +53,7 @@ export function computeMetrics({
   const shownCards = measureFan(shownCardWidth, holeCardCount, stepRatio);
 
   const bottom = height - Math.max(seatHeight, myCards.height + 13 * scale);
-  const upper = BUBBLE_ROW_HEIGHT + 41 * scale + spareHeight * 0.16;
+  const upper = BUBBLE_ROW_HEIGHT + 44 * scale + spareHeight * 0.16;
   const lower = bottom - seatHeight - scale - spareHeight * 0.12;
   const top = hasBubbleRow ? BUBBLE_ROW_HEIGHT + 6 * scale : 14 * scale + spareHeight * 0.12;
   const rows = {top, upper, middle: (upper + lower) / 2, lower, bottom};
