@@ -6,8 +6,15 @@ export const ChipIcon = memo(function ChipIconView({size}: {size: number}) {
   return (
     <Svg width={size} height={size} viewBox="-10 -10 20 20">
       <Circle r={10} fill={PALETTES.dark.gold} />
-      <Circle r={8} fill="none" stroke="white" strokeWidth={4} strokeDasharray={[3.4, 4.98]} />
-      <Circle r={4.6} fill="black" fillOpacity={0.18} />
+      <Circle
+        r={7.4}
+        fill="none"
+        stroke="black"
+        strokeOpacity={0.55}
+        strokeWidth={2.6}
+        strokeDasharray={[3.1, 4.65]}
+      />
+      <Circle r={4} fill="white" fillOpacity={0.6} />
     </Svg>
   );
 });

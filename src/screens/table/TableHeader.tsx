@@ -13,6 +13,7 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {getSessionId, type LiveTable} from '../../store/tables';
 import {TABLE_HEADER_HEIGHT} from '../../theme/tableLayout';
+import {formatCompactChips} from '../../utils/chips';
 import {formatBlinds, formatStakes} from '../../utils/stakes';
 import {MAX_FONT_SCALE} from './controls/ControlButton';
 import type {OpenPanel} from './panels/usePanel';
@@ -29,7 +30,7 @@ interface HeaderActionsProps {
 /** A tournament's blinds can outgrow the line, so they come before the game. */
 function formatSubtitle(settings: TableSettings): string {
   return settings.mode === 'cash'
-    ? formatStakes(settings)
+    ? formatStakes(settings, formatCompactChips)
     : `${formatBlinds(settings)} · ${i18next.t(`games.${settings.game}`)}`;
 }
 
