@@ -38,6 +38,11 @@ export function formatDateTime(instant: Instant, utcOffset: UtcOffset = null): s
   return `${formatDay(instant, utcOffset)}, ${formatTime(instant, utcOffset)}`;
 }
 
+/** Formats `HH:mm` as `formatTime` does. */
+export function formatTimeOfDay(time: string): string {
+  return moment.utc(time, 'HH:mm').format('LT');
+}
+
 /** `Monday`, capitalized in every language. */
 export function formatWeekday(weekday: Weekday): string {
   const name = moment()

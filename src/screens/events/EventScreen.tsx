@@ -11,6 +11,7 @@ import {EventDays} from './components/EventDays';
 import {EventEntry} from './components/EventEntry';
 import {EventFacts} from './components/EventFacts';
 import {EventOverview} from './components/EventOverview';
+import {ManageEventButton} from './components/ManageEventButton';
 
 export function EventScreen({route}: ScreenProps<'Event'>) {
   const {t} = useTranslation('events');
@@ -34,6 +35,7 @@ export function EventScreen({route}: ScreenProps<'Event'>) {
         {event => (
           <>
             <EventOverview event={event} />
+            <ManageEventButton event={event} />
             <EventEntry event={event} />
             <EventDays days={event.days} />
             <EventFacts event={event} />

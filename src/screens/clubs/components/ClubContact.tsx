@@ -13,10 +13,7 @@ import {DetailRow} from '../../../components/DetailRow';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {useCountryNames} from '../../../hooks/useLocaleOptions';
-
-function formatTimeOfDay(time: string): string {
-  return moment.utc(time, 'HH:mm').format('LT');
-}
+import {formatTimeOfDay} from '../../../utils/dates';
 
 /** Today's hours, which expand to the whole week. */
 function WeeklyHours({club}: {club: ClubDetail}) {

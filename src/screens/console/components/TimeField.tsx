@@ -1,5 +1,4 @@
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
-import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,6 +8,7 @@ import {PickerField} from '../../../components/PickerField';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {formatTimeOfDay} from '../../../utils/dates';
 
 function listTwoDigitSteps(length: number, step: number): string[] {
   return Array.from({length}, (_, index) => String(index * step).padStart(2, '0'));
@@ -16,10 +16,6 @@ function listTwoDigitSteps(length: number, step: number): string[] {
 
 const HOURS = listTwoDigitSteps(24, 1);
 const MINUTES = listTwoDigitSteps(12, 5);
-
-function formatTimeOfDay(time: string): string {
-  return moment.utc(time, 'HH:mm').format('LT');
-}
 
 interface OptionGridProps {
   label: string;

@@ -36,9 +36,13 @@ export function PinPicker({location, country, onPlace, onClose}: PinPickerProps)
     location ? framePoints([location], STREET_MARGIN_DEGREES) : getCountryBounds(country),
   );
   const locateDevice = useMutation({
-    mutationFn: () => platform.location.requestPermission().then(platform.location.getPosition),
-    onSuccess: position =>
-      mapRef.current?.showBounds(framePoints([position], STREET_MARGIN_DEGREES)),
+    mutationFn: () =>
+      platform.location.requestPermission().then(() => platform.location.getPosition()),
+    onSuccess: position => {
+      // The map reports its centre only once it stops moving.
+      setCenter(position);
+      mapRef.current?.showBounds(framePoints([position], STREET_MARGIN_DEGREES));
+    },
   });
   useHardwareBack(true, onClose);
 
@@ -54,7 +58,7 @@ export function PinPicker({location, country, onPlace, onClose}: PinPickerProps)
       />
       <Button
         label={t('pin.place')}
-        disabled={center === null}
+        disabled={center === null || locateDevice.isPending}
         onPress={() => center && onPlace({...center, longitude: wrapLongitude(center.longitude)})}
       />
     </>

@@ -18,12 +18,20 @@ const drawFormSchema = seatDrawSchema.extend({stack: chipInputSchema});
 interface DrawSheetProps {
   eventId: string;
   dayIndex: number;
+  dayLabel?: string;
   defaultStack: string;
   visible: boolean;
   onClose: () => void;
 }
 
-export function DrawSheet({eventId, dayIndex, defaultStack, visible, onClose}: DrawSheetProps) {
+export function DrawSheet({
+  eventId,
+  dayIndex,
+  dayLabel,
+  defaultStack,
+  visible,
+  onClose,
+}: DrawSheetProps) {
   const {t} = useTranslation(['console', 'bookings']);
   const drawSeats = useDrawSeats(eventId, dayIndex);
   const form = useForm({
@@ -39,7 +47,7 @@ export function DrawSheet({eventId, dayIndex, defaultStack, visible, onClose}: D
   });
 
   return (
-    <Sheet visible={visible} onClose={onClose} title={t('seating.draw')}>
+    <Sheet visible={visible} onClose={onClose} title={t('seating.draw')} subtitle={dayLabel}>
       <Text variant="label" weight="regular" color="soft">
         {t('seating.drawMessage')}
       </Text>

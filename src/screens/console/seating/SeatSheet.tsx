@@ -28,12 +28,20 @@ const seatFormSchema = z.object({
 interface SeatSheetProps {
   booking: EventBooking;
   dayIndex: number;
+  dayLabel?: string;
   defaultStack: string;
   visible: boolean;
   onClose: () => void;
 }
 
-export function SeatSheet({booking, dayIndex, defaultStack, visible, onClose}: SeatSheetProps) {
+export function SeatSheet({
+  booking,
+  dayIndex,
+  dayLabel,
+  defaultStack,
+  visible,
+  onClose,
+}: SeatSheetProps) {
   const {t} = useTranslation(['console', 'bookings']);
   const seatKey = {bookingId: booking.id, dayIndex};
   const assignSeat = useAssignSeat(seatKey);
@@ -62,7 +70,7 @@ export function SeatSheet({booking, dayIndex, defaultStack, visible, onClose}: S
       visible={visible}
       onClose={onClose}
       title={t('seating.assign')}
-      subtitle={booking.player.displayName}
+      subtitle={[booking.player.displayName, dayLabel].filter(Boolean).join(' · ')}
       isDirty={form.formState.isDirty}>
       <View className="flex-row gap-3">
         <FormTextField

@@ -28,6 +28,7 @@ export function SeatingScreen({route}: ScreenProps<'Seating'>) {
   const dayOptions = event?.days.map((day, index) => ({value: index, label: day.label})) ?? [];
   const sheetProps = {
     dayIndex,
+    dayLabel: event?.days[dayIndex]?.label,
     defaultStack: String(event?.startingStack ?? ''),
     onClose: () => setOpenSheet(null),
   };

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Badge, type BadgeTone} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {ClubLogo} from '../../../components/ClubLogo';
+import {KeyFigure} from '../../../components/KeyFigure';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {useEventLabels} from '../../../hooks/useEventLabels';
@@ -16,17 +17,6 @@ const STATUS_TONES: Record<EventStatus, BadgeTone> = {
   finished: 'neutral',
   cancelled: 'danger',
 };
-
-function KeyFigure({label, value}: {label: string; value: string}) {
-  return (
-    <View className="grow rounded-field bg-ground px-3.5 py-2.5">
-      <Text variant="caption" color="soft">
-        {label}
-      </Text>
-      <Text weight="bold">{value}</Text>
-    </View>
-  );
-}
 
 export function EventOverview({event}: {event: EventDetail}) {
   const {t} = useTranslation('events');
