@@ -56,7 +56,11 @@ beforeEach(async () => {
 });
 
 function launchApp({url = null, isSignedIn = true, taps = createTapEmitter(), replies} = {}) {
-  const push = {register: async () => true, onMessage: taps.subscribe, showLocal: jest.fn()};
+  const push = {
+    register: async () => true,
+    onMessage: taps.subscribe,
+    showLocal: jest.fn(() => jest.fn()),
+  };
   const platform = createFakePlatform({
     linkPrefixes: ['feltside://', 'https://feltside.test'],
     push,
