@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {CARD_COLORS} from '../../../theme/palettes';
 import type {FeltLayout} from '../layout/feltLayout';
 import {FeltText} from './FeltText';
+import {getSeatName} from './getSeatName';
 import {Slot} from './Slot';
 
 export function DealerButton({view, layout}: {view: TableView; layout: FeltLayout}) {
@@ -15,7 +16,7 @@ export function DealerButton({view, layout}: {view: TableView; layout: FeltLayou
   if (!view.hand || !rect || isCovered) {
     return null;
   }
-  const name = seat?.name ?? t('emptySeat.name');
+  const name = seat ? getSeatName(seat) : t('emptySeat.name');
   return (
     <Slot
       accessible

@@ -9,6 +9,7 @@ import {formatChips, formatChipsWithin} from '../../../utils/chips';
 import type {SeatLayout} from '../layout/feltLayout';
 import {ChipAmount} from './ChipAmount';
 import {FeltText} from './FeltText';
+import {getSeatName} from './getSeatName';
 import {getSeatStatus} from './seatStatus';
 import {SeatTag} from './SeatTag';
 import {Slot} from './Slot';
@@ -47,7 +48,7 @@ export const PlayerSeat = memo(function PlayerSeatView({
   const status = getSeatStatus(seat, {isActing: turn !== null, hasWon: wonAmount > 0});
   const isHighlighted = status === 'turn' || status === 'won';
   const isInactive = isHandRunning ? !hasLiveHand(seat) : seat.state !== 'active';
-  const name = isMe ? t('seat.you') : seat.name;
+  const name = isMe ? t('seat.you') : getSeatName(seat);
   const description = [
     name,
     t('chips', {count: seat.stack, amount: formatChips(seat.stack)}),

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {formatChips, formatChipsWithin} from '../../../utils/chips';
 import type {FeltLayout} from '../layout/feltLayout';
 import {FeltText} from './FeltText';
+import {getSeatName} from './getSeatName';
 import {getPresentedPot} from './presentedPot';
 import {Slot} from './Slot';
 
@@ -32,7 +33,7 @@ function describeResult(t: TFunction<'table'>, view: TableView, pot: AwardedPot)
   }
   return winner.seatIndex === view.me?.seatIndex
     ? t('result.youWin', {amount})
-    : t('result.playerWins', {name: shortenName(winner.name), amount});
+    : t('result.playerWins', {name: shortenName(getSeatName(winner)), amount});
 }
 
 /** The pot while a hand is played, and then who won each pot. */
