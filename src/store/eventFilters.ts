@@ -4,15 +4,17 @@ import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 
 interface EventFiltersState {
-  /** The user who chose `filters`. They do not apply to the device's next user. */
-  userId: string | null;
   /** Null stands for the defaults. */
   filters: EventFilters | null;
 }
 
 export const useEventFiltersStore = create<EventFiltersState>()(
-  persist((): EventFiltersState => ({userId: null, filters: null}), {
+  persist((): EventFiltersState => ({filters: null}), {
     name: 'feltside.eventFilters',
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+export function resetEventFilters(): void {
+  useEventFiltersStore.setState({filters: null});
+}

@@ -6,6 +6,7 @@ import type {TokenStore} from '../platform/types';
 import {fetchUser} from '../services/accounts';
 import {clearQueryCache} from '../services/queryClient';
 import {answerConfirmation} from './confirmation';
+import {resetEventFilters} from './eventFilters';
 import {resetPreferences, updatePreferences} from './preferences';
 
 interface SessionState {
@@ -56,6 +57,7 @@ export function onSessionEnd(listener: () => void): () => void {
 
 onSessionEnd(() => {
   resetPreferences();
+  resetEventFilters();
   answerConfirmation(false);
 });
 

@@ -1,21 +1,17 @@
 import type {EventFilters} from '@feltside/contract';
-import {useUser} from '../../../hooks/useAccount';
-import {useEventFiltersStore} from '../../../store/eventFilters';
+import {useProfile} from '../../../hooks/useAccount';
+import {resetEventFilters, useEventFiltersStore} from '../../../store/eventFilters';
 
 /** The remembered event filters. They start from the country in the user's profile. */
 export function useEventFilters() {
-  const user = useUser();
-  const userId = user?.id ?? null;
-  const homeCountry = user?.profile?.country;
-  const chosenFilters = useEventFiltersStore(state =>
-    state.userId === userId ? state.filters : null,
-  );
+  const homeCountry = useProfile()?.country;
+  const chosenFilters = useEventFiltersStore(state => state.filters);
   const filters: EventFilters = chosenFilters ?? {country: homeCountry};
   return {
     filters,
     areDefault: filters.country === homeCountry && !filters.type && !filters.game && !filters.mode,
     updateFilters: (changes: EventFilters) =>
-      useEventFiltersStore.setState({userId, filters: {...filters, ...changes}}),
-    resetFilters: () => useEventFiltersStore.setState({filters: null}),
+      useEventFiltersStore.setState({filters: {...filters, ...changes}}),
+    resetFilters: resetEventFilters,
   };
 }
