@@ -2,7 +2,7 @@ import webpack, {type Compiler} from 'webpack';
 import WebpackDevServer from 'webpack-dev-server';
 import {createWebpackConfig} from '../../scripts/buildWeb';
 
-export const DEV_WEB_ENTRY = 'dev/app/index.web.tsx';
+const DEV_WEB_ENTRY = 'dev/app/index.web.tsx';
 
 const PROXIED_PATHS = ['/api', '/socket.io', '/dev', '/.well-known'];
 

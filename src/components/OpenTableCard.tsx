@@ -35,6 +35,7 @@ function TableActions({table, isSeated, onSit}: OpenTableCardProps) {
           label={t(isFull ? 'tables.full' : 'tables.sit')}
           aria-label={t(isFull ? 'tables.fullLabel' : 'buyIn.title', {table: table.name})}
           disabled={isFull}
+          requiresConnection
           onPress={onSit}
           className="flex-1"
         />
