@@ -2,7 +2,6 @@ import {getBuyInRange} from '@feltside/poker';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useWallet} from '../../../hooks/useWallets';
-import type {LiveTable} from '../../../store/tables';
 import {formatChips} from '../../../utils/chips';
 import {useOpenPlayTab} from '../hooks/useOpenPlayTab';
 import {useTapGuard} from '../hooks/useTapGuard';
@@ -14,11 +13,6 @@ interface Offer {
   message: string;
   label: string;
   onPress: () => void;
-}
-
-function getInvitationKey({endedSession}: LiveTable) {
-  const reason = endedSession?.reason;
-  return reason === 'rebuy_expired' || reason === 'sat_out_too_long' ? reason : 'seatFree';
 }
 
 /** Why the user has no seat, and the next step. */
@@ -55,19 +49,23 @@ function useOffer({table, openPanel}: ControlsProps): Offer {
     };
   }
   return {
-    message: t(`watching.${getInvitationKey(table)}`),
+    message: t('watching.seatFree'),
     label: t('watching.sitDown'),
     onPress: () => openPanel('sit'),
   };
 }
 
 export function WatcherControls(props: ControlsProps) {
+  const {t} = useTranslation('table');
   const {message, ...button} = useOffer(props);
   const isGuarded = useTapGuard();
+  const {view, endedSession} = props.table;
+  const reason = view.status === 'open' ? endedSession?.reason : null;
+  const hasSeatExpired = reason === 'rebuy_expired' || reason === 'sat_out_too_long';
   return (
     <>
       <OptionRow role="status" aria-live="polite">
-        <ControlMessage message={message} />
+        <ControlMessage message={hasSeatExpired ? t(`watching.${reason}`) : message} />
       </OptionRow>
       <ActionRow>
         <ControlButton {...button} tone="accent" isLocked={isGuarded} />

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CARD_COLORS, PALETTES} from '../../../theme/palettes';
 import {CARD_ASPECT_RATIO} from '../../../theme/tableLayout';
@@ -16,7 +17,12 @@ interface CardBacksProps {
 }
 
 /** Two face-down cards behind an avatar, which mark a live hand in any game. */
-export function CardBacks({layout, seatIndex, dealer, isAnimated}: CardBacksProps) {
+export const CardBacks = memo(function CardBacksView({
+  layout,
+  seatIndex,
+  dealer,
+  isAnimated,
+}: CardBacksProps) {
   const {avatar, inward} = layout;
   const width = avatar.width * 0.42;
   const size = {width, height: width * CARD_ASPECT_RATIO};
@@ -40,7 +46,7 @@ export function CardBacks({layout, seatIndex, dealer, isAnimated}: CardBacksProp
       </Entrance>
     </Slot>
   );
-}
+});
 
 const styles = StyleSheet.create({
   back: {

@@ -2,7 +2,7 @@ import {BOARD_SIZE, isMyTurn} from '@feltside/poker';
 import {Keyboard, View} from 'react-native';
 import type {LiveTable} from '../../../store/tables';
 import {useFeltLayout} from '../hooks/useFeltLayout';
-import {useIsLiveUpdate} from '../hooks/useIsLiveUpdate';
+import {useCardMotion} from '../hooks/useCardMotion';
 import type {OpenPanel} from '../panels/usePanel';
 import {CardFan} from './CardFan';
 import {ChipMotion} from './ChipMotion';
@@ -21,7 +21,7 @@ export function Felt({table, openPanel}: {table: LiveTable; openPanel: OpenPanel
   const {info, view} = table;
   const {hand} = view;
   const {layout, onLayout} = useFeltLayout(table);
-  const isAnimated = useIsLiveUpdate(table);
+  const {isAnimated, dealKey} = useCardMotion(table);
   const winningCards = getPresentedPot(view)?.winners.flatMap(
     winner => winner.hand?.bestFive ?? [],
   );
@@ -39,9 +39,9 @@ export function Felt({table, openPanel}: {table: LiveTable; openPanel: OpenPanel
         {...cardProps}
       />
       <FeltCaption view={view} club={info.club} layout={layout} />
-      <Seats view={view} layout={layout} openPanel={openPanel} {...cardProps} />
+      <Seats dealKey={dealKey} view={view} layout={layout} openPanel={openPanel} {...cardProps} />
       <DealerButton view={view} layout={layout} />
-      <MyCards view={view} layout={layout} {...cardProps} />
+      <MyCards dealKey={dealKey} view={view} layout={layout} {...cardProps} />
       <ChipMotion key={info.id} tableId={info.id} layout={layout} />
       {hand?.turn && isMyTurn(view) && view.me?.isExtraTimeAvailable && (
         <Slot rect={layout.extraTimeButton}>

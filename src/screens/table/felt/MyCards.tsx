@@ -2,21 +2,21 @@ import {findBestHand, getMySeat, hasLiveHand, type Card, type TableView} from '@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {formatHandName} from '../../../utils/pokerNames';
+import type {CardMotion} from '../hooks/useCardMotion';
 import type {FeltLayout} from '../layout/feltLayout';
 import {getOffset} from '../layout/rect';
 import {CardFan} from './CardFan';
 import {FeltText} from './FeltText';
 import {Slot} from './Slot';
 
-interface MyCardsProps {
+interface MyCardsProps extends CardMotion {
   view: TableView;
   layout: FeltLayout;
   litCards: Card[] | null;
-  isAnimated: boolean;
 }
 
 /** The user's hole cards, with the name of the hand that they make. Folded cards stay, dimmed. */
-export function MyCards({view, layout, litCards, isAnimated}: MyCardsProps) {
+export function MyCards({view, layout, litCards, isAnimated, dealKey}: MyCardsProps) {
   const {myCards, myHandName, scale} = layout;
   const {game} = view.settings;
   const seat = getMySeat(view);
@@ -33,7 +33,7 @@ export function MyCards({view, layout, litCards, isAnimated}: MyCardsProps) {
   return (
     <>
       <CardFan
-        key={view.hand?.number}
+        key={dealKey}
         testID="my-cards"
         cards={cards}
         rect={myCards}

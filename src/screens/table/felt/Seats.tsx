@@ -1,5 +1,6 @@
 import {hasLiveHand, type Card, type TableView} from '@feltside/poker';
 import {Fragment} from 'react';
+import type {CardMotion} from '../hooks/useCardMotion';
 import type {FeltLayout} from '../layout/feltLayout';
 import type {OpenPanel} from '../panels/usePanel';
 import {CardBacks} from './CardBacks';
@@ -8,16 +9,15 @@ import {EmptySeat} from './EmptySeat';
 import {PlayerSeat} from './PlayerSeat';
 import {getPresentedPot} from './presentedPot';
 
-interface SeatsProps {
+interface SeatsProps extends CardMotion {
   view: TableView;
   layout: FeltLayout;
   litCards: Card[] | null;
-  isAnimated: boolean;
   openPanel: OpenPanel;
 }
 
 /** Every seat, with the cards of everyone but the user. */
-export function Seats({view, layout, litCards, isAnimated, openPanel}: SeatsProps) {
+export function Seats({view, layout, litCards, isAnimated, dealKey, openPanel}: SeatsProps) {
   const {hand, me} = view;
   const winners = getPresentedPot(view)?.winners;
   const isJoinable = view.settings.mode === 'cash' && view.status === 'open';
@@ -43,7 +43,7 @@ export function Seats({view, layout, litCards, isAnimated, openPanel}: SeatsProp
       <Fragment key={seatIndex}>
         {!isMe && hasLiveHand(seat) && !seat.shownCards && (
           <CardBacks
-            key={hand?.number}
+            key={dealKey}
             layout={seatLayout}
             seatIndex={seatIndex}
             dealer={layout.board}

@@ -23,16 +23,7 @@ export function TablePanel({table, panel, onClose}: TablePanelProps) {
     case 'history':
       return <HistorySheet {...panelProps} table={table} />;
     case 'invite':
-      return (
-        <InviteSheet
-          {...panelProps}
-          target={
-            view.settings.mode === 'cash'
-              ? {type: 'table', id: info.id}
-              : {type: 'event', id: info.eventId}
-          }
-        />
-      );
+      return <InviteSheet {...panelProps} target={{type: 'table', id: info.id}} />;
     case 'leave':
       return <LeaveDialog {...panelProps} table={table} />;
     case 'requestChips':

@@ -1,5 +1,5 @@
 import {renderHook} from '@testing-library/react-native';
-import {useIsLiveUpdate} from './useIsLiveUpdate';
+import {useCardMotion} from './useCardMotion';
 
 const DEAL = [{type: 'handStarted'}];
 
@@ -12,11 +12,11 @@ test.each([
   ['a snapshot', false, createTable('main', 6, [])],
   ['a switch to a table that has just dealt', false, createTable('side', 9, DEAL)],
 ])('%s is animated: %s', (_description, expected, nextTable) => {
-  const {result, rerender} = renderHook(useIsLiveUpdate, {
+  const {result, rerender} = renderHook(useCardMotion, {
     initialProps: createTable('main', 5, DEAL),
   });
 
   rerender(nextTable);
 
-  expect(result.current).toBe(expected);
+  expect(result.current.isAnimated).toBe(expected);
 });
