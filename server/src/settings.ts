@@ -28,7 +28,11 @@ const serverSettingsSchema = z.object({
       ),
     )
     .default([]),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
+    .default('info'),
   OPERATOR_EMAIL: z.email('must be an e-mail address'),
   TERMS_URL: webUrlSchema.optional(),
   PRIVACY_URL: webUrlSchema.optional(),

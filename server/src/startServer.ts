@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import type {Clock} from './clock';
+import {SECOND_MS, type Clock} from './clock';
 import type {Context} from './context';
 import {openDatabase} from './database/connection';
 import {createSweepTasks, registerRoutes} from './features';
@@ -16,6 +16,9 @@ import {registerTableSockets} from './tables/socketHandlers';
 import {settleTournamentHand} from './tournaments/settleTournamentHand';
 import {registerAppAssociation} from './web/appAssociation';
 import {registerWebApp} from './web/webApp';
+
+/** How long requests in progress may delay a shutdown. */
+const SHUTDOWN_GRACE_MS = 5 * SECOND_MS;
 
 /** What an entry point hands in. */
 export interface ServerParts {
@@ -84,7 +87,10 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     await sweeper.stop();
     // Clients reconnect after a closed transport, but not after a server-side disconnect.
     io.engine.close();
+    // `close` also waits for a connection that has sent no request, such as a browser's preconnect.
+    const graceTimer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     await app.close();
+    clearTimeout(graceTimer);
     await drainTableQueues(context.tables);
     disconnectRedis?.();
     await pool.end();

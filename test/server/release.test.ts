@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import {connect} from 'node:net';
 import {accountRoutes, APP_PATHS, buildPath, inviteRoutes} from '@feltside/contract';
 import {beforeAll, expect, onTestFinished} from 'vitest';
 import {createApiClient} from '../../dev/server/apiClient';
@@ -81,6 +83,16 @@ test('a hand continues with the same cards after SIGTERM and a restart', async (
   await players[1].play(tableId, 'call');
   const view = await players[0].waitForView(tableId, ({hand}) => hand.street === 'flop');
   expect(view).toMatchObject({hand: {number: 1, totalPot: 60}, me: {cards}});
+});
+
+test('SIGTERM does not wait for a connection that sends nothing', async ({server}) => {
+  const release = await startRelease(server);
+  const {hostname, port} = new URL(release.url);
+  const connection = connect(Number(port), hostname).on('error', () => {});
+  await once(connection, 'connect');
+  await release.waitUntilReady();
+
+  expect(await release.stop('SIGTERM')).toBe(0);
 });
 
 test('the logs hold no token, code or hole card', async ({server}) => {

@@ -20,3 +20,9 @@ test('a database that does not exist is reported under DATABASE_URL', async () =
     /^DATABASE_URL is not usable: .*feltside_test_/,
   );
 });
+
+test('a password with an unescaped # is reported under DATABASE_URL', async () => {
+  await expect(
+    migrateDatabase('postgres://feltside:pass#word@localhost/feltside', MIGRATIONS_DIRECTORY),
+  ).rejects.toThrow(/^DATABASE_URL is not usable: Invalid URL$/);
+});
