@@ -17,8 +17,8 @@ const TONES = {
 } as const;
 
 const SHAPES = {
-  action: {corners: 'rounded-full px-2', font: {fontSize: 15, lineHeight: 19}},
-  option: {corners: 'rounded-field px-0.5', font: {fontSize: 13, lineHeight: 16}},
+  action: {corners: 'rounded-full', font: {fontSize: 15, lineHeight: 19, paddingHorizontal: 6}},
+  option: {corners: 'rounded-field', font: {fontSize: 13, lineHeight: 16, paddingHorizontal: 2}},
 };
 
 interface ControlButtonProps extends Omit<PressableProps, 'children' | 'onPress' | 'role'> {

@@ -12,9 +12,10 @@ export function ActionRow(viewProps: ViewProps) {
   return <View {...viewProps} style={{flexDirection: 'row', gap: 8, height: ACTION_ROW_HEIGHT}} />;
 }
 
+/** Its padding matches a button's border, so that it takes the same share of a row. */
 export function ControlMessage({message}: {message: string}) {
   return (
-    <View className="flex-1 justify-center">
+    <View className="flex-1 justify-center px-px">
       <Text
         variant="detail"
         color="soft"

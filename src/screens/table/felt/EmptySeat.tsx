@@ -26,7 +26,7 @@ export const EmptySeat = memo(function EmptySeatView({
   openPanel,
 }: EmptySeatProps) {
   const {t} = useTranslation('table');
-  const size = 54 * scale;
+  const size = 56 * scale;
   return (
     <Touchable
       aria-label={t(`emptySeat.${action}Label`, {number: seatIndex + 1})}
@@ -43,7 +43,7 @@ export const EmptySeat = memo(function EmptySeatView({
         color={action === 'sit' ? 'accent' : 'soft'}
         size={17 * scale}
       />
-      <FeltText size={9.5 * scale}>{t(`emptySeat.${action}`)}</FeltText>
+      <FeltText size={9 * scale}>{t(`emptySeat.${action}`)}</FeltText>
     </Touchable>
   );
 });
