@@ -9,6 +9,8 @@ const PEOPLE_PER_SQUARE_KM = 7000;
 /** The population that a city needs for a label, by zoom level. */
 const MIN_POPULATIONS = [Infinity, Infinity, Infinity, 2e6, 5e5, 2e5, 6e4, 2e4, 5e3, 0];
 const MAX_LABEL_ZOOM = 13;
+/** This many of the largest cities win an overlap with a country's name. */
+const CITIES_BEFORE_COUNTRIES = 150;
 /** A country's name appears once the country is this wide, relative to the name. */
 const MIN_COUNTRY_WIDTH_RATIO = 0.55;
 /** About 3,500 km². A smaller country is labelled by its cities alone. */
@@ -16,8 +18,8 @@ const MIN_COUNTRY_AREA = 0.01;
 
 // The space that a label reserves, in pixels.
 const CHARACTER_WIDTH = 8;
-const LABEL_MARGIN = 24;
-const LABEL_HEIGHT = 44;
+const LABEL_MARGIN = 12;
+const LABEL_HEIGHT = 36;
 
 /** Web Mercator, with the world as the unit square. */
 function projectPoint([longitude, latitude]) {
@@ -97,7 +99,7 @@ function placeLabels() {
   const cityLabels = cities
     .toSorted((first, second) => second.population - first.population)
     .map(createCityLabel);
-  const labels = countryLabels.concat(cityLabels);
+  const labels = cityLabels.toSpliced(CITIES_BEFORE_COUNTRIES, 0, ...countryLabels);
   for (let zoom = 0; zoom <= MAX_LABEL_ZOOM; zoom++) {
     deferOverlappingLabels(labels, zoom);
   }

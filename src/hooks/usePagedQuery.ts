@@ -3,7 +3,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
-  type QueryOptions,
+  type UseQueryOptions,
 } from '@tanstack/react-query';
 
 type Cursor = string | undefined;
@@ -16,7 +16,7 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
-  options: Pick<QueryOptions, 'gcTime' | 'meta'> = {},
+  options: Pick<UseQueryOptions, 'gcTime' | 'meta' | 'subscribed'> = {},
 ) {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, Cursor>({
     ...options,

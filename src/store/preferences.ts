@@ -1,4 +1,4 @@
-import type {Language} from '@feltside/contract';
+import type {EventFilters, Language} from '@feltside/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
@@ -12,6 +12,8 @@ export interface Preferences {
   fourColorDeck: boolean;
   autoSwitch: boolean;
   currencyDisplay: 'symbol' | 'code';
+  /** Null lists all events in the profile's country. */
+  eventFilters: EventFilters | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -21,6 +23,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   fourColorDeck: true,
   autoSwitch: false,
   currencyDisplay: 'symbol',
+  eventFilters: null,
 };
 
 export const usePreferencesStore = create<Preferences>()(

@@ -14,7 +14,7 @@ const LIGHT_MAP_PALETTE = {
 export type MapPalette = typeof LIGHT_MAP_PALETTE;
 
 const DARK_MAP_PALETTE: MapPalette = {
-  water: '#111823',
+  water: '#101d2e',
   land: '#2a2e36',
   builtUp: '#3a3c4d',
   road: '#454a57',

@@ -25,7 +25,12 @@ const MULTI_DAY_TEMPLATE: EventTemplate = [
   10,
   180,
 ];
-const RUNNING_TEMPLATE: EventTemplate = ['House Game', 'cash', 'live', 'holdem', 4, 18];
+const RUNNING_TEMPLATES: EventTemplate[] = [
+  ['House Game', 'cash', 'live', 'holdem', 4, 9],
+  ['Round-the-Clock Omaha', 'cash', 'live', 'omaha4', 6, 8],
+  ['Low Stakes Lounge', 'cash', 'live', 'holdem', 1, 6],
+  ['Round of Each', 'cash', 'live', 'dealers_choice', 5, 7],
+];
 const TEMPLATES: EventTemplate[] = [
   ['Nightly Deepstack', 'tournament', 'live', 'holdem', 3, 60],
   ['Pot-Limit Evening', 'cash', 'live', 'omaha4', 5, 16],
@@ -90,7 +95,12 @@ export async function seedSampleSchedule(
     );
   const isAlwaysOpen = club.hours.mon?.open === '00:00';
   if (isAlwaysOpen) {
-    rows.push(createEventRow(RUNNING_TEMPLATE, getDate(clock, -(clock.now() % HOUR_MS))));
+    rows.push(
+      createEventRow(
+        pickCyclically(RUNNING_TEMPLATES, variantIndex),
+        getDate(clock, -(clock.now() % HOUR_MS)),
+      ),
+    );
   }
   await database.insert(events).values(rows);
 

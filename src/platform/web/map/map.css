@@ -38,6 +38,7 @@
   border: 0;
   border-bottom: 2px solid;
   background: none;
+  color: inherit;
   text-shadow: none;
 }
 

@@ -2,12 +2,10 @@ import type {MapClub} from '@feltside/contract';
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
-import {Banner} from '../../../components/Banner';
 import {IconButton} from '../../../components/IconButton';
 import {MapView} from '../../../components/MapView';
 import {useProfile} from '../../../hooks/useAccount';
 import {useBottomClearance} from '../../../hooks/useScreenLayout';
-import {translateError} from '../../../services/apiError';
 import {FLOATING_SHADOW} from '../../../theme/layout';
 import {getCountryBounds} from '../../../utils/countryBounds';
 import {containsPoint, getCenter} from '../../../utils/geography';
@@ -24,7 +22,8 @@ import {LocationBanner} from './LocationBanner';
 import {MapToolbar} from './MapToolbar';
 
 /** The toolbar's height, plus half of a pin, which stands above its coordinates. */
-const TOP_CLEARANCE = 90;
+const TOOLBAR_CLEARANCE = 90;
+const BANNER_CLEARANCE = 56;
 
 interface ClubMapProps {
   search: ClubSearch;
@@ -35,7 +34,7 @@ interface ClubMapProps {
 }
 
 export function ClubMap({search, headerHeight, isActive}: ClubMapProps) {
-  const {t} = useTranslation(['discover', 'common']);
+  const {t} = useTranslation('discover');
   const bottomClearance = useBottomClearance();
   const countryBounds = getCountryBounds(useProfile()?.country);
   const location = useUserLocation();
@@ -77,7 +76,10 @@ export function ClubMap({search, headerHeight, isActive}: ClubMapProps) {
           label={t('map.label')}
           initialBounds={countryBounds}
           padding={{
-            top: headerHeight + TOP_CLEARANCE,
+            top:
+              headerHeight +
+              TOOLBAR_CLEARANCE +
+              (position || selection.clubs ? 0 : BANNER_CLEARANCE),
             bottom: selection.sheetHeight ?? bottomClearance,
           }}
           isCovered={!isMapShown}
@@ -96,13 +98,6 @@ export function ClubMap({search, headerHeight, isActive}: ClubMapProps) {
           style={{marginTop: headerHeight, marginBottom: bottomClearance}}>
           <MapToolbar search={search} />
           <LocationBanner location={location} />
-          {areaQuery.error && (
-            <Banner
-              tone="danger"
-              message={translateError(areaQuery.error)}
-              action={{label: t('common:actions.retry'), onPress: areaQuery.refetch}}
-            />
-          )}
           {isAreaEmpty && <EmptyAreaBanner center={center} {...resultProps} />}
           {position && (
             <IconButton

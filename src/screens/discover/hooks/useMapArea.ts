@@ -38,5 +38,5 @@ export function useMapArea(visibleBounds: MapBounds | undefined, filters: ClubFi
     () => (savedClubs ? {clubs: savedClubs, groups: []} : query.data),
     [savedClubs, query.data],
   );
-  return {area, isCurrent, error: query.error, refetch: query.refetch};
+  return {area, isCurrent};
 }
