@@ -7,9 +7,11 @@ const ES_MODULE_PACKAGES = [
   '@shopify',
   'expo',
   'iconsax',
+  'kdbush',
   'nativewind',
   'react-native',
   'standard-navigation',
+  'supercluster',
   'uuid',
 ];
 

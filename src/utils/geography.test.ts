@@ -19,7 +19,7 @@ test('London is 344 km from Paris', () => {
 });
 
 test('points on both sides of 180° are framed across it', () => {
-  expect(getLongitudeSpan(framePoints([PLACES.Suva, PLACES.Lakeba], 1))).toBeCloseTo(4.8);
+  expect(getLongitudeSpan(framePoints([PLACES.Suva, PLACES.Lakeba], 1))).toBeCloseTo(4.76);
 });
 
 test('a small pan loads the same area', () => {

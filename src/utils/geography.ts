@@ -23,6 +23,14 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+export function sortByDistance<Item extends {coordinates: Coordinates}>(
+  items: Item[],
+  origin: Coordinates,
+): Item[] {
+  const getDistance = (item: Item) => getDistanceMeters(origin, item.coordinates);
+  return [...items].sort((first, second) => getDistance(first) - getDistance(second));
+}
+
 /** Converts edges that may run past ±180°, with `west <= east`, to valid bounds. */
 export function normalizeBounds({west, south, east, north}: MapBounds): MapBounds {
   const coversAllLongitudes = east - west >= 360;

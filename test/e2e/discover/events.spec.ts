@@ -103,16 +103,14 @@ test('an event page shows its fields and every day, in club time', async ({serve
     seatsTaken: 26,
     startAt: new Date(startTime),
   });
-  await server.context.database
-    .insert(eventDays)
-    .values(
-      ['Day 1', 'Day 2', 'Final Table'].map((label, dayIndex) => ({
-        eventId: event.id,
-        label,
-        dayIndex,
-        startAt: new Date(startTime + dayIndex * DAY_MS),
-      })),
-    );
+  await server.context.database.insert(eventDays).values(
+    ['Day 1', 'Day 2', 'Final Table'].map((label, dayIndex) => ({
+      eventId: event.id,
+      label,
+      dayIndex,
+      startAt: new Date(startTime + dayIndex * DAY_MS),
+    })),
+  );
   const page = await openApp({user: await server.createUser(), path: `/events/${event.id}`});
 
   const expectedTexts = [

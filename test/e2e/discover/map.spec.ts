@@ -1,5 +1,10 @@
 import {WEEKDAYS} from '@feltside/contract';
 import {seedLogo} from '../../../dev/server/seed/sampleLogos';
+import {
+  readLocalStorage,
+  waitForServiceWorker,
+  waitUntilPersisted,
+} from '../account/offlineStorage';
 import {expect, test} from '../support/fixtures';
 import {dragMap, getMap, getMarker} from '../support/mapPage';
 
@@ -194,18 +199,17 @@ test("the clubs are saved for offline use, and the user's position is not", asyn
 }) => {
   await server.createClub(PALERMO);
   const page = await openMap({server, openApp}, {...WITH_LOCATION, serviceWorkers: 'allow'});
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect(getMarker(page, PALERMO.name)).toBeVisible();
   await page.getByRole('checkbox', {name: 'List'}).click();
   await page.getByRole('button', {name: '5.8 km'}).click();
-  await expect.poll(readStorage).toContain('formattedPhone');
-  expect(await readStorage()).not.toMatch(/-34\.61|-58\.37/);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await waitUntilPersisted(page, 'formattedPhone');
+  expect(await readLocalStorage(page)).not.toMatch(/-34\.61|-58\.37/);
+  await waitForServiceWorker(page);
 
   await page.context().setOffline(true);
   await page.goto('/discover');
 
-  await expect(getMarker(page, PALERMO.name)).toBeAttached();
+  await expect(getMarker(page, PALERMO.name)).toBeInViewport();
   await page.getByRole('checkbox', {name: 'List'}).click();
   await expect(page.getByRole('button', {name: '5.8 km'})).toBeVisible();
 });

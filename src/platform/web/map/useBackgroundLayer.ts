@@ -20,7 +20,12 @@ class BaseMapLayer extends GridLayer {
 
   protected createTile(coords: Coords, done: DoneCallback): HTMLElement {
     const tile = document.createElement('canvas');
-    this.paintTile(tile, coords).then(() => done(undefined, tile), done);
+    void this.paintTile(tile, coords)
+      .catch(() => {
+        // Offline, a tile can be missing. Left transparent, it would read as sea.
+        tile.style.background = this.style.palette.land;
+      })
+      .then(() => done(undefined, tile));
     return tile;
   }
 

@@ -2,10 +2,12 @@ import type {MapClub} from '@feltside/contract';
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
+import {Banner} from '../../../components/Banner';
 import {IconButton} from '../../../components/IconButton';
 import {MapView} from '../../../components/MapView';
 import {useProfile} from '../../../hooks/useAccount';
 import {useBottomClearance} from '../../../hooks/useScreenLayout';
+import {translateError} from '../../../services/apiError';
 import {FLOATING_SHADOW} from '../../../theme/layout';
 import {getCountryBounds} from '../../../utils/countryBounds';
 import {containsPoint, getCenter} from '../../../utils/geography';
@@ -34,7 +36,7 @@ interface ClubMapProps {
 }
 
 export function ClubMap({search, headerHeight, isActive}: ClubMapProps) {
-  const {t} = useTranslation('discover');
+  const {t} = useTranslation(['discover', 'common']);
   const bottomClearance = useBottomClearance();
   const countryBounds = getCountryBounds(useProfile()?.country);
   const location = useUserLocation();
@@ -50,7 +52,7 @@ export function ClubMap({search, headerHeight, isActive}: ClubMapProps) {
   };
   const isMapShown = isActive && !search.isListShown;
   const isAreaEmpty =
-    areaQuery.isCurrent &&
+    areaQuery.isSettled &&
     !pins.some(pin => pin.clubCount > 0 && containsPoint(bounds, pin.coordinates));
 
   function showOnMap(club: MapClub) {
@@ -98,6 +100,13 @@ export function ClubMap({search, headerHeight, isActive}: ClubMapProps) {
           style={{marginTop: headerHeight, marginBottom: bottomClearance}}>
           <MapToolbar search={search} />
           <LocationBanner location={location} />
+          {areaQuery.error && (
+            <Banner
+              tone="danger"
+              message={translateError(areaQuery.error)}
+              action={{label: t('common:actions.retry'), onPress: areaQuery.refetch}}
+            />
+          )}
           {isAreaEmpty && <EmptyAreaBanner center={center} {...resultProps} />}
           {position && (
             <IconButton

@@ -38,5 +38,11 @@ export function useMapArea(visibleBounds: MapBounds | undefined, filters: ClubFi
     () => (savedClubs ? {clubs: savedClubs, groups: []} : query.data),
     [savedClubs, query.data],
   );
-  return {area, isCurrent};
+  return {
+    area,
+    isSettled: isCurrent || query.isPaused,
+    // ConnectionBanner reports a failed refresh of an area that has loaded.
+    error: isCurrent ? null : query.error,
+    refetch: query.refetch,
+  };
 }

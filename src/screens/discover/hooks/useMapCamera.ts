@@ -2,7 +2,8 @@ import type {Coordinates, MapBounds} from '@feltside/contract';
 import {useEffect, useRef, useState} from 'react';
 import type {MapHandle, MapViewport} from '../../../platform/map';
 import {fetchNearestClubs} from '../../../services/clubDirectory';
-import {framePoints, getDistanceMeters} from '../../../utils/geography';
+import {framePoints, getDistanceMeters, sortByDistance} from '../../../utils/geography';
+import {getSavedClubs} from './useSavedClubs';
 
 /** Margins around framed points: a few streets, and a neighbourhood. */
 export const STREET_MARGIN_DEGREES = 0.0004;
@@ -17,7 +18,7 @@ const MAX_CLUB_DISTANCE_METERS = 1_000_000;
 async function frameNearestClubs(position: Coordinates): Promise<MapBounds> {
   const clubs = await fetchNearestClubs(position, {}).then(
     page => page.items,
-    () => [],
+    () => sortByDistance(getSavedClubs(), position),
   );
   const points = clubs.slice(0, FIRST_VIEW_CLUB_COUNT).map(club => club.coordinates);
   const nearestDistance = Math.min(...points.map(point => getDistanceMeters(position, point)));

@@ -2,7 +2,7 @@ import type {ClubFilters, Coordinates} from '@feltside/contract';
 import {useMemo} from 'react';
 import {usePagedQuery} from '../../../hooks/usePagedQuery';
 import {fetchNearestClubs} from '../../../services/clubDirectory';
-import {getDistanceMeters} from '../../../utils/geography';
+import {sortByDistance} from '../../../utils/geography';
 import {useSavedClubs} from './useSavedClubs';
 
 const CACHE_LIFETIME_MS = 60_000;
@@ -16,15 +16,6 @@ export function useNearestClubs(origin: Coordinates, filters: ClubFilters) {
   );
   const savedClubs = useSavedClubs(filters, !query.data && (query.isPaused || query.isError));
   const clubs = query.data ?? savedClubs;
-  const sortedClubs = useMemo(
-    () =>
-      clubs &&
-      [...clubs].sort(
-        (first, second) =>
-          getDistanceMeters(origin, first.coordinates) -
-          getDistanceMeters(origin, second.coordinates),
-      ),
-    [clubs, origin],
-  );
+  const sortedClubs = useMemo(() => clubs && sortByDistance(clubs, origin), [clubs, origin]);
   return {...query, data: sortedClubs};
 }

@@ -11,14 +11,17 @@ import {matchesSearch} from '../../../utils/search';
 const SAVED_CLUBS_KEY = ['savedClubs'];
 const MAX_SAVED_CLUBS = 400;
 
+export function getSavedClubs(): MapClub[] {
+  return queryClient.getQueryData(SAVED_CLUBS_KEY) ?? [];
+}
+
 /** With `completeBounds`, saved clubs inside them that are not among `clubs` are removed. */
 export function saveClubs(clubs: MapClub[], completeBounds?: MapBounds): void {
   const clubIds = new Set(clubs.map(club => club.id));
   const isOutdated = (club: MapClub) =>
     clubIds.has(club.id) || (completeBounds && containsPoint(completeBounds, club.coordinates));
-  queryClient.setQueryData<MapClub[]>(SAVED_CLUBS_KEY, (savedClubs = []) =>
-    [...clubs, ...savedClubs.filter(club => !isOutdated(club))].slice(0, MAX_SAVED_CLUBS),
-  );
+  const otherClubs = getSavedClubs().filter(club => !isOutdated(club));
+  queryClient.setQueryData(SAVED_CLUBS_KEY, [...clubs, ...otherClubs].slice(0, MAX_SAVED_CLUBS));
 }
 
 function matchesFilters(club: MapClub, {search = '', open}: ClubFilters): boolean {
