@@ -9,8 +9,9 @@ const PEOPLE_PER_SQUARE_KM = 7000;
 /** The population that a city needs for a label, by zoom level. */
 const MIN_POPULATIONS = [Infinity, Infinity, Infinity, 2e6, 5e5, 2e5, 6e4, 2e4, 5e3, 0];
 const MAX_LABEL_ZOOM = 13;
+const COUNTRY_LABEL_ZOOMS = [1, 2, 3, 4, 5, 6, 7];
 /** This many of the largest cities win an overlap with a country's name. */
-const CITIES_BEFORE_COUNTRIES = 150;
+const CITIES_BEFORE_COUNTRIES = 200;
 /** A country's name appears once the country is this wide, relative to the name. */
 const MIN_COUNTRY_WIDTH_RATIO = 0.55;
 /** About 3,500 km². A smaller country is labelled by its cities alone. */
@@ -38,8 +39,11 @@ function listSpans(ring, latitude) {
     .map((west, index) => ({west, width: crossings[2 * index + 1] - west, latitude}));
 }
 
-/** A country's name goes on the widest stretch near the middle of its mainland. */
-function createCountryLabel(countryCode, ring) {
+/**
+ * A country's name goes on the widest stretch near the middle of its mainland. It has one label for
+ * each zoom level, so that it gives way at the level where a large city appears.
+ */
+function createCountryLabels(countryCode, ring) {
   const {south, north} = getBox(ring);
   const [span] = [0.4, 0.5, 0.6]
     .flatMap(ratio => listSpans(ring, south + (north - south) * ratio))
@@ -48,7 +52,8 @@ function createCountryLabel(countryCode, ring) {
   const width = Math.max(countryCodes.getName(countryCode, 'en').length, 7) * CHARACTER_WIDTH;
   const spanAtZoomZero = (span.width / 360) * TILE_SIZE;
   const fittingZoom = Math.ceil(Math.log2((width * MIN_COUNTRY_WIDTH_RATIO) / spanAtZoomZero));
-  return {x, y, width, minZoom: Math.max(0, fittingZoom), place: {countryCode}};
+  const zooms = COUNTRY_LABEL_ZOOMS.filter(zoom => zoom >= fittingZoom);
+  return zooms.map(zoom => ({x, y, width, minZoom: zoom, maxZoom: zoom, place: {countryCode}}));
 }
 
 function createCityLabel({name, population, loc: {coordinates}}) {
@@ -56,7 +61,8 @@ function createCityLabel({name, population, loc: {coordinates}}) {
   const radiusKm = Math.sqrt(population / PEOPLE_PER_SQUARE_KM / Math.PI);
   const radius = radiusKm / (EQUATOR_KM * Math.cos((coordinates[1] * Math.PI) / 180));
   const minZoom = MIN_POPULATIONS.findIndex(minPopulation => population >= minPopulation);
-  return {x, y, width: name.length * CHARACTER_WIDTH, minZoom, place: {name, population, radius}};
+  const width = name.length * CHARACTER_WIDTH;
+  return {x, y, width, minZoom, maxZoom: MAX_LABEL_ZOOM, place: {name, population, radius}};
 }
 
 function areOverlapping(first, second, worldSize) {
@@ -76,8 +82,8 @@ function deferOverlappingLabels(labels, zoom) {
     offset + 1,
   ]);
   const labelsByCell = new Map();
-  const shownLabels = labels.filter(label => label.minZoom < zoom);
-  const newLabels = labels.filter(label => label.minZoom === zoom);
+  const shownLabels = labels.filter(label => label.minZoom < zoom && zoom <= label.maxZoom);
+  const newLabels = labels.filter(label => label.minZoom === zoom && zoom <= label.maxZoom);
 
   for (const label of shownLabels.concat(newLabels)) {
     const cell = Math.floor(label.y * rowLength) * rowLength + Math.floor(label.x * rowLength);
@@ -95,7 +101,7 @@ function deferOverlappingLabels(labels, zoom) {
 function placeLabels() {
   const countryLabels = [...getOutlinesByCountry()]
     .filter(([countryCode, [mainland]]) => countryCode !== 'AQ' && mainland.area > MIN_COUNTRY_AREA)
-    .map(([countryCode, [mainland]]) => createCountryLabel(countryCode, mainland.ring));
+    .flatMap(([countryCode, [mainland]]) => createCountryLabels(countryCode, mainland.ring));
   const cityLabels = cities
     .toSorted((first, second) => second.population - first.population)
     .map(createCityLabel);
@@ -103,7 +109,7 @@ function placeLabels() {
   for (let zoom = 0; zoom <= MAX_LABEL_ZOOM; zoom++) {
     deferOverlappingLabels(labels, zoom);
   }
-  return labels.filter(label => label.minZoom <= MAX_LABEL_ZOOM);
+  return labels.filter(label => label.minZoom <= label.maxZoom);
 }
 
 module.exports = {placeLabels, TILE_SIZE};

@@ -1,9 +1,10 @@
 import i18next from 'i18next';
+import {memo} from 'react';
 import {View} from 'react-native';
 import type {MarkerContent} from '../platform/map';
 import {Text} from './Text';
 
-function ClusterMarker({clubCount}: {clubCount: number}) {
+const ClusterMarker = memo(({clubCount}: {clubCount: number}) => {
   return (
     <View className="rounded-full bg-ink/20 p-1">
       <View className="h-10 min-w-10 items-center justify-center rounded-full bg-ink px-1.5">
@@ -18,7 +19,7 @@ function ClusterMarker({clubCount}: {clubCount: number}) {
       </View>
     </View>
   );
-}
+});
 
 export function getClusterContent(clubCount: number): MarkerContent {
   return {

@@ -46,7 +46,7 @@ export function GoogleMap({ref, pins, padding, onPinsPress, ...props}: MapProps)
         <GoogleMarker
           key={`${scheme}:${pin.id}`}
           coordinate={pin.coordinates}
-          cluster={pin.kind === 'clustered'}
+          cluster={pin.kind === 'clustered' ? undefined : false}
           kind={pin.kind}
           content={pin}
           onPress={() => onPinsPressRef.current?.([pin.id])}

@@ -13,7 +13,8 @@ const BOTTOM_ANCHOR = {x: 0.5, y: 1};
 interface GoogleMarkerProps {
   /** react-native-map-clustering reads `coordinate` and `cluster` from its direct children. */
   coordinate: Coordinates;
-  cluster?: boolean;
+  /** Never true: the index would take the marker itself for a cluster. */
+  cluster?: false;
   kind: MapPin['kind'];
   content: MarkerContent;
   onPress: () => void;

@@ -10,7 +10,7 @@ type Point = [x: number, y: number];
 type LayerName = 'land' | 'lakes' | 'rivers' | 'borders' | 'regionBorders';
 
 interface Labels {
-  countries: [...Point, minZoom: number, countryCode: string][];
+  countries: [...Point, zoom: number, countryCode: string][];
   cities: [...Point, minZoom: number, name: string, radius: number, isMajor: boolean][];
 }
 

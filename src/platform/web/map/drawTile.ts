@@ -113,8 +113,8 @@ function drawLabels(canvas: Canvas, source: TileSource, {palette, countryNames}:
   canvas.font = '11px Poppins-SemiBold, sans-serif';
   canvas.letterSpacing = '1px';
   canvas.fillStyle = palette.countryLabel;
-  for (const [dataX, dataY, minZoom, countryCode] of source.data.countries) {
-    const pixel = source.zoom >= minZoom && findPixel(source, dataX, dataY, MAX_LABEL_HALF_WIDTH);
+  for (const [dataX, dataY, zoom, countryCode] of source.data.countries) {
+    const pixel = source.zoom === zoom && findPixel(source, dataX, dataY, MAX_LABEL_HALF_WIDTH);
     if (pixel) {
       drawText(countryNames?.[countryCode]?.toUpperCase() ?? '', pixel.x, pixel.y);
     }
