@@ -6,7 +6,6 @@ import type {TokenStore} from '../platform/types';
 import {fetchUser} from '../services/accounts';
 import {clearQueryCache} from '../services/queryClient';
 import {answerConfirmation} from './confirmation';
-import {resetEventFilters} from './eventFilters';
 import {resetPreferences, updatePreferences} from './preferences';
 
 interface SessionState {
@@ -57,7 +56,6 @@ export function onSessionEnd(listener: () => void): () => void {
 
 onSessionEnd(() => {
   resetPreferences();
-  resetEventFilters();
   answerConfirmation(false);
 });
 
