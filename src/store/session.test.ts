@@ -5,6 +5,7 @@ import {configureServices} from '../hooks/useStartup';
 import {fetchUser} from '../services/accounts';
 import {ApiError} from '../services/apiError';
 import {queryClient} from '../services/queryClient';
+import {updatePreferences, usePreferencesStore} from './preferences';
 import {endSession, persistToken, restoreSession, startSession, useSessionStore} from './session';
 
 const user = {id: '1', email: 'ana@example.com', profile: null};
@@ -36,6 +37,14 @@ test('signing out clears cached queries', () => {
   endSession();
 
   expect(queryClient.getQueryData(['wallets'])).toBeUndefined();
+});
+
+test('signing out resets the preferences', () => {
+  updatePreferences({theme: 'dark', language: 'pt'});
+
+  endSession();
+
+  expect(usePreferencesStore.getState()).toMatchObject({theme: 'system', language: null});
 });
 
 test('a cached session is restored without a network', async () => {

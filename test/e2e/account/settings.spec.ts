@@ -52,6 +52,16 @@ test('the chosen currency is saved in the profile', async ({server, openApp}) =>
   expect((await user.call(accountRoutes.getUser)).profile.currency).toBe('AUD');
 });
 
+test('prices follow the currency display', async ({server, openApp}) => {
+  const event = await server.createEvent(await server.createClub({currency: 'EUR'}));
+  const page = await openApp({user: await server.createUser(), path: '/profile'});
+
+  await chooseSetting(page, 'Currency display', 'Code');
+
+  await page.goto(`/events/${event.id}`);
+  await expect(page.getByText('EUR 50').first()).toBeVisible();
+});
+
 test('a new language applies to open screens without a restart', async ({server, openApp}) => {
   const user = await server.createMember(await server.createClub(), {chips: 12_500});
   const page = await openApp({user, path: '/wallets'});
