@@ -65,8 +65,9 @@ export function createDeadlineSweep(context: Context): SweepTask {
     }
     const tableIds = [...new Set([...dueTableIds, ...interruptedTableIds])];
     await Promise.all(tableIds.map(tableId => tickTable(context, tableId)));
-    // Resuming every table can be slow, and must not count as another outage.
-    lastContactAt = wasInterrupted ? performance.now() : contactAt;
+    // Resuming every table can be slow. That counts as another outage only if a write failed.
+    const hasResumedAll = wasInterrupted && interruptedTableIds.size === 0;
+    lastContactAt = hasResumedAll ? performance.now() : contactAt;
   }
 
   return {name: 'table deadlines', run};
