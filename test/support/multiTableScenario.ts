@@ -11,6 +11,8 @@ export const EIGHT_TABLES = [
   {name: 'Big Game', game: 'holdem'},
   {name: 'Late Night', game: 'holdem'},
 ];
+export const TWO_TABLES = EIGHT_TABLES.slice(0, 2);
+export const THREE_TABLES = EIGHT_TABLES.slice(0, 3);
 
 /**
  * Seats Ana and Ben with 400 chips at each of `tables`, and deals the first hands, in which Ben acts

@@ -38,8 +38,14 @@ export async function dragWithTouch(bubble: Locator, target: {x: number; y: numb
   const devTools = await page.context().newCDPSession(page);
   const start = await getBubbleCenter(bubble);
   const midpoint = {x: (start.x + target.x) / 2, y: (start.y + target.y) / 2};
-  await devTools.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints: [start]});
-  await devTools.send('Input.dispatchTouchEvent', {type: 'touchMove', touchPoints: [midpoint]});
-  await devTools.send('Input.dispatchTouchEvent', {type: 'touchMove', touchPoints: [target]});
-  await devTools.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  // The finger rests before it lifts, because Chromium discards the tap that follows a fling.
+  const timestamp = Date.now() / 1000 - 0.2;
+  for (const event of [
+    {type: 'touchStart', touchPoints: [start], timestamp},
+    {type: 'touchMove', touchPoints: [midpoint], timestamp},
+    {type: 'touchMove', touchPoints: [target], timestamp},
+    {type: 'touchEnd', touchPoints: []},
+  ]) {
+    await devTools.send('Input.dispatchTouchEvent', event);
+  }
 }

@@ -1,0 +1,85 @@
+import type {Locator, Page} from '@playwright/test';
+import {EIGHT_TABLES, startTables, TWO_TABLES} from '../../support/multiTableScenario';
+import {connectMember} from '../../support/tableScenarios';
+import {getBubbles, switchToTable} from '../support/bubbles';
+import {expect, test} from '../support/fixtures';
+import {getTableHeading} from '../support/tablePage';
+
+const viewport = {width: 360, height: 640};
+const CONTENT_SELECTOR = 'button, input, h1, [role=group], [role=img], [role=tab], [dir=auto]';
+
+/** The labels of the controls, cards, seats, texts and other bubbles that lie under a bubble. */
+function listCoveredElements(scope: Page | Locator) {
+  return scope.locator(CONTENT_SELECTOR).evaluateAll(elements => {
+    const bubbles = [...document.querySelectorAll('[data-testid=bubble]')];
+    const overlaps = (first: DOMRect, second: DOMRect) =>
+      Math.min(first.right, second.right) > Math.max(first.left, second.left) &&
+      Math.min(first.bottom, second.bottom) > Math.max(first.top, second.top);
+    return elements
+      .filter(element => !element.parentElement.closest('[data-testid=bubble]'))
+      .filter(element =>
+        bubbles.some(
+          bubble =>
+            bubble !== element &&
+            overlaps(bubble.getBoundingClientRect(), element.getBoundingClientRect()),
+        ),
+      )
+      .map(element => element.ariaLabel ?? element.textContent);
+  });
+}
+
+for (const bubbleCount of [2, 7]) {
+  test(`${bubbleCount} bubbles cover nothing at a full nine-seat table`, async ({
+    server,
+    openApp,
+  }) => {
+    const {club, ana} = await startTables(server, EIGHT_TABLES.slice(0, bubbleCount));
+    const table = await server.createTable(club, {name: 'Nine Seats', maxSeats: 9});
+    await ana.player.sit(table.id, 400);
+    for (let seatIndex = 1; seatIndex < 9; seatIndex += 1) {
+      const {player} = await connectMember(server, club);
+      await player.sit(table.id, 400);
+    }
+    await server.advanceTableUntil(table.id, ({hand}) => hand);
+
+    const page = await openApp({user: ana, path: `/tables/${table.id}`, viewport});
+
+    await expect(getTableHeading(page, 'Nine Seats')).toBeVisible();
+    await expect(getBubbles(page)).toHaveCount(bubbleCount);
+    await expect.poll(() => listCoveredElements(page)).toEqual([]);
+  });
+}
+
+test('eight bubbles cover nothing on a list screen', async ({server, openApp}) => {
+  const {ana} = await startTables(server, EIGHT_TABLES);
+
+  const page = await openApp({user: ana, path: '/play', viewport});
+
+  await expect(getBubbles(page)).toHaveCount(8);
+  await expect(page.getByRole('heading', {name: 'My seats'})).toBeVisible();
+  await expect.poll(() => listCoveredElements(page)).toEqual([]);
+});
+
+test('bubbles move clear of a sheet, and stay usable above it', async ({server, openApp}) => {
+  const {club, ana} = await startTables(server, TWO_TABLES);
+  await server.createTable(club, {name: 'Big Game'});
+  const page = await openApp({user: ana, path: '/play', viewport});
+
+  await page.getByRole('button', {name: 'Sit at Big Game'}).click();
+  await page.getByRole('button', {name: /^Buy in/}).click({trial: true});
+
+  await expect.poll(() => listCoveredElements(page.getByRole('dialog'))).toEqual([]);
+  await switchToTable(page, 'Omaha Night');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a bubble is usable above a dialog', async ({server, openApp}) => {
+  const {ana, tableIds} = await startTables(server, TWO_TABLES);
+  const page = await openApp({user: ana, path: `/tables/${tableIds[0]}`, viewport});
+  await page.getByRole('button', {name: 'Leave table'}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await switchToTable(page, 'Omaha Night');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
