@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Image, View} from 'react-native';
 import {resolveImageUrl} from '../services/apiClient';
 import {AVATAR_COLORS} from '../theme/palettes';
@@ -15,7 +16,7 @@ function pickColor(characters: string[]): string | undefined {
 }
 
 /** A person's photo. The initial underneath shows while it loads, or if there is none. */
-export function Avatar({name, photoUrl, size = 44}: AvatarProps) {
+export const Avatar = memo(function AvatarView({name, photoUrl, size = 44}: AvatarProps) {
   const characters = Array.from(name.trim());
   return (
     <View
@@ -34,4 +35,4 @@ export function Avatar({name, photoUrl, size = 44}: AvatarProps) {
       )}
     </View>
   );
-}
+});

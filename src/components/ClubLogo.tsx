@@ -1,4 +1,4 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {Image, View} from 'react-native';
 import Svg, {Circle, Defs, G, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {resolveImageUrl} from '../services/apiClient';
@@ -33,7 +33,7 @@ interface ClubLogoProps {
 }
 
 /** A club's logo, or the violet tile for a club without one. */
-export function ClubLogo({logoUrl, size = 48, onLoadEnd}: ClubLogoProps) {
+export const ClubLogo = memo(function ClubLogoView({logoUrl, size = 48, onLoadEnd}: ClubLogoProps) {
   return (
     <View
       aria-hidden
@@ -50,4 +50,4 @@ export function ClubLogo({logoUrl, size = 48, onLoadEnd}: ClubLogoProps) {
       )}
     </View>
   );
-}
+});

@@ -5,6 +5,7 @@ import Animated, {
   Easing,
   ReduceMotion,
   useAnimatedProps,
+  useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -14,6 +15,9 @@ import type {ColorToken} from '../theme/palettes';
 import {useTheme} from '../theme/ThemeScope';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** A ring moves about a point in this time. All rings step together, so they share one repaint. */
+const STEP_MS = 100;
 
 interface CountdownRingProps {
   /** Epoch milliseconds on the server's clock. */
@@ -53,8 +57,11 @@ export const CountdownRing = memo(function CountdownRingView({
     return onClockOffsetChange(restartAnimation);
   }, [deadline, remainingMs]);
 
+  const steppedMs = useDerivedValue(
+    () => deadline - Math.ceil((deadline - remainingMs.value) / STEP_MS) * STEP_MS,
+  );
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - clamp(remainingMs.value / durationMs, 0, 1)),
+    strokeDashoffset: circumference * (1 - clamp(steppedMs.value / durationMs, 0, 1)),
   }));
 
   const circle = {cx: size / 2, cy: size / 2, r: radius, stroke: colors[color], strokeWidth};

@@ -15,7 +15,7 @@ function switchAfterAction(table: LiveTable): void {
   if (!autoSwitch || !hasJustActed(table) || table.info.id !== getTableIdInView()) {
     return;
   }
-  const nextTableId = findMostUrgentTableId(useTablesStore.getState(), table.info.id);
+  const nextTableId = findMostUrgentTableId(useTablesStore.getState(), id => id !== table.info.id);
   if (nextTableId) {
     openTable(nextTableId);
   }

@@ -14,8 +14,8 @@ export function listTablesToAct(state: TablesState): LiveTable[] {
 
 export function findMostUrgentTableId(
   state: TablesState,
-  excludedTableId: string | null,
+  isCandidate: (tableId: string) => boolean,
 ): string | undefined {
-  return listTablesToAct(state).find(({info, isStale}) => !isStale && info.id !== excludedTableId)
-    ?.info.id;
+  return listTablesToAct(state).find(({info, isStale}) => !isStale && isCandidate(info.id))?.info
+    .id;
 }

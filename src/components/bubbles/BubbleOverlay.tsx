@@ -46,7 +46,9 @@ export function BubbleOverlay() {
   const tableIdInView = useTableIdInView();
   const occupiedSlots = useOccupiedSlots(tableIdInView);
   const droppedCenters = useBubblesStore(state => state.droppedCenters);
-  const mostUrgentTableId = useTablesStore(state => findMostUrgentTableId(state, tableIdInView));
+  const mostUrgentTableId = useTablesStore(state =>
+    findMostUrgentTableId(state, tableId => occupiedSlots.some(slot => slot.tableId === tableId)),
+  );
   const area = useSafeArea();
   const arrangement = {area, bubbleCount: occupiedSlots.length, surface: useSurface(tableIdInView)};
   const variant = getBubbleVariant(arrangement);
