@@ -24,6 +24,8 @@ function getBubble() {
 }
 
 function dragBubbleDown(distance) {
+  // Gesture Handler applies a changed gesture in a microtask.
+  jest.runAllTicks();
   act(() => {
     fireGestureHandler(getByGestureTestId('bubble-drag-0'), [
       {state: State.BEGAN, absoluteX: 0, absoluteY: 0},
