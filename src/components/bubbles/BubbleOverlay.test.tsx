@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Dimensions} from 'react-native';
 import {State} from 'react-native-gesture-handler';
@@ -23,9 +24,9 @@ function getBubble() {
   return screen.getByRole('button', {name: /^Main, Waiting, stack 390/});
 }
 
-function dragBubbleDown(distance) {
-  // Gesture Handler applies a changed gesture in a microtask.
-  jest.runAllTicks();
+async function dragBubbleDown(distance) {
+  // Gesture Handler applies a changed gesture with the real setImmediate.
+  await setImmediate();
   act(() => {
     fireGestureHandler(getByGestureTestId('bubble-drag-0'), [
       {state: State.BEGAN, absoluteX: 0, absoluteY: 0},
@@ -54,11 +55,11 @@ test('a tap on a bubble that has just appeared does nothing', () => {
   expect(onNavigate).not.toHaveBeenCalled();
 });
 
-test('a bubble cannot be dropped under the keyboard', () => {
+test('a bubble cannot be dropped under the keyboard', async () => {
   renderScreen(BubbleOverlay);
   act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}));
 
-  dragBubbleDown(5000);
+  await dragBubbleDown(5000);
 
   const bottom = useBubblesStore.getState().droppedCenters[0].y + BUBBLE_SIZES.full.height / 2;
   expect(bottom).toBeCloseTo(Dimensions.get('window').height - 300, -1);
