@@ -1,9 +1,12 @@
 import {useEffect, useState} from 'react';
 
-const TAP_GUARD_MS = 400;
+export const TAP_GUARD_MS = 400;
 
-/** True for a moment after mounting and after `key` changes, while a tap was meant for what was there before. */
-export function useTapGuard(key: string): boolean {
+/**
+ * True for TAP_GUARD_MS after mounting and after `key` changes, while a tap may still be meant for
+ * what was there before. Remounting the component also cancels a press in progress.
+ */
+export function useTapGuard(key = ''): boolean {
   const [guard, setGuard] = useState({key, isActive: true});
   if (guard.key !== key) {
     setGuard({key, isActive: true});

@@ -1,6 +1,6 @@
 /* eslint-env jest */
 import {act, userEvent} from '@testing-library/react-native';
-import {TAP_GUARD_MS} from '../../../src/screens/table/hooks/useTapGuard';
+import {TAP_GUARD_MS} from '../../../src/hooks/useTapGuard';
 import {TableScreen} from '../../../src/screens/table/TableScreen';
 import {navigationRef} from '../../../src/services/navigationRef';
 import type {TableDriver} from '../TableDriver';

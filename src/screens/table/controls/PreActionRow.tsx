@@ -1,9 +1,9 @@
 import type {Hand, PreAction} from '@feltside/poker';
 import {useTranslation} from 'react-i18next';
 import {showErrorToast} from '../../../components/Toast';
+import {useTapGuard} from '../../../hooks/useTapGuard';
 import {sendBettingIntent} from '../../../store/tableBetting';
 import type {LiveTable} from '../../../store/tables';
-import {useTapGuard} from '../hooks/useTapGuard';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage} from './ControlRow';
 

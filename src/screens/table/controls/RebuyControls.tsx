@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTapGuard} from '../hooks/useTapGuard';
+import {useTapGuard} from '../../../hooks/useTapGuard';
 import {RebuyDialog} from '../panels/RebuyDialog';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage, OptionRow} from './ControlRow';

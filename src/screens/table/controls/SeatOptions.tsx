@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {useTapGuard} from '../../../hooks/useTapGuard';
 import {useIntent} from '../hooks/useIntent';
-import {useTapGuard} from '../hooks/useTapGuard';
 import {ControlButton} from './ControlButton';
 import {OptionRow} from './ControlRow';
 import type {ControlsProps} from './controlsProps';

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {advanceTime, renderTable, switchTable} from '../../../../test/support/app/renderTable';
 import {TableDriver} from '../../../../test/support/TableDriver';
-import {TAP_GUARD_MS} from '../hooks/useTapGuard';
+import {TAP_GUARD_MS} from '../../../hooks/useTapGuard';
 
 jest.useFakeTimers();
 

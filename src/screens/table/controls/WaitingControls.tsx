@@ -1,8 +1,8 @@
 import {listPreActions, listSeats, MIN_SEATS, type Seat, type TableView} from '@feltside/poker';
 import {useTranslation} from 'react-i18next';
+import {useTapGuard} from '../../../hooks/useTapGuard';
 import type {LiveTable} from '../../../store/tables';
 import {useIntent} from '../hooks/useIntent';
-import {useTapGuard} from '../hooks/useTapGuard';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage} from './ControlRow';
 import type {SeatedControlsProps} from './controlsProps';

@@ -1,10 +1,10 @@
 import {getBuyInRange} from '@feltside/poker';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useTapGuard} from '../../../hooks/useTapGuard';
 import {useWallet} from '../../../hooks/useWallets';
 import {formatChips} from '../../../utils/chips';
 import {useOpenPlayTab} from '../hooks/useOpenPlayTab';
-import {useTapGuard} from '../hooks/useTapGuard';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage, OptionRow} from './ControlRow';
 import type {ControlsProps} from './controlsProps';

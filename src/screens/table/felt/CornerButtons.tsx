@@ -7,9 +7,9 @@ import {useTranslation} from 'react-i18next';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Touchable} from '../../../components/Touchable';
+import {useTapGuard} from '../../../hooks/useTapGuard';
 import {updatePreferences, usePreferencesStore} from '../../../store/preferences';
 import {useIntent} from '../hooks/useIntent';
-import {useTapGuard} from '../hooks/useTapGuard';
 import {FeltText} from './FeltText';
 
 const EXTRA_SECONDS = EXTRA_TIME_MS / 1000;
