@@ -8,6 +8,7 @@ import {
   sendSignInCode,
 } from '../services/accounts';
 import {queryClient} from '../services/queryClient';
+import {recordSentCode} from '../store/sentCode';
 import {endSession, startSession, updateSessionUser, useSessionStore} from '../store/session';
 import {useLanguage} from './useLanguage';
 
@@ -42,7 +43,10 @@ export function useUserRefresh(): void {
 
 export function useSendSignInCode() {
   const language = useLanguage();
-  return useMutation({mutationFn: (email: string) => sendSignInCode({email, language})});
+  return useMutation({
+    mutationFn: (email: string) => sendSignInCode({email, language}),
+    onSuccess: (_response, email) => recordSentCode(email),
+  });
 }
 
 export function useSignIn() {

@@ -5,6 +5,7 @@ import {applyLanguage, matchLanguage} from '../services/i18n';
 import {configureSocket} from '../services/socket';
 import {useBubblesStore} from '../store/bubbles';
 import {usePreferencesStore} from '../store/preferences';
+import {restoreSentCode} from '../store/sentCode';
 import {endSession, persistToken, restoreSession, useSessionStore} from '../store/session';
 
 export function configureServices({serverUrl}: Platform): void {
@@ -24,6 +25,7 @@ function applyPreferredLanguage({deviceLocale}: Platform): Promise<void> {
 async function restoreState(platform: Platform): Promise<void> {
   await useBubblesStore.persist.rehydrate();
   await usePreferencesStore.persist.rehydrate();
+  await restoreSentCode();
   // If either fails, the app still starts: signed out, or in English.
   await Promise.allSettled([restoreSession(platform.tokenStore), applyPreferredLanguage(platform)]);
 }

@@ -7,6 +7,7 @@ import {fetchUser} from '../services/accounts';
 import {clearQueryCache} from '../services/queryClient';
 import {answerConfirmation} from './confirmation';
 import {resetPreferences, updatePreferences} from './preferences';
+import {clearSentCode} from './sentCode';
 
 interface SessionState {
   token: string | null;
@@ -27,6 +28,7 @@ export const useSessionStore = create<SessionState>()(
 
 export function startSession({token, user}: Session): void {
   useSessionStore.setState({token, user});
+  clearSentCode();
   if (user.profile) {
     updatePreferences({language: user.profile.language});
   }

@@ -7,6 +7,7 @@ import {defineRoute} from './route';
 import {withMessage} from './validation';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_MINUTES = 10;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
 export const signInCodeSchema = z

@@ -1,5 +1,5 @@
 import {randomInt} from 'node:crypto';
-import {SIGN_IN_CODE_LENGTH, type Language} from '@feltside/contract';
+import {SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES, type Language} from '@feltside/contract';
 import {and, desc, eq, gt, lte, sql} from 'drizzle-orm';
 import {DAY_MS, getDate, HOUR_MS, MINUTE_MS} from '../clock';
 import {runTransaction, type Context, type TransactionContext} from '../context';
@@ -9,7 +9,6 @@ import {RequestError} from '../requestError';
 import {hashSecret} from './hashSecret';
 import {signInCodes} from './schema';
 
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_FAILURES_PER_CODE = 5;
 const MAX_FAILURES_PER_DAY = 20;
 const MAX_SENDS_PER_HOUR = 5;
@@ -80,7 +79,7 @@ export async function sendSignInCode(
   );
   try {
     await context.mailer.sendMail(
-      renderMail('signInCode', recipient, {code, minutes: CODE_LIFETIME_MINUTES}),
+      renderMail('signInCode', recipient, {code, minutes: SIGN_IN_CODE_MINUTES}),
     );
   } catch (error) {
     context.logger.error({err: error}, 'Sending a sign-in code failed');
@@ -104,7 +103,7 @@ async function recordAttempt(
   if (
     !latest ||
     latest.failureCount >= MAX_FAILURES_PER_CODE ||
-    latest.createdAt <= getDate(clock, -CODE_LIFETIME_MINUTES * MINUTE_MS)
+    latest.createdAt <= getDate(clock, -SIGN_IN_CODE_MINUTES * MINUTE_MS)
   ) {
     throw new RequestError('code_expired', 'The address has no valid sign-in code');
   }

@@ -9,6 +9,7 @@ import {Text} from '../../components/Text';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {usePlatform} from '../../platform/PlatformContext';
 import {selectPendingInviteCode, useLinkStore} from '../../store/links';
+import {clearSentCode, useSentCodeStore} from '../../store/sentCode';
 import {CodeForm} from './components/CodeForm';
 import {EmailForm} from './components/EmailForm';
 import {FeltIllustration} from './components/FeltIllustration';
@@ -17,26 +18,22 @@ import {PendingInvite} from './components/PendingInvite';
 export function SignInScreen() {
   const {SignInAccessory} = usePlatform();
   const inviteCode = useLinkStore(selectPendingInviteCode);
-  const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
-
-  function showCodeStep(sentToEmail: string) {
-    setEmail(sentToEmail);
-    setIsCodeSent(true);
-  }
+  const pendingEmail = useSentCodeStore(state => state.email);
+  const [previousEmail, setPreviousEmail] = useState('');
 
   function showEmailStep() {
-    setIsCodeSent(false);
+    setPreviousEmail(pendingEmail ?? '');
+    clearSentCode();
   }
 
-  useHardwareBack(isCodeSent, showEmailStep);
+  useHardwareBack(pendingEmail !== null, showEmailStep);
 
   return (
     <Screen>
-      {isCodeSent ? (
+      {pendingEmail !== null ? (
         <>
           <BackButton onPress={showEmailStep} />
-          <CodeForm email={email} />
+          <CodeForm email={pendingEmail} />
         </>
       ) : (
         <>
@@ -46,11 +43,11 @@ export function SignInScreen() {
             <Text variant="heading">Feltside</Text>
           </View>
           {inviteCode === null ? <FeltIllustration /> : <PendingInvite code={inviteCode} />}
-          <EmailForm defaultEmail={email} onCodeSent={showCodeStep} />
+          <EmailForm defaultEmail={previousEmail} />
           <EnterInviteButton />
         </>
       )}
-      {SignInAccessory && <SignInAccessory pendingEmail={isCodeSent ? email : null} />}
+      {SignInAccessory && <SignInAccessory pendingEmail={pendingEmail} />}
     </Screen>
   );
 }

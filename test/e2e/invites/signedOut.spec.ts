@@ -24,11 +24,11 @@ test('a link survives a restart, sign-in and the profile form, and opens once', 
 }) => {
   const {invite} = await createTableInvite(server);
   let page = await openApp({path: invite.path});
-  await requestCode(page, server, 'lucia@example.com');
+  await expect(page.getByText('Marta invited you to a table at River Room')).toBeVisible();
+  const code = await requestCode(page, server, 'lucia@example.com');
 
   page = await restartApp(page);
-  await expect(page.getByText('Marta invited you to a table at River Room')).toBeVisible();
-  await signIn(page, server, 'lucia@example.com');
+  await page.getByLabel('Six-digit code').fill(code);
   await submitProfile(page, '011 4321-5678');
   await getButton(page, 'Join and continue').click();
 

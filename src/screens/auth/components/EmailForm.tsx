@@ -13,22 +13,16 @@ import {useFormSubmit} from '../../../hooks/useFormSubmit';
 
 const emailFormSchema = accountRoutes.sendCode.body.pick({email: true});
 
-interface EmailFormProps {
-  defaultEmail: string;
-  onCodeSent: (email: string) => void;
-}
-
-export function EmailForm({defaultEmail, onCodeSent}: EmailFormProps) {
+export function EmailForm({defaultEmail}: {defaultEmail: string}) {
   const {t} = useTranslation('auth');
   const sendCode = useSendSignInCode();
   const form = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: {email: defaultEmail},
   });
-  const {submit, isSubmitting, error} = useFormSubmit(form, async ({email}) => {
-    await sendCode.mutateAsync(email);
-    onCodeSent(email);
-  });
+  const {submit, isSubmitting, error} = useFormSubmit(form, ({email}) =>
+    sendCode.mutateAsync(email),
+  );
 
   return (
     <>
