@@ -6,9 +6,7 @@ import {DAY_MS, getDate} from '../../../server/src/clock';
 import type {ClubRow} from '../../../server/src/clubs/clubs';
 import {saveEvent} from '../../../server/src/console/saveEvent';
 import type {TransactionContext} from '../../../server/src/context';
-import {joinClub} from '../../../server/src/joining/joinClub';
 import {resolvePayment, startPayment} from '../../../server/src/payments/payments';
-import {createChipRequest} from '../../../server/src/wallets/chipRequests';
 import {seedMember, seedUser} from './factories';
 import type {HomeClubs} from './homeClubs';
 
@@ -33,10 +31,10 @@ async function seedChampionship(transaction: TransactionContext, club: ClubRow):
   return eventId;
 }
 
-/** One event with a booking in each state, and one request of each kind for the sample manager. */
+/** One event with paid and seated bookings, a payment to confirm and a refund due. */
 export async function seedSampleBookings(
   transaction: TransactionContext,
-  {player, manager, publicClub, privateClub}: HomeClubs,
+  {player, manager, publicClub}: HomeClubs,
 ): Promise<void> {
   const eventId = await seedChampionship(transaction, publicClub);
 
@@ -63,13 +61,9 @@ export async function seedSampleBookings(
     {bookingId: await seedPaidBooking(player.id), dayIndex: 0, managerId: manager.id},
     {tableNumber: 1, seatNumber: 4, stack: 30_000},
   );
-  for (const name of ['Camila', 'Facundo', 'Renata']) {
+  for (const name of ['Milagros', 'Facundo', 'Renata']) {
     await seedPaidBooking(await seedRegular(name));
   }
   await revokeBooking(transaction, await seedPaidBooking(await seedRegular('Gonzalo')), manager.id);
-  await seedOpenPayment(await seedRegular('Valentina'));
-
-  const userId = await seedRegular('Julieta');
-  await createChipRequest(transaction, {clubId: publicClub.id, userId, amount: 5000});
-  await joinClub(transaction, {clubId: privateClub.id, userId});
+  await seedOpenPayment(await seedRegular('Julieta'));
 }

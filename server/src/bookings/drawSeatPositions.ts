@@ -1,6 +1,6 @@
 import {randomInt} from 'node:crypto';
 
-export interface SeatPosition {
+interface SeatPosition {
   tableNumber: number;
   seatNumber: number;
 }
