@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {useMySeat} from '../../hooks/useMySeat';
@@ -57,7 +57,7 @@ export const Bubble = memo(function BubbleView({slotIndex, bounds, ...buttonProp
   const {tableId, variant, isMostUrgent, x, y} = buttonProps;
   const {gesture, positionStyle, consumeDrag} = useBubbleDrag(slotIndex, {x, y}, bounds);
   const {width, height} = BUBBLE_SIZES[variant];
-  const frame = {width, height, left: -width / 2, top: -height / 2, zIndex: isMostUrgent ? 1 : 0};
+  const frame = {width, height, left: -width / 2, top: -height / 2};
 
   function handlePress() {
     if (!consumeDrag()) {
@@ -65,11 +65,18 @@ export const Bubble = memo(function BubbleView({slotIndex, bounds, ...buttonProp
     }
   }
 
+  // The gesture is attached to a layer as large as the screen. In browsers, Gesture Handler skips
+  // each move that crosses the edge of its view, and a quick drag would end short of the pointer.
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View style={[{position: 'absolute'}, frame, positionStyle]}>
-        <BubbleButton {...buttonProps} onPress={handlePress} />
-      </Animated.View>
+      <View
+        collapsable={false}
+        pointerEvents="box-none"
+        style={[StyleSheet.absoluteFill, {zIndex: isMostUrgent ? 1 : 0}]}>
+        <Animated.View style={[{position: 'absolute'}, frame, positionStyle]}>
+          <BubbleButton {...buttonProps} onPress={handlePress} />
+        </Animated.View>
+      </View>
     </GestureDetector>
   );
 });

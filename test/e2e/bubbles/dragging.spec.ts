@@ -31,6 +31,18 @@ test('a mouse drag that ends where it began is not a tap', async ({bubble}) => {
   await expect(bubble.page()).toHaveURL('/play');
 });
 
+test('a drag of one quick move ends under the pointer', async ({bubble}) => {
+  const {mouse} = bubble.page();
+  const start = await getBubbleCenter(bubble);
+  await mouse.move(start.x, start.y);
+
+  await mouse.down();
+  await mouse.move(TARGET.x, TARGET.y);
+  await mouse.up();
+
+  await expect.poll(() => getBubbleCenter(bubble)).toEqual(TARGET);
+});
+
 test('a dropped bubble is in the same position after a restart', async ({bubble}) => {
   await dragWithMouse(bubble, TARGET);
   await expect.poll(() => getBubbleCenter(bubble)).toEqual(TARGET);
