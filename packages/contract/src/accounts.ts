@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {clubReferenceSchema} from './clubs';
 import {emailSchema, phoneSchema} from './fields/contact';
+import {idSchema} from './fields/id';
 import {countrySchema, currencySchema, languageSchema} from './fields/locale';
 import {createRequiredLineSchema} from './fields/text';
 import {defineRoute} from './route';
@@ -36,7 +37,7 @@ export type User = z.infer<typeof userSchema>;
 
 export const profileInputSchema = z.object({
   displayName: createRequiredLineSchema(MAX_DISPLAY_NAME_LENGTH),
-  photoId: z.uuid().nullable(),
+  photoId: idSchema.nullable(),
   phone: phoneSchema,
   country: countrySchema,
   language: languageSchema,

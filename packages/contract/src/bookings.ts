@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {eventDaySchema, eventParamsSchema, eventSummarySchema, type EventSummary} from './events';
 import {chipAmountSchema} from './fields/chips';
+import {idSchema} from './fields/id';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {paymentSchema} from './payments';
 import {requesterSchema} from './requester';
@@ -90,7 +91,7 @@ const eventBookingSchema = bookingSummarySchema
   .extend({player: requesterSchema, createdAt: z.iso.datetime()});
 export type EventBooking = z.infer<typeof eventBookingSchema>;
 
-const bookingParamsSchema = z.object({bookingId: z.uuid()});
+const bookingParamsSchema = z.object({bookingId: idSchema});
 const dayIndexSchema = z.coerce.number<number>().int().min(0).lt(MAX_EVENT_DAYS);
 const seatParamsSchema = bookingParamsSchema.extend({dayIndex: dayIndexSchema});
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {clubParamsSchema, clubReferenceSchema, openingHoursSchema} from './clubs';
 import {phoneSchema} from './fields/contact';
+import {idSchema} from './fields/id';
 import {countrySchema, currencySchema} from './fields/locale';
 import {createLineSchema, createRequiredLineSchema} from './fields/text';
 import {defineRoute} from './route';
@@ -30,7 +31,7 @@ const locationSchema = z.object({
 export const clubProfileSchema = z
   .object({
     name: createRequiredLineSchema(60),
-    logoId: z.uuid().nullable(),
+    logoId: idSchema.nullable(),
     country: countrySchema,
     address: createLineSchema(160),
     /** Ignored without an address. */

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {idSchema} from './fields/id';
 
 export const MEMBER_ROLES = ['player', 'manager'] as const;
 export type MemberRole = (typeof MEMBER_ROLES)[number];
@@ -28,7 +29,7 @@ export const openingHoursSchema = z.partialRecord(
 );
 export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
-export const clubParamsSchema = z.object({clubId: z.uuid()});
+export const clubParamsSchema = z.object({clubId: idSchema});
 
 /** The fields that identify a club inside another resource. */
 export const clubReferenceSchema = z.object({

@@ -9,6 +9,7 @@ import {
   type EventSummary,
 } from './events';
 import {chipAmountSchema, MAX_CHIP_AMOUNT} from './fields/chips';
+import {idSchema} from './fields/id';
 import {moneyAmountSchema} from './fields/money';
 import {createRequiredLineSchema} from './fields/text';
 import {createPageSchema, pageQuerySchema} from './paging';
@@ -76,7 +77,7 @@ export const eventInputSchema = eventFieldsSchema
   );
 export type EventInput = z.infer<typeof eventInputSchema>;
 
-const clubEventParamsSchema = clubParamsSchema.extend({eventId: z.uuid()});
+const clubEventParamsSchema = clubParamsSchema.extend({eventId: idSchema});
 
 export const eventEditorRoutes = {
   list: defineRoute({

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {clubParamsSchema, clubReferenceSchema, membershipSchema} from './clubs';
+import {idSchema} from './fields/id';
 import {countrySchema} from './fields/locale';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {defineRoute} from './route';
@@ -22,7 +23,7 @@ export const EVENT_STATUSES = [
 ] as const;
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
-export const eventParamsSchema = z.object({eventId: z.uuid()});
+export const eventParamsSchema = z.object({eventId: idSchema});
 
 /** The club's UTC offset at the accompanying time. Null means that the device's zone applies. */
 const utcOffsetMinutesSchema = z.number().nullable();

@@ -8,6 +8,7 @@ import {
   STREETS,
 } from '@feltside/poker';
 import * as z from 'zod';
+import {idSchema} from './fields/id';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {defineRoute} from './route';
 
@@ -84,7 +85,7 @@ export const handRoutes = {
     path: '/api/table-sessions/:sessionId/hands',
     summary: "List the hands of one of the user's table sessions, newest first",
     access: 'player',
-    params: z.object({sessionId: z.uuid()}),
+    params: z.object({sessionId: idSchema}),
     query: pageQuerySchema,
     response: sessionHandsSchema,
   }),

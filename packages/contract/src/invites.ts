@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import {clubParamsSchema, clubReferenceSchema, MEMBERSHIP_STATUSES} from './clubs';
 import {eventSummarySchema} from './events';
+import {idSchema} from './fields/id';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {defineRoute} from './route';
 import {tableSummarySchema} from './tables';
 
 export const INVITE_TARGET_TYPES = ['table', 'event', 'club'] as const;
 
-const inviteTargetSchema = z.object({type: z.enum(INVITE_TARGET_TYPES), id: z.uuid()});
+const inviteTargetSchema = z.object({type: z.enum(INVITE_TARGET_TYPES), id: idSchema});
 export type InviteTarget = z.infer<typeof inviteTargetSchema>;
 
 /** A code as it appears in a link. A malformed one is reported as unknown. */

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {clubParamsSchema, membershipSchema} from './clubs';
 import {chipAmountSchema, integerInputSchema} from './fields/chips';
+import {idSchema} from './fields/id';
 import {inviteCodeSchema} from './invites';
 import {defineRoute} from './route';
 import {decisionSchema} from './wallets';
@@ -36,7 +37,7 @@ export const joinRoutes = {
     path: '/api/clubs/:clubId/join-requests/:userId/decision',
     summary: 'Approve or reject a join request (managers)',
     access: 'player',
-    params: clubParamsSchema.extend({userId: z.uuid()}),
+    params: clubParamsSchema.extend({userId: idSchema}),
     body: joinDecisionSchema,
   }),
 };

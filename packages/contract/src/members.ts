@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {clubParamsSchema, MEMBER_ROLES} from './clubs';
 import {chipAmountSchema} from './fields/chips';
+import {idSchema} from './fields/id';
 import {createLineSchema, createRequiredLineSchema} from './fields/text';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {requesterSchema} from './requester';
@@ -22,7 +23,7 @@ export const walletAdjustmentSchema = z.object({
   amount: chipAmountSchema,
   note: createRequiredLineSchema(200),
   /** Repeating a request with the same id moves no chips. */
-  requestId: z.uuid(),
+  requestId: idSchema,
 });
 export type WalletAdjustment = z.infer<typeof walletAdjustmentSchema>;
 
@@ -41,7 +42,7 @@ const clubLedgerEntrySchema = ledgerEntrySchema.extend({
 });
 export type ClubLedgerEntry = z.infer<typeof clubLedgerEntrySchema>;
 
-const memberParamsSchema = clubParamsSchema.extend({userId: z.uuid()});
+const memberParamsSchema = clubParamsSchema.extend({userId: idSchema});
 
 export const memberRoutes = {
   list: defineRoute({

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {eventSummarySchema} from './events';
+import {idSchema} from './fields/id';
 import {requesterSchema} from './requester';
 import {defineRoute} from './route';
 import {decisionSchema} from './wallets';
@@ -37,7 +38,7 @@ export const clubPaymentSchema = paymentSchema.extend({
 });
 export type ClubPayment = z.infer<typeof clubPaymentSchema>;
 
-export const paymentParamsSchema = z.object({paymentId: z.uuid()});
+export const paymentParamsSchema = z.object({paymentId: idSchema});
 
 export const paymentRoutes = {
   get: defineRoute({

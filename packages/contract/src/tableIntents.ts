@@ -1,6 +1,7 @@
 import {GAME_RULES, STREETS} from '@feltside/poker';
 import * as z from 'zod';
 import {chipAmountSchema} from './fields/chips';
+import {idSchema} from './fields/id';
 
 export const MAX_CASH_TABLES = 8;
 
@@ -21,16 +22,16 @@ const preActionSchema = z.discriminatedUnion('type', [
 const turnShape = {handNumber: z.int(), turnNumber: z.int()};
 
 /** Resend with the same `requestId` after an unknown outcome: the wallet is debited once. */
-const purchaseShape = {amount: chipAmountSchema, requestId: z.uuid()};
+const purchaseShape = {amount: chipAmountSchema, requestId: idSchema};
 
 function defineIntent<Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) {
-  return z.object({type: z.literal(type), tableId: z.uuid().toLowerCase(), ...shape});
+  return z.object({type: z.literal(type), tableId: idSchema, ...shape});
 }
 
 export const tableIntentSchema = z.discriminatedUnion('type', [
   defineIntent('sit', {
     buyIn: chipAmountSchema,
-    requestId: z.uuid(),
+    requestId: idSchema,
     /** Defaults to the first empty seat. */
     seatIndex: z.int().min(0).lt(GAME_RULES.holdem.maxSeats).optional(),
     /** In a running game: post a big blind to play the next hand, or wait for it. */

@@ -2,6 +2,7 @@ import {DEFAULT_TURN_SECONDS, GAME_RULES, MIN_SEATS, POKER_GAMES} from '@feltsid
 import * as z from 'zod';
 import {clubParamsSchema, clubReferenceSchema} from './clubs';
 import {chipAmountSchema} from './fields/chips';
+import {idSchema} from './fields/id';
 import {createRequiredLineSchema} from './fields/text';
 import {defineRoute} from './route';
 import {withMessage} from './validation';
@@ -10,7 +11,7 @@ const TABLE_NAME_MAX_LENGTH = 40;
 /** Keeps a buy-in of 100 big blinds within MAX_CHIP_AMOUNT. */
 const MAX_BLIND = 10_000_000;
 
-export const tableParamsSchema = z.object({tableId: z.uuid()});
+export const tableParamsSchema = z.object({tableId: idSchema});
 
 const tableInfoSchema = z.object({
   id: z.uuid(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {clubParamsSchema, clubReferenceSchema, MEMBER_ROLES} from './clubs';
 import {chipAmountSchema} from './fields/chips';
+import {idSchema} from './fields/id';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {defineRoute} from './route';
 
@@ -86,7 +87,7 @@ export const walletRoutes = {
     path: '/api/clubs/:clubId/chip-requests/:chipRequestId/decision',
     summary: 'Approve or reject a chip request (managers)',
     access: 'player',
-    params: clubParamsSchema.extend({chipRequestId: z.uuid()}),
+    params: clubParamsSchema.extend({chipRequestId: idSchema}),
     body: z.object({decision: decisionSchema}),
     response: chipRequestSchema,
   }),
