@@ -1,5 +1,5 @@
 import {SECOND_MS} from './clock';
-import type {Context} from './context';
+import {runTransaction, type Context, type TransactionContext} from './context';
 
 export interface SweepTask {
   name: string;
@@ -13,6 +13,21 @@ export interface Sweeper {
   /** Runs every task once, in order, each after its run in progress. */
   runAll(): Promise<void>;
   stop(): Promise<void>;
+}
+
+/** Each event gets its own transaction, so one that keeps failing does not block the others. */
+export async function processDueEvents(
+  context: Context,
+  dueEvents: {id: string}[],
+  operation: (transaction: TransactionContext, eventId: string) => Promise<void>,
+): Promise<void> {
+  for (const {id: eventId} of dueEvents) {
+    try {
+      await runTransaction(context, transaction => operation(transaction, eventId));
+    } catch (error) {
+      context.logger.error({err: error, eventId}, 'Processing a due event failed');
+    }
+  }
 }
 
 function startTask(context: Context, task: SweepTask) {

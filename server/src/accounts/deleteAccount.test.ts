@@ -172,15 +172,18 @@ test('a registration is withdrawn', async ({server}) => {
   expect(await fetchChipTotals(club)).toMatchObject({inPrizePools: 100});
 });
 
-test("a guest's pending booking frees its seat", async ({server}) => {
-  const event = await server.createEvent(await server.createClub(), {seatsTotal: 1});
+test.for([
+  {kind: 'pending', buyIn: 5000},
+  {kind: 'free', buyIn: 0},
+])("a guest's $kind booking releases its seat", async ({buyIn}, {server}) => {
+  const event = await server.createEvent(await server.createClub(), {seatsTotal: 1, buyIn});
   const reserveSeat = user => user.call(bookingRoutes.reserve, {params: {eventId: event.id}});
   const guest = await server.createUser();
   await reserveSeat(guest);
 
   await deleteAccount(guest);
 
-  expect(await reserveSeat(await server.createUser())).toMatchObject({status: 'pending'});
+  expect(await reserveSeat(await server.createUser())).toMatchObject({event: {seatsTaken: 1}});
 });
 
 test("a join request leaves the manager's inbox", async ({server}) => {

@@ -1,8 +1,8 @@
 import {and, eq, exists, notInArray} from 'drizzle-orm';
-import {cancelPendingBookings} from '../bookings/cancellations';
+import {cancelUnpaidBookings} from '../bookings/cancellations';
+import {lockClub} from '../clubs/lockClub';
 import {listManagerIds} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
-import {lockClub} from '../console/lockClub';
 import {leaveClub} from '../console/members';
 import type {TransactionContext} from '../context';
 import {events} from '../events/schema';
@@ -64,7 +64,7 @@ export async function deleteAccount(
     await lockClub(transaction, clubId);
   }
   await lockEnteredTournaments(transaction, userId);
-  await cancelPendingBookings(transaction, {userId});
+  await cancelUnpaidBookings(transaction, {userId});
   for (const {clubId} of userMemberships) {
     await leaveClub(transaction, {clubId, userId});
   }

@@ -1,13 +1,15 @@
 import {ACTIVE_BOOKING_STATUSES, canPlayerCancel} from '@feltside/contract';
-import {and, eq, inArray, lte, type SQL} from 'drizzle-orm';
+import {and, eq, inArray, lte, notExists, type SQL} from 'drizzle-orm';
 import {getDate} from '../clock';
 import {requireManager} from '../clubs/memberships';
-import {runTransaction, type Context, type TransactionContext} from '../context';
+import type {Context, TransactionContext} from '../context';
+import {IS_CURRENT_EVENT} from '../events/eventQueries';
 import {lockEvent} from '../events/eventRows';
 import type {EventRow} from '../events/eventSummary';
 import {events} from '../events/schema';
 import {payments} from '../payments/schema';
 import {RequestError} from '../requestError';
+import {processDueEvents} from '../sweeper';
 import {
   changeSeatsTaken,
   IS_ACTIVE_BOOKING,
@@ -76,37 +78,38 @@ export async function revokeBooking(
 }
 
 /** Sorted by id, which is the order in which events are locked. */
-async function listBookedEventIds({database}: Context, condition?: SQL): Promise<string[]> {
-  const rows = await database
+function listBookedEvents({database}: Context, condition?: SQL): Promise<{id: string}[]> {
+  return database
     .selectDistinct({id: events.id})
     .from(bookings)
     .innerJoin(events, eq(events.id, bookings.eventId))
     .where(condition)
     .orderBy(events.id);
-  return rows.map(row => row.id);
 }
 
-/** Cancels the user's pending bookings at one club or, without `clubId`, at every club. */
-export async function cancelPendingBookings(
+/** Cancels the user's pending and free bookings at one club or, without `clubId`, at every club. */
+export async function cancelUnpaidBookings(
   transaction: TransactionContext,
   {userId, clubId}: {userId: string; clubId?: string},
 ): Promise<void> {
-  const isPending = and(eq(bookings.userId, userId), eq(bookings.status, 'pending'));
+  const approvedPayment = transaction.database
+    .select()
+    .from(payments)
+    .where(and(eq(payments.bookingId, bookings.id), eq(payments.status, 'approved')));
+  const isUnpaid = and(eq(bookings.userId, userId), IS_ACTIVE_BOOKING, notExists(approvedPayment));
   const inClub = clubId === undefined ? undefined : eq(events.clubId, clubId);
-  for (const eventId of await listBookedEventIds(transaction, and(isPending, inClub))) {
-    const event = await lockEvent(transaction, eventId);
-    await releaseBookings(transaction, event, 'cancelled', isPending);
+  for (const {id} of await listBookedEvents(transaction, and(isUnpaid, IS_CURRENT_EVENT, inClub))) {
+    await releaseBookings(transaction, await lockEvent(transaction, id), 'cancelled', isUnpaid);
   }
 }
 
 export async function expireBookings(context: Context): Promise<void> {
   const now = getDate(context.clock);
   const isDue = and(eq(bookings.status, 'pending'), lte(bookings.expiresAt, now));
-  for (const eventId of await listBookedEventIds(context, isDue)) {
-    await runTransaction(context, async transaction => {
-      const event = await lockEvent(transaction, eventId);
-      const released = await releaseBookings(transaction, event, 'expired', isDue);
-      await notifyBookingOwners(transaction, event, released, 'booking_expired');
-    });
-  }
+  const dueEvents = await listBookedEvents(context, isDue);
+  await processDueEvents(context, dueEvents, async (transaction, eventId) => {
+    const event = await lockEvent(transaction, eventId);
+    const released = await releaseBookings(transaction, event, 'expired', isDue);
+    await notifyBookingOwners(transaction, event, released, 'booking_expired');
+  });
 }

@@ -1,11 +1,36 @@
-import {clubDirectoryRoutes, clubProfileRoutes, walletRoutes} from '@feltside/contract';
-import {eq} from 'drizzle-orm';
+import {
+  clubDirectoryRoutes,
+  clubProfileRoutes,
+  tableRoutes,
+  walletRoutes,
+} from '@feltside/contract';
+import {eq, sql} from 'drizzle-orm';
 import {expect} from 'vitest';
 import {publishEvent} from '../../../test/support/bookingScenarios';
+import {joinClub} from '../../../test/support/inviteScenarios';
 import {test} from '../../../test/support/serverTest';
 import {startHeadsUpHand} from '../../../test/support/tableScenarios';
+import {runAsManager} from '../clubs/lockClub';
 import {findMembership} from '../clubs/memberships';
 import {chipRequests} from '../wallets/schema';
+import {closeClub} from './closeClub';
+
+/** Commits the closing only once the request has been answered or is waiting for a lock. */
+async function sendWhileClosing({context}, club, sendRequest) {
+  const countBlockedQueries = () =>
+    context.database.$count(
+      sql`pg_stat_activity`,
+      sql`datname = current_database() AND wait_event_type = 'Lock'`,
+    );
+  let isAnswered = false;
+  let results;
+  await runAsManager(context, {clubId: club.id, managerId: club.manager.id}, async transaction => {
+    await closeClub(transaction, club, club.manager.id);
+    results = Promise.allSettled([sendRequest()]).finally(() => (isAnswered = true));
+    await expect.poll(() => isAnswered || countBlockedQueries(), {timeout: 5000}).toBeTruthy();
+  });
+  return (await results)[0];
+}
 
 test('a closed club is not found', async ({server}) => {
   const {id: clubId, manager} = await server.createClub();
@@ -52,4 +77,22 @@ test('open payments, chip requests and join requests are closed', async ({server
   expect(chipRequest.status).toBe('rejected');
   expect((await getBooking()).payment.status).toBe('rejected');
   expect((await findMembership(server.context, club.id, applicant.id)).status).toBe('removed');
+});
+
+test('a user cannot join a club that is closing', async ({server}) => {
+  const club = await server.createClub();
+  const user = await server.createUser();
+  const result = await sendWhileClosing(server, club, () => joinClub(user, club));
+  expect(result).toMatchObject({reason: {code: 'not_found'}});
+});
+
+test('a manager cannot open a table at a club that is closing', async ({server}) => {
+  const club = await server.createClub();
+  const result = await sendWhileClosing(server, club, () =>
+    club.manager.call(tableRoutes.open, {
+      params: {clubId: club.id},
+      body: {name: 'Late Game', game: 'holdem', smallBlind: 5, bigBlind: 10, maxSeats: 6},
+    }),
+  );
+  expect(result).toMatchObject({reason: {code: 'manager_required'}});
 });

@@ -9,6 +9,7 @@ import {
   type ClubRow,
   type ClubValues,
 } from '../clubs/clubs';
+import {lockClub} from '../clubs/lockClub';
 import {listActiveMemberIds, requireManager} from '../clubs/memberships';
 import {clubs, memberships} from '../clubs/schema';
 import {resolveTimeZone} from '../clubs/timeZone';
@@ -16,7 +17,6 @@ import type {Context, TransactionContext} from '../context';
 import {requireOwnImage} from '../images/images';
 import {publishChange} from '../realtime/publishChange';
 import {createFieldError} from '../requestError';
-import {lockClub} from './lockClub';
 
 function toClubProfile(club: ClubRow): ClubProfile {
   const {name, logoId, country, hours, timeZone, isPrivate, currency, latitude, longitude} = club;

@@ -7,8 +7,9 @@ import {
   type WalletAdjustment,
 } from '@feltside/contract';
 import {and, eq} from 'drizzle-orm';
-import {cancelPendingBookings} from '../bookings/cancellations';
+import {cancelUnpaidBookings} from '../bookings/cancellations';
 import type {ClubRow} from '../clubs/clubs';
+import {lockClub} from '../clubs/lockClub';
 import {findMembership, listManagerIds, requireMember, saveMembership} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
 import type {Context, TransactionContext} from '../context';
@@ -19,7 +20,6 @@ import {releaseUserSeats} from '../tables/userSeats';
 import {lockRegistrations, withdrawRegistrations} from '../tournaments/registration';
 import {rejectOpenChipRequests} from '../wallets/chipRequests';
 import {moveChips} from '../wallets/ledger';
-import {lockClub} from './lockClub';
 
 interface MemberKey {
   clubId: string;
@@ -44,7 +44,7 @@ async function publishMemberChange(context: Context, {clubId, userId}: MemberKey
 
 /** Paid bookings and the wallet's balance stay. The steps follow the lock order. */
 async function endMembership(transaction: TransactionContext, member: MemberKey): Promise<void> {
-  await cancelPendingBookings(transaction, member);
+  await cancelUnpaidBookings(transaction, member);
   await lockRegistrations(transaction, member);
   await rejectOpenChipRequests(transaction, member);
   await saveMembership(transaction, {...member, role: 'player', status: 'removed'});

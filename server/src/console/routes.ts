@@ -5,6 +5,7 @@ import {
   memberRoutes,
 } from '@feltside/contract';
 import {getDate} from '../clock';
+import {runAsManager} from '../clubs/lockClub';
 import {requireManager} from '../clubs/memberships';
 import {listTimeZones} from '../clubs/timeZone';
 import {runTransaction, type Context} from '../context';
@@ -15,7 +16,6 @@ import {closeClub} from './closeClub';
 import {listClubEvents} from './clubEventList';
 import {getChipTotals, listClubLedgerEntries} from './clubLedger';
 import {getManagedClub, saveClubProfile} from './clubProfile';
-import {runAsManager} from './lockClub';
 import {getMember, listMembers} from './memberList';
 import {adjustWallet, leaveClub, removeMember, setMemberRole} from './members';
 import {saveEvent} from './saveEvent';

@@ -5,7 +5,8 @@ import {
   publishBookingChanges,
 } from '../bookings/bookingStore';
 import {getDate, HOUR_MS} from '../clock';
-import {runTransaction, type Context} from '../context';
+import type {Context} from '../context';
+import {processDueEvents} from '../sweeper';
 import {IS_CURRENT_EVENT} from './eventQueries';
 import {eventDays, events} from './schema';
 
@@ -19,24 +20,22 @@ async function setStatusWhere(
 ): Promise<void> {
   const isDue = and(eq(events.mode, 'live'), IS_CURRENT_EVENT, condition);
   const dueEvents = await context.database.select({id: events.id}).from(events).where(isDue);
-  for (const {id} of dueEvents) {
-    await runTransaction(context, async transaction => {
-      const [event] = await transaction.database
-        .update(events)
-        .set({status})
-        .where(and(eq(events.id, id), isDue))
-        .returning();
-      // Another node, or an edit, can get there first.
-      if (!event) {
-        return;
-      }
-      const activeBookings = await listActiveBookings(transaction, id);
-      if (status === 'running') {
-        await notifyBookingOwners(transaction, event, activeBookings, 'live_event_started');
-      }
-      await publishBookingChanges(transaction, event, activeBookings);
-    });
-  }
+  await processDueEvents(context, dueEvents, async (transaction, eventId) => {
+    const [event] = await transaction.database
+      .update(events)
+      .set({status})
+      .where(and(eq(events.id, eventId), isDue))
+      .returning();
+    // Another node, or an edit, can get there first.
+    if (!event) {
+      return;
+    }
+    const activeBookings = await listActiveBookings(transaction, eventId);
+    if (status === 'running') {
+      await notifyBookingOwners(transaction, event, activeBookings, 'live_event_started');
+    }
+    await publishBookingChanges(transaction, event, activeBookings);
+  });
 }
 
 /** Moves the status of each live event on with its dates. */

@@ -1,7 +1,8 @@
 import {APP_PATHS, buildPath, type Membership} from '@feltside/contract';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import {DAY_MS, getDate} from '../clock';
 import {requireClub} from '../clubs/clubs';
+import {lockClub} from '../clubs/lockClub';
 import {listManagerIds, saveMembership} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
 import type {Context, TransactionContext} from '../context';
@@ -13,11 +14,7 @@ import {RequestError} from '../requestError';
 /** Keeps a rejected user from filling the managers' inbox. */
 const REQUEST_INTERVAL_MS = DAY_MS;
 
-/** The lock is advisory because a first request has no row to lock. */
 async function lockMembership({database}: TransactionContext, clubId: string, userId: string) {
-  await database.execute(
-    sql`SELECT pg_advisory_xact_lock(hashtext(${clubId}), hashtext(${userId}))`,
-  );
   const [row] = await database
     .select()
     .from(memberships)
@@ -40,6 +37,7 @@ export async function joinClub(
   {clubId, userId, inviteCode}: {clubId: string; userId: string; inviteCode?: string},
 ): Promise<Membership> {
   const {clock} = transaction;
+  await lockClub(transaction, clubId);
   const previous = await lockMembership(transaction, clubId, userId);
   const club = await requireClub(transaction, clubId);
   if (previous?.status === 'active' || previous?.status === 'requested') {

@@ -1,4 +1,5 @@
 import {handRoutes, tableRoutes} from '@feltside/contract';
+import {runAsManager} from '../clubs/lockClub';
 import {requireManager} from '../clubs/memberships';
 import {runTransaction, type Context} from '../context';
 import type {Router} from '../http/router';
@@ -19,10 +20,11 @@ export function registerTableRoutes(router: Router, context: Context): void {
     getTableSummary(context, params.tableId, user.id),
   );
 
-  router.add(tableRoutes.open, async ({user, params, body}) => {
-    await requireManager(context, params.clubId, user.id);
-    return runTransaction(context, transaction => openCashTable(transaction, params.clubId, body));
-  });
+  router.add(tableRoutes.open, ({user, params: {clubId}, body}) =>
+    runAsManager(context, {clubId, managerId: user.id}, transaction =>
+      openCashTable(transaction, clubId, body),
+    ),
+  );
 
   router.add(tableRoutes.close, async ({user, params: {tableId}}) => {
     const {info, state} = await loadTable(context, tableId);

@@ -11,8 +11,9 @@ import {
 import {and, eq, inArray, lte, or, type SQL} from 'drizzle-orm';
 import {users} from '../accounts/schema';
 import {getDate} from '../clock';
-import {runTransaction, type Context, type TransactionContext} from '../context';
+import type {Context, TransactionContext} from '../context';
 import {events} from '../events/schema';
+import {processDueEvents} from '../sweeper';
 import {tables} from '../tables/schema';
 import {pickTable, insertTables, lockTables} from '../tables/tableStore';
 import {toPlayerProfile} from '../tables/userSeats';
@@ -115,14 +116,8 @@ export async function startTournamentIfDue(
 
 export async function startDueTournaments(context: Context): Promise<void> {
   const dueTournaments = await context.database
-    .select({eventId: events.id})
+    .select({id: events.id})
     .from(events)
     .where(and(IS_TOURNAMENT, matchDueTournaments(context)));
-  for (const {eventId} of dueTournaments) {
-    try {
-      await runTransaction(context, transaction => startTournamentIfDue(transaction, eventId));
-    } catch (error) {
-      context.logger.error({err: error, eventId}, 'Tournament start failed');
-    }
-  }
+  await processDueEvents(context, dueTournaments, startTournamentIfDue);
 }

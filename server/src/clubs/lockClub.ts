@@ -1,10 +1,10 @@
 import {sql} from 'drizzle-orm';
-import {requireClub, type ClubRow} from '../clubs/clubs';
-import {requireManager} from '../clubs/memberships';
 import {runTransaction, type Context, type TransactionContext} from '../context';
+import {requireClub, type ClubRow} from './clubs';
+import {requireManager} from './memberships';
 
 /**
- * Serializes changes to a club's profile, managers and events, and comes before every other lock.
+ * Serializes changes to a club's profile, members and events, and comes before every other lock.
  * It is advisory because a club that is being created has no row to lock.
  */
 export async function lockClub({database}: TransactionContext, clubId: string): Promise<void> {
