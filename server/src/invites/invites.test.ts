@@ -25,6 +25,13 @@ describe('creating a link', () => {
     expect(codes.map(code => extractInviteCode(`Use ${code} tonight`))).toEqual(codes);
   });
 
+  test("a club created with a private event's id does not reveal its name", async ({server}) => {
+    const event = await server.createEvent(await server.createClub({isPrivate: true}));
+    const club = await server.createClub({id: event.id, name: 'Other Club'});
+
+    expect((await createInvite(club.manager, 'club', club)).targetName).toBe('Other Club');
+  });
+
   test('a user gets the same link to a target each time', async ({server}) => {
     const club = await server.createClub();
 

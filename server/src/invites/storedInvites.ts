@@ -1,5 +1,5 @@
 import {extractInviteCode} from '@feltside/contract';
-import {desc, eq, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
 import {users} from '../accounts/schema';
 import {clubs} from '../clubs/schema';
 import type {Context} from '../context';
@@ -21,8 +21,8 @@ export function listInvites(context: Context, condition: SQL | undefined) {
     .from(invites)
     .innerJoin(clubs, eq(clubs.id, invites.clubId))
     .innerJoin(users, eq(users.id, invites.createdBy))
-    .leftJoin(tables, eq(tables.id, invites.targetId))
-    .leftJoin(events, eq(events.id, invites.targetId))
+    .leftJoin(tables, and(eq(invites.targetType, 'table'), eq(tables.id, invites.targetId)))
+    .leftJoin(events, and(eq(invites.targetType, 'event'), eq(events.id, invites.targetId)))
     .where(condition)
     .orderBy(desc(invites.id))
     .limit(PAGE_QUERY_LIMIT);
