@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {clubLedgerRoutes, memberRoutes, tournamentRoutes} from '@feltside/contract';
-import {expect} from 'vitest';
+import {expect, onTestFinished} from 'vitest';
 import {test} from '../../../test/support/serverTest';
 import {startHeadsUpHand} from '../../../test/support/tableScenarios';
+import {openDatabase} from '../database/connection';
+import {getChipTotals} from './clubLedger';
 
 function fetchTotals(club) {
   return club.manager.call(clubLedgerRoutes.getTotals, {params: {clubId: club.id}});
@@ -47,4 +49,14 @@ test('an adjustment is listed with its player, manager and note', async ({server
     player: {displayName: 'Alex'},
     actorName: 'Marta',
   });
+});
+
+test('a connection that is lost while counting frees its slot in the pool', async ({server}) => {
+  const club = await server.createClub();
+  const {database, pool} = openDatabase(server.context.settings, server.context.logger);
+  onTestFinished(() => pool.end());
+  pool.once('acquire', client => client.end());
+  const context = {...server.context, database, driver: pool};
+  await expect(getChipTotals(context, club.id)).rejects.toThrow('begin');
+  expect(pool.totalCount).toBe(0);
 });

@@ -8,7 +8,7 @@ import {listSeats, type PublicTable} from '@feltside/poker';
 import {and, desc, eq, inArray, ne} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {users} from '../accounts/schema';
-import type {Context} from '../context';
+import {runTransaction, type Context} from '../context';
 import {createPage, filterBeforeCursor, PAGE_QUERY_LIMIT} from '../database/paging';
 import {getOnlyRow} from '../database/rows';
 import {requesterColumns, toRequester} from '../requests/requester';
@@ -50,9 +50,9 @@ async function countChips(context: Context, clubId: string): Promise<ChipTotals>
 
 /** Each total comes from its own source. One snapshot makes them add up while games go on. */
 export function getChipTotals(context: Context, clubId: string): Promise<ChipTotals> {
-  return context.database.transaction(database => countChips({...context, database}, clubId), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
+  return runTransaction(context, async transaction => {
+    await transaction.database.setTransaction({isolationLevel: 'repeatable read'});
+    return countChips(transaction, clubId);
   });
 }
 
