@@ -11,7 +11,7 @@ import type {Context, TransactionContext} from '../context';
 import {getOnlyRow, requireRow} from '../database/rows';
 import type {EventRow} from '../events/eventSummary';
 import {events} from '../events/schema';
-import {createNotifications} from '../notifications/notify';
+import {createNotifications, type NotificationDraft} from '../notifications/notify';
 import {payments} from '../payments/schema';
 import {publishChange} from '../realtime/publishChange';
 import {bookings} from './schema';
@@ -104,7 +104,7 @@ export function draftBookingNotification(
   {event, booking}: Pick<LockedBooking, 'event' | 'booking'>,
   type: NotificationType,
   values: NotificationPayload['values'] = {},
-): {userId: string; payload: NotificationPayload} {
+): NotificationDraft {
   const link = buildPath(APP_PATHS.booking, {bookingId: booking.id});
   return {
     userId: booking.userId,

@@ -49,3 +49,9 @@ test("a user cannot mark another's notifications as read", async ({server}) => {
 
   expect(await user.call(notificationRoutes.getUnread)).toMatchObject({count: 2});
 });
+
+test('a batch that exceeds the parameter limit of one statement is stored', async ({server}) => {
+  const user = await createNotifiedUser(server, 17_000);
+
+  expect((await user.call(notificationRoutes.getUnread)).count).toBe(17_000);
+});

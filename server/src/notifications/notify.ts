@@ -8,6 +8,14 @@ import type {Context} from '../context';
 import {getUserRoom} from '../realtime/rooms';
 import {notifications} from './schema';
 
+/** PostgreSQL accepts at most 65,535 parameters in one statement. */
+const INSERT_BATCH_SIZE = 5000;
+
+export interface NotificationDraft {
+  userId: string;
+  payload: NotificationPayload;
+}
+
 export function toNotification(row: typeof notifications.$inferSelect): UserNotification {
   return {
     id: row.id,
@@ -18,14 +26,7 @@ export function toNotification(row: typeof notifications.$inferSelect): UserNoti
   };
 }
 
-/** Stores the notifications in one statement, and emits them after the commit. */
-export async function createNotifications(
-  context: Context,
-  drafts: {userId: string; payload: NotificationPayload}[],
-): Promise<void> {
-  if (drafts.length === 0) {
-    return;
-  }
+async function createBatch(context: Context, drafts: NotificationDraft[]): Promise<void> {
   const createdAt = getDate(context.clock);
   const rows = await context.database
     .insert(notifications)
@@ -42,6 +43,16 @@ export async function createNotifications(
       context.io.to(getUserRoom(row.userId)).emit('notification:created', toNotification(row));
     }
   });
+}
+
+/** Stores the notifications, and emits them after the commit. */
+export async function createNotifications(
+  context: Context,
+  drafts: NotificationDraft[],
+): Promise<void> {
+  for (let start = 0; start < drafts.length; start += INSERT_BATCH_SIZE) {
+    await createBatch(context, drafts.slice(start, start + INSERT_BATCH_SIZE));
+  }
 }
 
 export function notifyUsers(
