@@ -41,7 +41,7 @@ for (const [mode, zone, utcTime] of [
     await fillFields(page, EVENT_FIELDS);
 
     await getButton(page, 'Date: Tomorrow').click();
-    await getButton(page, 'Next').click();
+    await getButton(page, 'Next month').click();
     await getButton(page, '15').click();
     await getButton(page, 'Time: 8:00 PM').click();
     await chooseOption(page, '7 PM');

@@ -24,10 +24,23 @@ async function pressControl(role, name) {
 test('the calendar sets the date on a phone', async () => {
   renderEditor();
   await pressControl('button', 'Date: Tomorrow');
-  await pressControl('button', 'Next');
+  await pressControl('button', 'Next month');
   await pressControl('button', '15');
 
   const expectedDate = moment().add(1, 'day').add(1, 'month').date(15);
+  expect(screen.getByLabelText(`Date: ${formatDay(expectedDate.valueOf())}`)).toBeTruthy();
+});
+
+test('the calendar pages into January of the next year', async () => {
+  const tomorrow = moment().add(1, 'day');
+  renderEditor();
+  await pressControl('button', 'Date: Tomorrow');
+  for (let month = tomorrow.month(); month < 12; month++) {
+    await pressControl('button', 'Next month');
+  }
+  await pressControl('button', '15');
+
+  const expectedDate = moment({year: tomorrow.year() + 1, month: 0, date: 15});
   expect(screen.getByLabelText(`Date: ${formatDay(expectedDate.valueOf())}`)).toBeTruthy();
 });
 
