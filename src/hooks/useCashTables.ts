@@ -3,9 +3,9 @@ import {useMutation} from '@tanstack/react-query';
 import {closeCashTable, openCashTable} from '../services/cashTables';
 import {invalidateResources} from '../services/queryClient';
 
-export function useOpenCashTable(clubId: string) {
+export function useOpenCashTable(clubId: string, tableId: string) {
   return useMutation({
-    mutationFn: (table: OpenTableInput) => openCashTable(clubId, table),
+    mutationFn: (table: OpenTableInput) => openCashTable(clubId, tableId, table),
     onSuccess: () => invalidateResources('tables'),
   });
 }

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   openTableSchema,
   type Membership,
@@ -104,5 +105,7 @@ export function seedTable(
 ): Promise<TableSummary> {
   const defaults = {name: 'Main Game', game: 'holdem', smallBlind: 5, bigBlind: 10, maxSeats: 6};
   const request = openTableSchema.parse({...defaults, ...values});
-  return runTransaction(context, transaction => openCashTable(transaction, clubId, request));
+  return runTransaction(context, transaction =>
+    openCashTable(transaction, {clubId, tableId: randomUUID()}, request),
+  );
 }

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {OpenTableRequest, TableSummary} from '@feltside/contract';
 import {getBuyInRange} from '@feltside/poker';
 import {and, eq} from 'drizzle-orm';
@@ -7,11 +6,11 @@ import {listActiveMemberIds} from '../clubs/memberships';
 import type {TransactionContext} from '../context';
 import {events} from '../events/schema';
 import {publishChange} from '../realtime/publishChange';
-import {RequestError} from '../requestError';
+import {createInputError, RequestError} from '../requestError';
 import {applyTableCommands} from './commands';
 import {tables} from './schema';
 import {IS_OPEN_CASH_TABLE, toTableSummary} from './tableQueries';
-import {insertTables, loadTable, lockTables} from './tableStore';
+import {insertTables, loadTable, loadTables, lockTables} from './tableStore';
 
 /** Keeps the lists of open tables, which are not paged, short. */
 const MAX_OPEN_TABLES_PER_CLUB = 100;
@@ -25,13 +24,33 @@ async function publishTableListChange(
   publishChange(transaction, memberIds, 'events');
 }
 
-/** The table is also listed as an online cash event, which has the same id. */
+async function requireUnusedId({database}: TransactionContext, tableId: string): Promise<void> {
+  const eventCount = await database.$count(events, eq(events.id, tableId));
+  const tableCount = await database.$count(tables, eq(tables.id, tableId));
+  if (eventCount + tableCount > 0) {
+    throw createInputError([{path: 'tableId', message: 'Expected an id that is not in use'}]);
+  }
+}
+
+/**
+ * The client chooses `tableId`, so a retried request returns the table that it already opened.
+ * The table is also listed as an online cash event, which has the same id.
+ */
 export async function openCashTable(
   transaction: TransactionContext,
-  clubId: string,
+  {clubId, tableId}: {clubId: string; tableId: string},
   {name, ...settings}: OpenTableRequest,
 ): Promise<TableSummary> {
   const {database, clock} = transaction;
+  const [openedTable] = await loadTables(
+    transaction,
+    and(eq(tables.id, tableId), eq(tables.eventId, tableId), eq(tables.clubId, clubId)),
+  );
+  if (openedTable) {
+    return toTableSummary(openedTable);
+  }
+  await requireUnusedId(transaction, tableId);
+
   const openCount = await database.$count(
     tables,
     and(IS_OPEN_CASH_TABLE, eq(tables.clubId, clubId)),
@@ -40,9 +59,8 @@ export async function openCashTable(
     throw new RequestError('open_table_limit', `Club ${clubId} has ${openCount} open tables`);
   }
 
-  const id = randomUUID();
   await database.insert(events).values({
-    id,
+    id: tableId,
     clubId,
     name,
     type: 'cash',
@@ -55,10 +73,10 @@ export async function openCashTable(
     createdAt: getDate(clock),
   });
   await insertTables(transaction, [
-    {id, clubId, eventId: id, name, settings: {...settings, mode: 'cash'}},
+    {id: tableId, clubId, eventId: tableId, name, settings: {...settings, mode: 'cash'}},
   ]);
   await publishTableListChange(transaction, clubId);
-  return toTableSummary(await loadTable(transaction, id));
+  return toTableSummary(await loadTable(transaction, tableId));
 }
 
 /** Closes one cash table, or all of a club's. Each finishes its hand and then cashes out. */

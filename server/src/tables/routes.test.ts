@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {tableRoutes} from '@feltside/contract';
 import {eq} from 'drizzle-orm';
 import {expect} from 'vitest';
@@ -22,7 +23,7 @@ test('an opened table is listed as an online cash event', async ({server}) => {
   const club = await server.createClub();
 
   const table = await club.manager.call(tableRoutes.open, {
-    params: {clubId: club.id},
+    params: {clubId: club.id, tableId: randomUUID()},
     body: OMAHA_TABLE,
   });
 
@@ -36,6 +37,27 @@ test('an opened table is listed as an online cash event', async ({server}) => {
   });
 });
 
+test('a repeated request opens one table', async ({server}) => {
+  const {id: clubId, manager} = await server.createClub();
+  const request = {params: {clubId, tableId: randomUUID()}, body: OMAHA_TABLE};
+
+  await Promise.all([
+    manager.call(tableRoutes.open, request),
+    manager.call(tableRoutes.open, request),
+  ]);
+
+  expect(await manager.call(tableRoutes.list)).toMatchObject([{id: request.params.tableId}]);
+});
+
+test("the id of another club's table is refused", async ({server}) => {
+  const {id: tableId} = await server.createTable(await server.createClub({isPrivate: true}));
+  const {id: clubId, manager} = await server.createClub();
+
+  await expect(
+    manager.call(tableRoutes.open, {params: {clubId, tableId}, body: OMAHA_TABLE}),
+  ).rejects.toMatchObject({issues: [{path: 'tableId'}]});
+});
+
 test.for([
   [{maxSeats: 8}, {path: 'maxSeats', message: 'too_many_seats_for_game'}],
   [{bigBlind: 5}, {path: 'bigBlind', message: 'big_blind_below_small_blind'}],
@@ -45,7 +67,7 @@ test.for([
 
   await expect(
     club.manager.call(tableRoutes.open, {
-      params: {clubId: club.id},
+      params: {clubId: club.id, tableId: randomUUID()},
       body: {...OMAHA_TABLE, ...overrides},
     }),
   ).rejects.toMatchObject({issues: [issue]});
@@ -56,7 +78,10 @@ test('only a manager opens or closes a table', async ({server}) => {
   const refusal = {code: 'manager_required'};
 
   await expect(
-    ana.call(tableRoutes.open, {params: {clubId: club.id}, body: OMAHA_TABLE}),
+    ana.call(tableRoutes.open, {
+      params: {clubId: club.id, tableId: randomUUID()},
+      body: OMAHA_TABLE,
+    }),
   ).rejects.toMatchObject(refusal);
   await expect(ana.call(tableRoutes.close, {params: {tableId}})).rejects.toMatchObject(refusal);
 });

@@ -20,9 +20,9 @@ export function registerTableRoutes(router: Router, context: Context): void {
     getTableSummary(context, params.tableId, user.id),
   );
 
-  router.add(tableRoutes.open, ({user, params: {clubId}, body}) =>
-    runAsManager(context, {clubId, managerId: user.id}, transaction =>
-      openCashTable(transaction, clubId, body),
+  router.add(tableRoutes.open, ({user, params, body}) =>
+    runAsManager(context, {clubId: params.clubId, managerId: user.id}, transaction =>
+      openCashTable(transaction, params, body),
     ),
   );
 

@@ -1,9 +1,11 @@
 import {integerInputSchema, openTableSchema, type OpenTableInput} from '@feltside/contract';
 import {DEFAULT_TURN_SECONDS, GAME_RULES, POKER_GAMES, type PokerGame} from '@feltside/poker';
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {v4 as createUuid} from 'uuid';
 import * as z from 'zod';
 import {FormChipGroup, FormTextField} from '../../../components/FormFields';
 import {Screen} from '../../../components/Screen';
@@ -38,7 +40,8 @@ const DEFAULT_VALUES: z.input<typeof tableFormSchema> = {
 export function OpenTableScreen({route, navigation}: ScreenProps<'OpenTable'>) {
   const {t} = useTranslation(['console', 'common', 'events']);
   const {clubId} = route.params;
-  const openTable = useOpenCashTable(clubId);
+  const [tableId] = useState(() => createUuid());
+  const openTable = useOpenCashTable(clubId, tableId);
   const form = useForm({resolver: zodResolver(tableFormSchema), defaultValues: DEFAULT_VALUES});
   const {control} = form;
   const {isDirty, errors} = form.formState;
