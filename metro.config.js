@@ -1,7 +1,12 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  inlineRem: 16,
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  server: {
+    // Debug builds request a bundle per `import()`. Loading expo-audio installs Expo's bundle
+    // loader, which throws unless Expo's CLI serves the app, so everything goes in one bundle.
+    rewriteRequestUrl: url => url.replace('lazy=true', 'lazy=false'),
+  },
 });
+
+module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});
