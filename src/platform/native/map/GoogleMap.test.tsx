@@ -183,3 +183,9 @@ test("Android's negative span across 180° loads both sides", async () => {
   const {query} = requests.findLast(({route}) => route === 'GET /api/map/clubs');
   expect(query).toMatchObject({west: 176, east: -176});
 });
+
+test('a marker has one native child, which gives its bitmap its size', async () => {
+  await renderMap({clubs: [createClub('Picas')]});
+  const marker = await screen.findByLabelText('Picas');
+  expect(marker.props.children.props.collapsable).toBe(false);
+});

@@ -1,5 +1,6 @@
 import type {Coordinates} from '@feltside/contract';
 import {useEffect, useState} from 'react';
+import {View} from 'react-native';
 import {Marker} from 'react-native-maps';
 import type {MapPin, MarkerContent} from '../../map';
 
@@ -43,7 +44,8 @@ export function GoogleMarker({coordinate, kind, content, onPress}: GoogleMarkerP
       tracksViewChanges={isTracking}
       accessibilityLabel={content.label}
       onPress={kind === 'dot' ? undefined : onPress}>
-      {content.render(() => setImageLoadCount(count => count + 1))}
+      {/* Android sizes the bitmap by the first native child, so the root must not be flattened. */}
+      <View collapsable={false}>{content.render(() => setImageLoadCount(count => count + 1))}</View>
     </Marker>
   );
 }
