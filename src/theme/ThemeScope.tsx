@@ -19,11 +19,14 @@ const VARIABLES = {light: createVariables(PALETTES.light), dark: createVariables
 
 const SchemeContext = createContext<ColorScheme>('dark');
 
+/** There is no `style`: on phones each new style object would re-render every descendant. */
+type ThemeScopeProps = Omit<ViewProps, 'style'> & {scheme: ColorScheme};
+
 /** A view whose descendants, and the sheets and dialogs that they open, use `scheme`. */
-export function ThemeScope({scheme, style, ...viewProps}: ViewProps & {scheme: ColorScheme}) {
+export function ThemeScope({scheme, ...viewProps}: ThemeScopeProps) {
   return (
     <SchemeContext.Provider value={scheme}>
-      <View {...viewProps} style={[VARIABLES[scheme], style]} />
+      <View {...viewProps} style={VARIABLES[scheme]} />
     </SchemeContext.Provider>
   );
 }

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLiveTable} from '../../hooks/useLiveTables';
 import {watchTable} from '../../store/tableSync';
@@ -29,7 +29,8 @@ export function TableScreen({route}: ScreenProps<'Table'>) {
   useTableSounds(tableId);
 
   return (
-    <ThemeScope scheme="dark" className="flex-1 bg-ground" style={{paddingTop: insets.top}}>
+    <ThemeScope scheme="dark" className="flex-1 bg-ground">
+      <View style={{height: insets.top}} />
       {isFocused && <StatusBar barStyle="light-content" />}
       <TableHeader table={table} openPanel={openPanel} />
       {table ? (
