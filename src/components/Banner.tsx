@@ -1,5 +1,6 @@
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -28,6 +29,7 @@ export function Banner({
   className = '',
 }: BannerProps) {
   const {surface, color} = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

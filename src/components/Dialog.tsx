@@ -1,8 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {Keyboard, KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {Portal} from 'react-native-portalize';
 import {useHardwareBack} from '../hooks/useHardwareBack';
+import {registerOpenOverlay} from '../store/sheets';
 import type {ColorScheme} from '../theme/palettes';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';
 import {Scrim} from './Scrim';
@@ -24,6 +25,9 @@ export function Dialog({visible, onClose, title, message, scheme, children}: Dia
   const theme = useTheme();
   const isShown = useIsFocused() && visible;
   useHardwareBack(isShown, onClose);
+  useEffect(() => (isShown ? registerOpenOverlay('openDialogCount') : undefined), [isShown]);
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => (isShown ? Keyboard.dismiss() : undefined), [isShown]);
   if (!isShown) {
     return null;
   }

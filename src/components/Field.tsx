@@ -1,5 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Text} from './Text';
 
 export interface FieldProps {
@@ -10,6 +11,7 @@ export interface FieldProps {
 }
 
 export function FieldError({error}: {error: string | undefined}) {
+  useAnnouncement(error);
   return error ? (
     <Text role="alert" variant="detail" color="danger">
       {error}

@@ -10,7 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useConfirmDiscard} from '../hooks/useConfirm';
 import {useHardwareBack} from '../hooks/useHardwareBack';
 import {useSeatedTableIds} from '../hooks/useLiveTables';
-import {registerOpenSheet} from '../store/sheets';
+import {registerOpenOverlay} from '../store/sheets';
 import {SCREEN_MARGIN} from '../theme/layout';
 import {BUBBLE_ROW_HEIGHT} from '../theme/tableLayout';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';
@@ -72,7 +72,7 @@ export function Sheet({
 
   useHardwareBack(isShown, requestClose);
   // The bubbles move to a row above an open sheet, which `topInset` leaves free.
-  useEffect(() => (isShown ? registerOpenSheet() : undefined), [isShown]);
+  useEffect(() => (isShown ? registerOpenOverlay('openSheetCount') : undefined), [isShown]);
 
   useEffect(() => {
     if (isShown === isPresented.current) {

@@ -2,9 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Spinner} from '../../components/Spinner';
 import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 export function ReconnectingOverlay({isSeated}: {isSeated: boolean}) {
   const {t} = useTranslation('table');
+  useAnnouncement(t('reconnecting.title'));
   return (
     <View className="absolute inset-0 items-center justify-center bg-ground/70 px-10">
       <View

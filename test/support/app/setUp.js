@@ -17,21 +17,4 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-
-// The library's mock modal always renders its children; this one does so only while presented.
-jest.mock('@gorhom/bottom-sheet', () => {
-  const libraryMock = require('@gorhom/bottom-sheet/mock');
-  class BottomSheetModal extends libraryMock.BottomSheetModal {
-    state = {isPresented: false};
-    present() {
-      this.setState({isPresented: true});
-    }
-    dismiss() {
-      this.setState({isPresented: false}, this.props.onDismiss);
-    }
-    render() {
-      return this.state.isPresented ? this.props.children : null;
-    }
-  }
-  return {...libraryMock, BottomSheetModal, __esModule: true};
-});
+jest.mock('@gorhom/bottom-sheet', () => require('./fakeBottomSheet'));

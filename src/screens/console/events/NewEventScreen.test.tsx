@@ -49,6 +49,7 @@ test('the time picker sets the time on a phone', async () => {
   await pressControl('button', 'Time: 8:00 PM');
   await pressControl('radio', '7 PM');
   await pressControl('radio', ':30');
+  await pressControl('button', 'Done');
 
   expect(screen.getByLabelText('Time: 7:30 PM')).toBeTruthy();
 });
