@@ -26,7 +26,7 @@ export function Badge({label, tone = 'neutral', icon, className = ''}: BadgeProp
     <View
       className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${surface} ${className}`}>
       {icon && <Icon icon={icon} color={color} size={14} bold />}
-      <Text variant="caption" weight="semibold" color={color} numberOfLines={1}>
+      <Text variant="caption" weight="semibold" color={color} numberOfLines={1} className="shrink">
         {label}
       </Text>
     </View>

@@ -21,7 +21,7 @@ export function Chip({label, selected, onPress, icon, role = 'checkbox'}: ChipPr
       onPress={() => onPress()}
       className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 ${surface}`}>
       {icon && <Icon icon={icon} color={color} size={18} bold={selected} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} className="shrink">
         {label}
       </Text>
     </Touchable>

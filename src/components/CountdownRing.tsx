@@ -67,7 +67,8 @@ export const CountdownRing = memo(function CountdownRingView({
   const circle = {cx: size / 2, cy: size / 2, r: radius, stroke: colors[color], strokeWidth};
   return (
     <View aria-hidden style={{pointerEvents: 'none', transform: [{rotate: '-90deg'}]}}>
-      <Svg width={size} height={size} fill="none">
+      {/* Phones truncate a fractional size. The viewBox scales the ring to fit, unclipped. */}
+      <Svg width={size} height={size} viewBox={`0 0 ${size} ${size}`} fill="none">
         <Circle {...circle} strokeOpacity={0.22} />
         <AnimatedCircle
           {...circle}

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import Svg, {Path, Rect, Text as SvgText} from 'react-native-svg';
 import {SUIT_PATHS} from '../assets/suitPaths';
 import {usePreferencesStore} from '../store/preferences';
+import {SVG_BOLD_FONT} from '../theme/fonts';
 import {CARD_COLORS, PALETTES} from '../theme/palettes';
 import {CARD_ASPECT_RATIO} from '../theme/tableLayout';
 import {formatRank} from '../utils/pokerNames';
@@ -74,11 +75,12 @@ export const PlayingCard = memo(function PlayingCardView({
           ? `0 0 0 2.5px ${PALETTES.dark.accent}`
           : `0 0 2px 0.5px ${CARD_COLORS.edge}`,
       }}>
-      <Svg aria-hidden width={width} height={height} viewBox="0 0 100 140">
+      {/* Phones truncate a numeric size, which would leave a gap at a fractional width. */}
+      <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 140">
         <SvgText
           transform={`translate(${x} ${rankY}) scale(${RANK_WIDTH_SCALES[rank] ?? 1} 1)`}
           fill={fill}
-          fontFamily="Poppins-Bold"
+          {...SVG_BOLD_FONT}
           fontSize={fontSize}
           textAnchor="middle">
           {formatRank(rank)}

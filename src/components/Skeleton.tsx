@@ -1,25 +1,29 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import {useTheme} from '../theme/ThemeScope';
 import {Card} from './Card';
 
 /** A pulsing block, sized and rounded by `className`. Reanimated stills it under reduced motion. */
 export function Skeleton({className}: {className: string}) {
+  const {colors} = useTheme();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.value}));
   useEffect(() => {
     opacity.value = withRepeat(withTiming(0.5, {duration: 800}), -1, true);
   }, [opacity]);
   return (
-    <Animated.View style={pulseStyle}>
-      <View className={`bg-line ${className}`} />
-    </Animated.View>
+    <View className={`overflow-hidden ${className}`}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, {backgroundColor: colors.line}, pulseStyle]}
+      />
+    </View>
   );
 }
 

@@ -9,8 +9,9 @@ const WEIGHTS = {
   bold: 'font-bold',
 };
 
+// iOS clips the accents of Poppins' capitals below a line height of 1.33 times the font size.
 const VARIANTS = {
-  display: {size: 'text-[28px] leading-[36px]', weight: 'bold'},
+  display: {size: 'text-[28px] leading-[38px]', weight: 'bold'},
   title: {size: 'text-[24px] leading-[32px]', weight: 'bold'},
   heading: {size: 'text-[18px] leading-[26px]', weight: 'bold'},
   subheading: {size: 'text-[16px] leading-[24px]', weight: 'semibold'},

@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: 'Poppins-Regular',
     fontSize: 16,
+    // Poppins' font padding is uneven, which would raise the text on Android.
+    includeFontPadding: false,
   },
   multiline: {minHeight: 112, paddingVertical: 12, textAlignVertical: 'top'},
 });

@@ -18,6 +18,7 @@
 
 @font-face {
   font-family: Poppins-Bold;
+  font-weight: bold;
   font-display: swap;
   src: url('@expo-google-fonts/poppins/700Bold/Poppins_700Bold.ttf');
 }

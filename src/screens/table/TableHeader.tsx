@@ -12,10 +12,10 @@ import {BackButton} from '../../components/BackButton';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {getSessionId, type LiveTable} from '../../store/tables';
+import {FIXED_HEIGHT_TEXT_PROPS} from '../../theme/fonts';
 import {TABLE_HEADER_HEIGHT} from '../../theme/tableLayout';
 import {formatCompactChips} from '../../utils/chips';
 import {formatBlinds, formatStakes} from '../../utils/stakes';
-import {MAX_FONT_SCALE} from './controls/ControlButton';
 import type {OpenPanel} from './panels/usePanel';
 
 interface HeaderActionsProps {
@@ -75,7 +75,7 @@ export function TableHeader({
   openPanel: OpenPanel;
 }) {
   const {t} = useTranslation('table');
-  const lineProps = {numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE};
+  const lineProps = {numberOfLines: 1, ...FIXED_HEIGHT_TEXT_PROPS};
   return (
     <View className="flex-row items-center gap-2 px-2.5" style={{height: TABLE_HEADER_HEIGHT}}>
       <MemoizedBackButton />

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import Svg, {Circle, Defs, G, Path, RadialGradient, Rect, Stop, Text} from 'react-native-svg';
 import {SPADE_PATH} from '../../../assets/spadePath';
+import {SVG_BOLD_FONT} from '../../../theme/fonts';
 import {PALETTES} from '../../../theme/palettes';
 
 const COLORS = PALETTES.dark;
@@ -16,7 +17,7 @@ function HoleCard({rank, suit, transform}: {rank: string; suit: typeof SPADE; tr
     <G transform={transform}>
       <Rect x={-38} y={-47} width={74} height={102} rx={12} fill="black" opacity={0.2} />
       <Rect x={-36} y={-50} width={72} height={100} rx={11} fill="white" />
-      <Text x={-27} y={-17} fontFamily="Poppins-Bold" fontSize={32} fill={suit.color}>
+      <Text x={-27} y={-17} {...SVG_BOLD_FONT} fontSize={32} fill={suit.color}>
         {rank}
       </Text>
       <Path d={suit.path} fill={suit.color} transform="translate(6 20) scale(0.4)" />

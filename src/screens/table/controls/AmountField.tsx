@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TextInput} from '../../../components/TextInput';
+import {FIXED_HEIGHT_TEXT_PROPS} from '../../../theme/fonts';
 import {formatChips} from '../../../utils/chips';
-import {MAX_FONT_SCALE} from './ControlButton';
 import type {RaiseAmount} from './raiseAmount';
 
 const MAX_TEXT_LENGTH = 16;
@@ -41,7 +41,7 @@ export function AmountField({amount, isEditable, className, onChangeText}: Amoun
         enterKeyHint="done"
         selectTextOnFocus
         maxLength={MAX_TEXT_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...FIXED_HEIGHT_TEXT_PROPS}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}

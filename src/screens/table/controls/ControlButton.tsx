@@ -3,10 +3,8 @@ import {CheckGlyph} from '../../../components/glyphs';
 import {Icon} from '../../../components/Icon';
 import {Spinner} from '../../../components/Spinner';
 import {Text} from '../../../components/Text';
+import {FIXED_HEIGHT_TEXT_PROPS} from '../../../theme/fonts';
 import {formatChips, formatChipsWithin} from '../../../utils/chips';
-
-/** The controls have a fixed height, which larger text would overflow. */
-export const MAX_FONT_SCALE = 1.15;
 
 const TONES = {
   neutral: {surface: 'border-line bg-card', color: 'ink'},
@@ -53,7 +51,7 @@ export function ControlButton({
   const {corners, font} = SHAPES[shape];
   const hasAmount = amount !== undefined;
   const lockedOpacity = isLocked ? 'opacity-80' : 'opacity-100';
-  const textProps = {color, maxFontSizeMultiplier: MAX_FONT_SCALE, className: 'text-center'};
+  const textProps = {color, ...FIXED_HEIGHT_TEXT_PROPS, className: 'text-center'};
   return (
     <Pressable
       role={role}

@@ -1,7 +1,7 @@
 import {View, type ViewProps} from 'react-native';
 import {Text} from '../../../components/Text';
+import {FIXED_HEIGHT_TEXT_PROPS} from '../../../theme/fonts';
 import {ACTION_ROW_HEIGHT, CONTROL_ROW_HEIGHT} from '../layout/controlsLayout';
-import {MAX_FONT_SCALE} from './ControlButton';
 
 export function OptionRow(viewProps: ViewProps) {
   return <View {...viewProps} style={{flexDirection: 'row', gap: 5, height: CONTROL_ROW_HEIGHT}} />;
@@ -20,7 +20,7 @@ export function ControlMessage({message}: {message: string}) {
         variant="detail"
         color="soft"
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...FIXED_HEIGHT_TEXT_PROPS}
         className="text-center">
         {message}
       </Text>

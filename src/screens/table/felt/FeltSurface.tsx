@@ -24,7 +24,7 @@ export const FeltSurface = memo(function FeltSurfaceView(rect: Rect) {
   });
   return (
     <Slot aria-hidden rect={rect} style={[styles.shadow, {borderRadius: radius}]}>
-      <Svg width={width} height={height} fill="none">
+      <Svg width="100%" height="100%" fill="none">
         <Defs>
           <LinearGradient id={railId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.line} />
