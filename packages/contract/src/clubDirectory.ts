@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {clubParamsSchema, clubReferenceSchema, membershipSchema, openingHoursSchema} from './clubs';
+import {latitudeSchema, longitudeSchema} from './fields/coordinates';
 import {createLineSchema} from './fields/text';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {defineRoute} from './route';
@@ -40,8 +41,8 @@ const clubDetailSchema = clubListingSchema.extend({
 });
 export type ClubDetail = z.infer<typeof clubDetailSchema>;
 
-const latitudeParamSchema = z.coerce.number<number>().min(-90).max(90);
-const longitudeParamSchema = z.coerce.number<number>().min(-180).max(180);
+const latitudeParamSchema = z.coerce.number<number>().pipe(latitudeSchema);
+const longitudeParamSchema = z.coerce.number<number>().pipe(longitudeSchema);
 
 /** `west` is greater than `east` when the area crosses the 180th meridian. */
 const mapBoundsSchema = z.object({

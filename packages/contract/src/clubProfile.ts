@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {clubParamsSchema, clubReferenceSchema, openingHoursSchema} from './clubs';
 import {phoneSchema} from './fields/contact';
+import {latitudeSchema, longitudeSchema} from './fields/coordinates';
 import {idSchema} from './fields/id';
 import {countrySchema, currencySchema} from './fields/locale';
 import {createLineSchema, createRequiredLineSchema} from './fields/text';
@@ -22,10 +23,7 @@ const optionalPhoneSchema = z
     withMessage('phone_invalid'),
   );
 
-const locationSchema = z.object({
-  latitude: z.number().min(-90).max(90),
-  longitude: z.number().min(-180).max(180),
-});
+const locationSchema = z.object({latitude: latitudeSchema, longitude: longitudeSchema});
 
 /** An empty address, phone or payment link means that the club has none. */
 export const clubProfileSchema = z

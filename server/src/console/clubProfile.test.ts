@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {clubProfileRoutes, walletRoutes} from '@feltside/contract';
+import {clubDirectoryRoutes, clubProfileRoutes, walletRoutes} from '@feltside/contract';
 import {expect} from 'vitest';
 import {test} from '../../../test/support/serverTest';
 
@@ -61,4 +61,15 @@ test.for([
   await expect(saveAndLoadProfile(server, {[path]: value})).rejects.toMatchObject({
     issues: [{path, message}],
   });
+});
+
+test('a pin at 1e-200 degrees does not break the list of nearest clubs', async ({server}) => {
+  await saveAndLoadProfile(server, {
+    name: 'Origin',
+    location: {latitude: 1e-200, longitude: 1e-200},
+  });
+  const user = await server.createUser();
+  const query = {latitude: 0, longitude: 0};
+  const {items} = await user.call(clubDirectoryRoutes.listNearest, {query});
+  expect(items[0].name).toBe('Origin');
 });

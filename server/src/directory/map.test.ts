@@ -129,6 +129,22 @@ test('nearest clubs are ordered by distance on the globe', async ({server}) => {
   expect(items.slice(0, 2).map(club => club.name)).toEqual(['East', 'North']);
 });
 
+test.for([
+  {name: 'Meridian', origin: [-40, 179.9], nearest: [-40, -179.9], crowd: [-40, 179]},
+  {name: 'Arctic', origin: [80, 40], nearest: [80, 44], crowd: [81, 40]},
+  {name: 'Pole', origin: [-89.5, 0], nearest: [-89.5, 170], crowd: [-88, 0]},
+])('$name: the nearest club precedes a page of clubs fewer degrees away', async (row, {server}) => {
+  const user = await server.createUser();
+  const toCoordinates = ([latitude, longitude]) => ({latitude, longitude});
+  for (const point of [row.nearest, ...Array(PAGE_SIZE + 1).fill(row.crowd)]) {
+    await seedClub(server.context, user.id, {name: row.name, ...toCoordinates(point)});
+  }
+  const {items} = await user.call(clubDirectoryRoutes.listNearest, {
+    query: {...toCoordinates(row.origin), search: row.name},
+  });
+  expect(items[0].coordinates).toEqual(toCoordinates(row.nearest));
+});
+
 test('pages of nearest clubs at one address have each club once', async ({server}) => {
   const user = await server.createUser();
   for (let index = 0; index < PAGE_SIZE + 2; index++) {

@@ -1,25 +1,14 @@
 import {getLongitudeSpan, type ClubFilters, type MapArea, type MapBounds} from '@feltside/contract';
-import {and, count, or, sql, type SQL} from 'drizzle-orm';
+import {and, count, sql, type SQL} from 'drizzle-orm';
 import {clubs} from '../clubs/schema';
 import type {Context} from '../context';
 import {matchClubFilters} from './clubFilters';
+import {matchBounds} from './clubLocation';
 import {loadMapClubs} from './mapClubs';
 
 /** An area with more clubs than this is summarised on a grid. */
 export const MAX_LISTED_CLUBS = 250;
 const MAX_CELLS_PER_SIDE = 40;
-
-/** The expression matches the clubs_location index. */
-function matchBounds({west, south, east, north}: MapBounds): SQL | undefined {
-  if (west > east) {
-    return or(
-      matchBounds({west, south, east: 180, north}),
-      matchBounds({west: -180, south, east, north}),
-    );
-  }
-  return sql`point(${clubs.longitude}, ${clubs.latitude})
-    <@ box(point(${west}, ${south}), point(${east}, ${north}))`;
-}
 
 /** A power of two in degrees, so that a cell keeps its clubs while the map pans. */
 function getCellSize(bounds: MapBounds): number {
