@@ -31,6 +31,7 @@ CREATE TABLE "users" (
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
+	"event_start_at" timestamp (3) with time zone NOT NULL,
 	"user_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
@@ -73,6 +74,7 @@ CREATE TABLE "memberships" (
 	"user_id" uuid NOT NULL,
 	"role" text NOT NULL,
 	"status" text NOT NULL,
+	"search_name" text NOT NULL,
 	"requested_at" timestamp (3) with time zone,
 	"invite_id" bigint,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -103,6 +105,7 @@ CREATE TABLE "events" (
 	"starting_stack" bigint,
 	"blind_minutes" integer,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "events_start_key" UNIQUE("id","start_at"),
 	CONSTRAINT "events_seats_in_range" CHECK ("events"."seats_taken" BETWEEN 0 AND "events"."seats_total")
 );
 --> statement-breakpoint
@@ -205,6 +208,7 @@ CREATE TABLE "tables" (
 CREATE TABLE "tournament_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "tournament_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"event_id" uuid NOT NULL,
+	"event_start_at" timestamp (3) with time zone NOT NULL,
 	"user_id" uuid NOT NULL,
 	"buy_in" bigint NOT NULL,
 	"session_id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -252,8 +256,8 @@ CREATE TABLE "wallets" (
 --> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_photo_id_images_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "bookings" ADD CONSTRAINT "bookings_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_event" FOREIGN KEY ("event_id","event_start_at") REFERENCES "public"."events"("id","start_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "seat_assignments" ADD CONSTRAINT "seat_assignments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_assignments" ADD CONSTRAINT "seat_assignments_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clubs" ADD CONSTRAINT "clubs_logo_id_images_id_fk" FOREIGN KEY ("logo_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -277,9 +281,9 @@ ALTER TABLE "table_sessions" ADD CONSTRAINT "table_sessions_table_id_tables_id_f
 ALTER TABLE "table_sessions" ADD CONSTRAINT "table_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tables" ADD CONSTRAINT "tables_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tables" ADD CONSTRAINT "tables_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "tournament_entries" ADD CONSTRAINT "tournament_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournament_entries" ADD CONSTRAINT "tournament_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournament_entries" ADD CONSTRAINT "tournament_entries_table_id_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."tables"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournament_entries" ADD CONSTRAINT "tournament_entries_event" FOREIGN KEY ("event_id","event_start_at") REFERENCES "public"."events"("id","start_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "chip_requests" ADD CONSTRAINT "chip_requests_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chip_requests" ADD CONSTRAINT "chip_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -293,12 +297,15 @@ CREATE INDEX "users_photo_id_index" ON "users" USING btree ("photo_id");--> stat
 CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("event_id","user_id") WHERE "bookings"."status" IN ('pending', 'paid', 'seated');--> statement-breakpoint
 CREATE INDEX "bookings_pending" ON "bookings" USING btree ("expires_at") WHERE "bookings"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "bookings_event_id_created_at_id_index" ON "bookings" USING btree ("event_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "bookings_user_id_index" ON "bookings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bookings_user_id_event_start_at_id_index" ON "bookings" USING btree ("user_id","event_start_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "seat_assignments_one_player" ON "seat_assignments" USING btree ("event_id","day_index","table_number","seat_number");--> statement-breakpoint
 CREATE INDEX "clubs_logo_id_index" ON "clubs" USING btree ("logo_id");--> statement-breakpoint
 CREATE INDEX "clubs_country_index" ON "clubs" USING btree ("country");--> statement-breakpoint
 CREATE INDEX "clubs_location" ON "clubs" USING gist (point("longitude", "latitude"));--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_by_name" ON "memberships" USING btree ("club_id","search_name" COLLATE "und-x-icu","user_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "memberships_managers" ON "memberships" USING btree ("club_id") WHERE "memberships"."role" = 'manager';--> statement-breakpoint
+CREATE INDEX "memberships_requested" ON "memberships" USING btree ("club_id","requested_at","user_id") WHERE "memberships"."status" = 'requested';--> statement-breakpoint
 CREATE INDEX "event_days_event_id_day_index_index" ON "event_days" USING btree ("event_id","day_index");--> statement-breakpoint
 CREATE INDEX "events_club_id_start_at_index" ON "events" USING btree ("club_id","start_at");--> statement-breakpoint
 CREATE INDEX "events_current_by_start" ON "events" USING btree ("start_at","id") WHERE "events"."status" NOT IN ('finished', 'cancelled');--> statement-breakpoint
@@ -319,8 +326,10 @@ CREATE INDEX "tables_open_cash" ON "tables" USING btree ("club_id") WHERE "table
 CREATE INDEX "tables_club_id_status_index" ON "tables" USING btree ("club_id","status");--> statement-breakpoint
 CREATE INDEX "tables_event_id_index" ON "tables" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tournament_entries_one_per_user" ON "tournament_entries" USING btree ("event_id","user_id");--> statement-breakpoint
-CREATE INDEX "tournament_entries_user_id_index" ON "tournament_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tournament_entries_user_id_event_start_at_event_id_index" ON "tournament_entries" USING btree ("user_id","event_start_at","event_id");--> statement-breakpoint
+CREATE INDEX "tournament_entries_standings" ON "tournament_entries" USING btree ("event_id","stack" DESC NULLS FIRST,"place","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chip_requests_one_open" ON "chip_requests" USING btree ("club_id","user_id") WHERE "chip_requests"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "chip_requests_open" ON "chip_requests" USING btree ("club_id","created_at","id") WHERE "chip_requests"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "chip_requests_user_id_club_id_created_at_index" ON "chip_requests" USING btree ("user_id","club_id","created_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_id_club_id_id_index" ON "ledger_entries" USING btree ("user_id","club_id","id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_club_id_id_index" ON "ledger_entries" USING btree ("club_id","id");--> statement-breakpoint

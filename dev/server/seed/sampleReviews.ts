@@ -1,5 +1,5 @@
 import {DAY_MS, getDate} from '../../../server/src/clock';
-import {memberships} from '../../../server/src/clubs/schema';
+import {saveMembership} from '../../../server/src/clubs/memberships';
 import {runTransaction, type Context} from '../../../server/src/context';
 import {updateClubRating} from '../../../server/src/reviews/reviews';
 import {reviews} from '../../../server/src/reviews/schema';
@@ -51,12 +51,9 @@ export async function seedSampleReviews(context: Context, clubIds: string[]): Pr
     });
   });
   await runTransaction(context, async transaction => {
-    const membership = {role: 'player', status: 'active'} as const;
-    await transaction.database
-      .insert(memberships)
-      .values(
-        rows.map(({clubId, userId, createdAt}) => ({...membership, clubId, userId, createdAt})),
-      );
+    for (const {clubId, userId} of rows) {
+      await saveMembership(transaction, {clubId, userId, role: 'player', status: 'active'});
+    }
     await transaction.database.insert(reviews).values(rows);
     for (const clubId of clubIds) {
       await updateClubRating(transaction, clubId);

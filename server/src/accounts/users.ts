@@ -1,6 +1,7 @@
 import {getImageUrl, type ProfileInput, type User} from '@feltside/contract';
 import {and, eq, isNull} from 'drizzle-orm';
 import {getDate} from '../clock';
+import {renameMember} from '../clubs/memberships';
 import type {Context} from '../context';
 import {getOnlyRow, requireRow} from '../database/rows';
 import {requireOwnImage} from '../images/images';
@@ -39,6 +40,8 @@ export async function saveProfile(
   if (photoId !== null) {
     await requireOwnImage(context, photoId, userId);
   }
+  // Memberships are locked before the user, as they are when the user sits down.
+  await renameMember(context, userId, displayName);
   const rows = await context.database
     .update(users)
     .set({displayName, photoId, phone, country, language, currency})

@@ -96,7 +96,7 @@ export async function listUserBookings(
   const isUpcoming = period === 'upcoming';
   const inPeriod = isUpcoming ? IS_UPCOMING : not(IS_UPCOMING);
   const {afterCursor, order} = createTimeKeyset(
-    [events.startAt, bookings.id],
+    [bookings.eventStartAt, bookings.id],
     isUpcoming ? 'ascending' : 'descending',
     cursor,
   );

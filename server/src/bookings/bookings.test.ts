@@ -2,7 +2,7 @@ import {bookingRoutes, PAGE_SIZE} from '@feltside/contract';
 import {expect} from 'vitest';
 import {listNotifications, publishEvent} from '../../../test/support/bookingScenarios';
 import {test} from '../../../test/support/serverTest';
-import {DAY_MS, MINUTE_MS} from '../clock';
+import {DAY_MS, getDate, MINUTE_MS} from '../clock';
 
 test('fifty players racing for the last seat get one booking', async ({server}) => {
   const {params, createPaidBooking, getEvent} = await publishEvent(server, {seatsTotal: 2});
@@ -129,4 +129,14 @@ test("the pages of an event's bookings hold each booking once", async ({server})
   expect([...firstPage.items, ...secondPage.items].map(booking => booking.id).sort()).toEqual(
     created.map(booking => booking.bookingId).sort(),
   );
+});
+
+test("postponing an event moves its booking down the player's list", async ({server}) => {
+  const {club, eventId, saveEvent, createPaidBooking} = await publishEvent(server);
+  const {player} = await createPaidBooking();
+  const otherEvent = await server.createEvent(club, {startAt: getDate(server.clock, 2 * DAY_MS)});
+  await player.call(bookingRoutes.reserve, {params: {eventId: otherEvent.id}});
+  await saveEvent({days: [{label: 'Day 1', startAt: getDate(server.clock, 3 * DAY_MS)}]});
+  const {items} = await player.call(bookingRoutes.list, {query: {period: 'upcoming'}});
+  expect(items.map(booking => booking.event.id)).toEqual([otherEvent.id, eventId]);
 });

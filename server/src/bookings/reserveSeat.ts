@@ -32,6 +32,7 @@ export async function reserveSeat(
     .insert(bookings)
     .values({
       eventId,
+      eventStartAt: event.startAt,
       userId,
       status: event.buyIn === 0 ? 'paid' : 'pending',
       expiresAt: getDate(clock, BOOKING_HOLD_MINUTES * MINUTE_MS),

@@ -3,16 +3,15 @@ import {sql} from 'drizzle-orm';
 import {index, integer, pgTable, primaryKey, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 import {users} from '../accounts/schema';
 import {amount, timestamptz, uuidPrimaryKey} from '../database/columns';
-import {events} from '../events/schema';
+import {createEventStartKey, events} from '../events/schema';
 
 /** Bookings, their payments and their seats are written only under the lock of their event. */
 export const bookings = pgTable(
   'bookings',
   {
     id: uuidPrimaryKey(),
-    eventId: uuid()
-      .notNull()
-      .references(() => events.id),
+    eventId: uuid().notNull(),
+    eventStartAt: timestamptz().notNull(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -29,7 +28,8 @@ export const bookings = pgTable(
       .on(table.expiresAt)
       .where(sql`${table.status} = 'pending'`),
     index().on(table.eventId, table.createdAt, table.id),
-    index().on(table.userId),
+    index().on(table.userId, table.eventStartAt, table.id),
+    createEventStartKey('bookings_event', table),
   ],
 );
 

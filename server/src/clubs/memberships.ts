@@ -1,7 +1,9 @@
-import type {Membership} from '@feltside/contract';
+import {normalizeSearchText, type Membership} from '@feltside/contract';
 import {and, eq, inArray, type Column, type SQL} from 'drizzle-orm';
+import {users} from '../accounts/schema';
 import {getDate} from '../clock';
 import type {Context} from '../context';
+import {getOnlyRow} from '../database/rows';
 import {publishChange} from '../realtime/publishChange';
 import {RequestError} from '../requestError';
 import {memberships} from './schema';
@@ -64,37 +66,29 @@ export async function requireManager(
   }
 }
 
-export async function listManagerIds(context: Context, clubId: string): Promise<string[]> {
-  const rows = await context.database
+async function listMemberIdsWhere(
+  {database}: Context,
+  clubId: string,
+  condition: SQL | undefined,
+): Promise<string[]> {
+  const rows = await database
     .select({userId: memberships.userId})
     .from(memberships)
-    .where(
-      and(
-        eq(memberships.clubId, clubId),
-        eq(memberships.role, 'manager'),
-        eq(memberships.status, 'active'),
-      ),
-    );
+    .where(and(eq(memberships.clubId, clubId), eq(memberships.status, 'active'), condition));
   return rows.map(row => row.userId);
 }
 
+export function listManagerIds(context: Context, clubId: string): Promise<string[]> {
+  return listMemberIdsWhere(context, clubId, eq(memberships.role, 'manager'));
+}
+
 /** With `userIds`, lists only the members among those users. */
-export async function listActiveMemberIds(
+export function listActiveMemberIds(
   context: Context,
   clubId: string,
   userIds?: string[],
 ): Promise<string[]> {
-  const rows = await context.database
-    .select({userId: memberships.userId})
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.clubId, clubId),
-        eq(memberships.status, 'active'),
-        userIds && inArray(memberships.userId, userIds),
-      ),
-    );
-  return rows.map(row => row.userId);
+  return listMemberIdsWhere(context, clubId, userIds && inArray(memberships.userId, userIds));
 }
 
 /** Invalidates everything that a membership gives access to. */
@@ -106,11 +100,25 @@ export function publishMembershipChange(context: Context, userIds: string[]): vo
 
 export async function saveMembership(
   context: Context,
-  values: Omit<typeof memberships.$inferInsert, 'createdAt'>,
+  values: Omit<typeof memberships.$inferInsert, 'searchName' | 'createdAt'>,
 ): Promise<void> {
-  await context.database
+  const {database, clock} = context;
+  const user = getOnlyRow(await database.select().from(users).where(eq(users.id, values.userId)));
+  const searchName = normalizeSearchText(user.displayName ?? '');
+  await database
     .insert(memberships)
-    .values({...values, createdAt: getDate(context.clock)})
+    .values({...values, searchName, createdAt: getDate(clock)})
     .onConflictDoUpdate({target: [memberships.clubId, memberships.userId], set: values});
   publishMembershipChange(context, [values.userId]);
+}
+
+export async function renameMember(
+  {database}: Context,
+  userId: string,
+  displayName: string,
+): Promise<void> {
+  await database
+    .update(memberships)
+    .set({searchName: normalizeSearchText(displayName)})
+    .where(eq(memberships.userId, userId));
 }

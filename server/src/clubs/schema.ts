@@ -60,10 +60,24 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: text({enum: MEMBER_ROLES}).notNull(),
     status: text({enum: MEMBERSHIP_STATUSES}).notNull(),
+    /** `normalizeSearchText` of the user's display name. */
+    searchName: text().notNull(),
     /** When the user last joined or asked to, and the invite that they followed. */
     requestedAt: timestamptz(),
     inviteId: bigint({mode: 'number'}),
     createdAt: timestamptz().notNull(),
   },
-  table => [primaryKey({columns: [table.clubId, table.userId]}), index().on(table.userId)],
+  table => [
+    primaryKey({columns: [table.clubId, table.userId]}),
+    index().on(table.userId),
+    index('memberships_by_name')
+      .on(table.clubId, sql`${table.searchName} COLLATE "und-x-icu"`, table.userId)
+      .where(sql`${table.status} = 'active'`),
+    index('memberships_managers')
+      .on(table.clubId)
+      .where(sql`${table.role} = 'manager'`),
+    index('memberships_requested')
+      .on(table.clubId, table.requestedAt, table.userId)
+      .where(sql`${table.status} = 'requested'`),
+  ],
 );

@@ -1,6 +1,5 @@
 import {normalizeSearchText, type Member, type Page} from '@feltside/contract';
-import {and, eq, sql, type Column, type SQL} from 'drizzle-orm';
-import {alias} from 'drizzle-orm/pg-core';
+import {and, eq, sql, type SQL} from 'drizzle-orm';
 import * as z from 'zod';
 import {users} from '../accounts/schema';
 import {matchActiveMember} from '../clubs/memberships';
@@ -11,20 +10,15 @@ import {requireRow} from '../database/rows';
 import {requesterColumns, toRequester} from '../requests/requester';
 import {wallets} from '../wallets/schema';
 
-const cursorUsers = alias(users, 'cursor_users');
+/** Matches the memberships_by_name index. ICU sorts any script alike in every database locale. */
+const SORT_NAME = sql`${memberships.searchName} COLLATE "und-x-icu"`;
 
-/** `normalizeSearchText` in SQL. The ICU collation folds case in any script and database locale. */
-function foldName(name: Column): SQL {
-  const unaccented = sql`regexp_replace(normalize(${name}, NFKD), '[\u0300-\u036f]', '', 'g')`;
-  return sql`lower(${unaccented} COLLATE "und-x-icu")`;
-}
+// PostgreSQL refuses NUL in text.
+const sortKeySchema = z.tuple([z.string().refine(name => !name.includes('\0')), z.uuid()]);
 
-function filterAfterCursor({database}: Context, cursor: string): SQL {
-  const sortKey = database
-    .select({name: foldName(cursorUsers.displayName), id: cursorUsers.id})
-    .from(cursorUsers)
-    .where(eq(cursorUsers.id, decodeCursor(cursor, z.uuid())));
-  return sql`(${foldName(users.displayName)}, ${users.id}) > ${sortKey}`;
+function filterAfterCursor(cursor: string): SQL {
+  const [searchName, userId] = decodeCursor(cursor, sortKeySchema);
+  return sql`(${SORT_NAME}, ${memberships.userId}) > (${searchName}, ${userId})`;
 }
 
 function selectMembers({database}: Context, clubId: string) {
@@ -50,17 +44,19 @@ export async function listMembers(
   context: Context,
   {clubId, search, cursor}: {clubId: string; search: string; cursor?: string},
 ): Promise<Page<Member>> {
-  const name = foldName(users.displayName);
   const rows = await selectMembers(context, clubId)
     .where(
       and(
-        sql`strpos(${name}, ${normalizeSearchText(search)}) > 0`,
-        cursor === undefined ? undefined : filterAfterCursor(context, cursor),
+        search
+          ? sql`strpos(${memberships.searchName}, ${normalizeSearchText(search)}) > 0`
+          : undefined,
+        cursor === undefined ? undefined : filterAfterCursor(cursor),
       ),
     )
-    .orderBy(name, users.id)
+    .orderBy(SORT_NAME, memberships.userId)
     .limit(PAGE_QUERY_LIMIT);
-  return createPage(rows.map(toMember), member => member.id);
+  const page = createPage(rows, ({membership}) => [membership.searchName, membership.userId]);
+  return {...page, items: page.items.map(toMember)};
 }
 
 export async function getMember(context: Context, clubId: string, userId: string): Promise<Member> {

@@ -1,8 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {joinRoutes, memberRoutes, PAGE_SIZE, walletRoutes} from '@feltside/contract';
+import {
+  accountRoutes,
+  joinRoutes,
+  memberRoutes,
+  PAGE_SIZE,
+  tableRoutes,
+  walletRoutes,
+} from '@feltside/contract';
 import {expect} from 'vitest';
 import {publishEvent} from '../../../test/support/bookingScenarios';
 import {test} from '../../../test/support/serverTest';
+import {connectMember} from '../../../test/support/tableScenarios';
 
 async function createClubWithMember(server, memberValues = {}) {
   const club = await server.createClub();
@@ -100,4 +108,37 @@ test('of two managers leaving at once, one stays', async ({server}) => {
     [manager, member].map(user => user.call(memberRoutes.leave, {params})),
   );
   expect(results.flatMap(result => result.reason?.code ?? [])).toEqual(['last_manager']);
+});
+
+test('removing a member by an upper-case id frees their seat', async ({server}) => {
+  const club = await server.createClub();
+  const {id: tableId} = await server.createTable(club);
+  const member = await connectMember(server, club);
+  await member.player.sit(tableId, 400);
+  await club.manager.call(memberRoutes.remove, {
+    params: {clubId: club.id.toUpperCase(), userId: member.id.toUpperCase()},
+  });
+  const table = await club.manager.call(tableRoutes.get, {params: {tableId}});
+  expect(table.seatsTaken).toBe(0);
+});
+
+test('the next page opens after the last listed member deletes their account', async ({server}) => {
+  const club = await server.createClub();
+  const members = await Promise.all(
+    Array.from({length: PAGE_SIZE}, () => server.createMember(club)),
+  );
+  const fetchPage = cursor =>
+    club.manager.call(memberRoutes.list, {params: {clubId: club.id}, query: {cursor}});
+  const {items, nextCursor} = await fetchPage(undefined);
+  await members.find(({id}) => id === items.at(-1).id).call(accountRoutes.deleteUser);
+  expect((await fetchPage(nextCursor)).items).toMatchObject([{displayName: 'Marta'}]);
+});
+
+test('a renamed member is sorted by the new name', async ({server}) => {
+  const {manager, member, params} = await createClubWithMember(server, {displayName: 'Zoe'});
+  await member.call(accountRoutes.saveProfile, {
+    body: {...member.profile, displayName: 'Łukasz', isAdult: true},
+  });
+  const {items} = await manager.call(memberRoutes.list, {params, query: {}});
+  expect(items.map(({displayName}) => displayName)).toEqual(['Łukasz', 'Marta']);
 });

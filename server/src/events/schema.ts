@@ -1,6 +1,16 @@
 import {EVENT_GAMES, EVENT_MODES, EVENT_STATUSES, EVENT_TYPES} from '@feltside/contract';
 import {sql} from 'drizzle-orm';
-import {check, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  check,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import {clubs} from '../clubs/schema';
 import {amount, timestamptz, uuidPrimaryKey} from '../database/columns';
 
@@ -27,6 +37,7 @@ export const events = pgTable(
     createdAt: timestamptz().notNull(),
   },
   table => [
+    unique('events_start_key').on(table.id, table.startAt),
     index().on(table.clubId, table.startAt),
     index('events_current_by_start')
       .on(table.startAt, table.id)
@@ -40,6 +51,18 @@ export const events = pgTable(
     check('events_seats_in_range', sql`${table.seatsTaken} BETWEEN 0 AND ${table.seatsTotal}`),
   ],
 );
+
+/** For a row that copies its event's start as a sort key. The cascade keeps the copy current. */
+export function createEventStartKey(
+  name: string,
+  {eventId, eventStartAt}: {eventId: AnyPgColumn; eventStartAt: AnyPgColumn},
+) {
+  return foreignKey({
+    name,
+    columns: [eventId, eventStartAt],
+    foreignColumns: [events.id, events.startAt],
+  }).onUpdate('cascade');
+}
 
 export const eventDays = pgTable(
   'event_days',

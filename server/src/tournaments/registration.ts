@@ -66,7 +66,9 @@ export async function registerEntrant(
   await movePoolChips(transaction, tournament, [
     {userId, kind: 'buyin', amount: buyIn, actorId: userId},
   ]);
-  await transaction.database.insert(tournamentEntries).values({eventId, userId, buyIn});
+  await transaction.database
+    .insert(tournamentEntries)
+    .values({eventId, eventStartAt: tournament.startAt, userId, buyIn});
   await saveEntrantCount(transaction, {eventId, userId}, tournament.seatsTaken + 1);
   await startTournamentIfDue(transaction, eventId);
 }

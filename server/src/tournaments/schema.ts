@@ -1,7 +1,7 @@
 import {index, integer, pgTable, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 import {users} from '../accounts/schema';
-import {amount, sequentialPrimaryKey} from '../database/columns';
-import {events} from '../events/schema';
+import {amount, sequentialPrimaryKey, timestamptz} from '../database/columns';
+import {createEventStartKey} from '../events/schema';
 import {tables} from '../tables/schema';
 
 /** Written only under the lock of the event's row. Unregistering deletes the entry. */
@@ -9,9 +9,8 @@ export const tournamentEntries = pgTable(
   'tournament_entries',
   {
     id: sequentialPrimaryKey(),
-    eventId: uuid()
-      .notNull()
-      .references(() => events.id),
+    eventId: uuid().notNull(),
+    eventStartAt: timestamptz().notNull(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -29,6 +28,13 @@ export const tournamentEntries = pgTable(
   },
   table => [
     uniqueIndex('tournament_entries_one_per_user').on(table.eventId, table.userId),
-    index().on(table.userId),
+    index().on(table.userId, table.eventStartAt, table.eventId),
+    index('tournament_entries_standings').on(
+      table.eventId,
+      table.stack.desc().nullsFirst(),
+      table.place,
+      table.id,
+    ),
+    createEventStartKey('tournament_entries_event', table),
   ],
 );

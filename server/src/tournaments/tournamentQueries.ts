@@ -8,7 +8,7 @@ import {
   type TournamentEntry,
 } from '@feltside/contract';
 import {listLevels, listPrizes, MIN_ENTRANTS} from '@feltside/poker';
-import {and, eq, gt, not, sql} from 'drizzle-orm';
+import {and, desc, eq, gt, not, sql} from 'drizzle-orm';
 import * as z from 'zod';
 import {users} from '../accounts/schema';
 import {clubs} from '../clubs/schema';
@@ -30,7 +30,11 @@ interface TournamentQuery {
 
 const IS_UPCOMING = sql`(${IS_CURRENT_EVENT} AND ${tournamentEntries.place} IS NULL)`;
 
-function toEntry(row: typeof tournamentEntries.$inferSelect): TournamentEntry {
+type EntryRow = typeof tournamentEntries.$inferSelect;
+
+function toEntry(
+  row: Pick<EntryRow, 'tableId' | 'tableNumber' | 'stack' | 'place' | 'prize'>,
+): TournamentEntry {
   const {tableId, tableNumber, stack, place, prize} = row;
   return {table: tableId ? {id: tableId, number: tableNumber} : null, stack, place, prize};
 }
@@ -75,6 +79,29 @@ export async function getTournament(context: Context, query: TournamentQuery): P
   };
 }
 
+/** Only the entries up to the end of the page are ranked, as later ones change none of its ranks. */
+function selectStandings({database}: Context, eventId: string, offset: number) {
+  const leaders = database
+    .select()
+    .from(tournamentEntries)
+    .where(eq(tournamentEntries.eventId, eventId))
+    .orderBy(desc(tournamentEntries.stack), tournamentEntries.place, tournamentEntries.id)
+    .limit(offset + PAGE_QUERY_LIMIT)
+    .as('leaders');
+  const {id, userId, tableId, tableNumber, stack, place, prize} = leaders;
+  return database
+    .select({
+      entry: {userId, tableId, tableNumber, stack, place, prize},
+      rank: sql`coalesce(${place}, rank() OVER (ORDER BY ${stack} DESC))`.mapWith(Number),
+      name: users.displayName,
+      photoId: users.photoId,
+    })
+    .from(leaders)
+    .innerJoin(users, eq(users.id, userId))
+    .orderBy(desc(stack), place, id)
+    .offset(offset);
+}
+
 /** Pages by offset: the order changes with every hand, so no key would hold its position. */
 export async function listEntrants(
   context: Context,
@@ -82,16 +109,7 @@ export async function listEntrants(
 ): Promise<Page<Entrant>> {
   await requireVisibleEvent(context, eventId, userId);
   const offset = cursor === undefined ? 0 : decodeCursor(cursor, z.int().min(0));
-  const {id, place, stack} = tournamentEntries;
-  const rank = sql`coalesce(${place}, rank() OVER (ORDER BY ${stack} DESC))`.mapWith(Number);
-  const rows = await context.database
-    .select({entry: tournamentEntries, rank, name: users.displayName, photoId: users.photoId})
-    .from(tournamentEntries)
-    .innerJoin(users, eq(users.id, tournamentEntries.userId))
-    .where(eq(tournamentEntries.eventId, eventId))
-    .orderBy(rank, id)
-    .offset(offset)
-    .limit(PAGE_QUERY_LIMIT);
+  const rows = await selectStandings(context, eventId, offset);
   const entrants = rows.map((row, rowIndex) => ({
     ...toEntry(row.entry),
     index: offset + rowIndex,
@@ -110,7 +128,8 @@ export async function listRegistrations(
   const isUpcoming = period === 'upcoming';
   const inPeriod = isUpcoming ? IS_UPCOMING : not(IS_UPCOMING);
   const direction = isUpcoming ? 'ascending' : 'descending';
-  const keyset = createTimeKeyset([events.startAt, events.id], direction, cursor);
+  const {eventStartAt, eventId} = tournamentEntries;
+  const keyset = createTimeKeyset([eventStartAt, eventId], direction, cursor);
   const rows = await database
     .select({entry: tournamentEntries, ...eventSummaryColumns})
     .from(tournamentEntries)

@@ -62,6 +62,9 @@ export const chipRequests = pgTable(
     uniqueIndex('chip_requests_one_open')
       .on(table.clubId, table.userId)
       .where(sql`${table.status} = 'open'`),
+    index('chip_requests_open')
+      .on(table.clubId, table.createdAt, table.id)
+      .where(sql`${table.status} = 'open'`),
     index().on(table.userId, table.clubId, table.createdAt),
   ],
 );
