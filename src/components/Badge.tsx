@@ -1,14 +1,12 @@
 import {View} from 'react-native';
+import {TINTED_TONES} from '../theme/tones';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 
 const TONES = {
   neutral: {surface: 'bg-tonal', color: 'soft'},
   accent: {surface: 'bg-accent', color: 'on-accent'},
-  violet: {surface: 'bg-violet/15', color: 'link'},
-  success: {surface: 'bg-success/15', color: 'success'},
-  warning: {surface: 'bg-gold/20', color: 'warning'},
-  danger: {surface: 'bg-danger/15', color: 'danger'},
+  ...TINTED_TONES,
 } as const;
 
 export type BadgeTone = keyof typeof TONES;

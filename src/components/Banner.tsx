@@ -1,16 +1,13 @@
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import {View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {TINTED_TONES} from '../theme/tones';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const TONES = {
-  info: {surface: 'bg-violet/15', color: 'link'},
-  success: {surface: 'bg-success/15', color: 'success'},
-  warning: {surface: 'bg-gold/20', color: 'warning'},
-  danger: {surface: 'bg-danger/15', color: 'danger'},
-} as const;
+const {violet: info, success, warning, danger} = TINTED_TONES;
+const TONES = {info, success, warning, danger};
 
 interface BannerProps {
   message: string;

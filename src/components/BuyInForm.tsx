@@ -9,6 +9,7 @@ import {v4 as createUuid} from 'uuid';
 import * as z from 'zod';
 import {useFormSubmit} from '../hooks/useFormSubmit';
 import {sendIntent} from '../services/tableSocket';
+import {suggestBuyIn} from '../utils/buyIns';
 import {formatChips} from '../utils/chips';
 import {Button} from './Button';
 import {Chip} from './Chip';
@@ -47,7 +48,7 @@ export function BuyInForm({table, seatIndex, wallet, onRequestChips, onSeated}: 
   const {t} = useTranslation('play');
   const {min, max} = getBuyInRange(table);
   const buyInSchema = createChipRangeInputSchema({min, max});
-  const defaultBuyIn = wallet.balance < min ? max : Math.min(max, wallet.balance);
+  const defaultBuyIn = suggestBuyIn(wallet.balance, {min, max});
   const form = useForm({
     resolver: zodResolver(z.object({buyIn: buyInSchema, postsBigBlind: z.boolean()})),
     // The default follows the balance, as when a chip request is approved, until it is edited.

@@ -1,15 +1,12 @@
 import {getBuyInRange} from '@feltside/poker';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWallet} from '../hooks/useWallets';
-import {ApiError} from '../services/apiError';
 import {formatStakes} from '../utils/stakes';
 import {BuyInForm, type BuyInTable} from './BuyInForm';
-import {ErrorBanner} from './ErrorBanner';
-import {QueryState} from './QueryState';
 import {RequestChipsSheet} from './RequestChipsSheet';
 import {Sheet} from './Sheet';
 import {Skeleton} from './Skeleton';
+import {WalletState} from './WalletState';
 
 interface BuyInSheetProps {
   table: BuyInTable;
@@ -23,7 +20,6 @@ interface BuyInSheetProps {
 /** Takes a seat at a cash table, with chips from the club's wallet. */
 export function BuyInSheet({table, seatIndex, visible, onClose, onSeated}: BuyInSheetProps) {
   const {t} = useTranslation('play');
-  const walletQuery = useWallet(table.club.id);
   const [isRequestingChips, setIsRequestingChips] = useState(false);
 
   function handleSeated() {
@@ -38,22 +34,18 @@ export function BuyInSheet({table, seatIndex, visible, onClose, onSeated}: BuyIn
         onClose={onClose}
         title={t('buyIn.title', {table: table.name})}
         subtitle={formatStakes(table)}>
-        <QueryState query={walletQuery} skeleton={<Skeleton className="h-64 rounded-card" />}>
-          {wallet =>
-            wallet ? (
-              <BuyInForm
-                key={table.id}
-                table={table}
-                seatIndex={seatIndex}
-                wallet={wallet}
-                onRequestChips={() => setIsRequestingChips(true)}
-                onSeated={handleSeated}
-              />
-            ) : (
-              <ErrorBanner error={new ApiError('membership_required')} />
-            )
-          }
-        </QueryState>
+        <WalletState clubId={table.club.id} skeleton={<Skeleton className="h-64 rounded-card" />}>
+          {wallet => (
+            <BuyInForm
+              key={table.id}
+              table={table}
+              seatIndex={seatIndex}
+              wallet={wallet}
+              onRequestChips={() => setIsRequestingChips(true)}
+              onSeated={handleSeated}
+            />
+          )}
+        </WalletState>
       </Sheet>
       <RequestChipsSheet
         clubId={table.club.id}

@@ -10,20 +10,24 @@ export function ConfirmationHost() {
   if (!pending) {
     return null;
   }
-  const cancel = () => answerConfirmation(false);
+  const cancelConfirmation = () => answerConfirmation(false);
   return (
     <Dialog
       visible
       title={pending.title}
       message={pending.message}
       scheme={pending.scheme}
-      onClose={cancel}>
+      onClose={cancelConfirmation}>
       <Button
         label={pending.confirmLabel}
         variant={pending.destructive ? 'danger' : 'filled'}
         onPress={() => answerConfirmation(true)}
       />
-      <Button label={pending.cancelLabel ?? t('actions.cancel')} variant="text" onPress={cancel} />
+      <Button
+        label={pending.cancelLabel ?? t('actions.cancel')}
+        variant="text"
+        onPress={cancelConfirmation}
+      />
     </Dialog>
   );
 }

@@ -8,7 +8,7 @@ import {usePreferencesStore} from '../store/preferences';
 import {SVG_BOLD_FONT} from '../theme/fonts';
 import {CARD_COLORS, PALETTES} from '../theme/palettes';
 import {CARD_ASPECT_RATIO} from '../theme/tableLayout';
-import {formatRank} from '../utils/pokerNames';
+import {formatCardName, formatRank} from '../utils/pokerNames';
 
 /** Positions on a face of 100 by 140 units. */
 const FACES = {
@@ -19,7 +19,7 @@ const FACES = {
 /** Wide ranks are condensed to fit the corner. */
 const RANK_WIDTH_SCALES: Partial<Record<Rank, number>> = {T: 0.74, Q: 0.92};
 
-export type CardEmphasis = 'lit' | 'dimmed';
+export type CardEmphasis = 'highlighted' | 'dimmed';
 
 interface PlayingCardProps {
   card: Card;
@@ -28,23 +28,6 @@ interface PlayingCardProps {
   /** `mini` fills the face with the rank and suit, for widths under about 24. */
   variant?: keyof typeof FACES;
   emphasis?: CardEmphasis;
-}
-
-/** `Ace of hearts`. */
-export function formatCardName(card: Card): string {
-  const t = i18next.getFixedT(null, 'table');
-  return t('cards.name', {
-    rank: t(`cards.ranks.${getRank(card)}`),
-    suit: t(`cards.suits.${getSuit(card)}`),
-  });
-}
-
-/** Lights `litCards` and dims the rest. Null leaves every card plain. */
-export function getCardEmphasis(card: Card, litCards: Card[] | null): CardEmphasis | undefined {
-  if (!litCards) {
-    return undefined;
-  }
-  return litCards.includes(card) ? 'lit' : 'dimmed';
 }
 
 export const PlayingCard = memo(function PlayingCardView({
@@ -59,19 +42,19 @@ export const PlayingCard = memo(function PlayingCardView({
   const {x, rankY, fontSize, suitY, suitScale} = FACES[variant];
   const fill = (isFourColor ? CARD_COLORS.fourColorSuits : CARD_COLORS.twoColorSuits)[suit];
   const height = width * CARD_ASPECT_RATIO;
-  const isLit = emphasis === 'lit';
+  const isHighlighted = emphasis === 'highlighted';
   const name = formatCardName(card);
   return (
     <View
       accessible
       role="img"
-      aria-label={isLit ? i18next.t('cards.winning', {ns: 'table', name}) : name}
+      aria-label={isHighlighted ? i18next.t('cards.winning', {ns: 'table', name}) : name}
       style={{
         width,
         height,
         borderRadius: width * 0.14,
         backgroundColor: CARD_COLORS.face,
-        boxShadow: isLit
+        boxShadow: isHighlighted
           ? `0 0 0 2.5px ${PALETTES.dark.accent}`
           : `0 0 2px 0.5px ${CARD_COLORS.edge}`,
       }}>

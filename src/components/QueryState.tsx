@@ -20,7 +20,7 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a query's loading, error, empty or loaded state. Cached data outlasts an outage, but not a refusal. */
+/** Renders a query's loading, error, empty or loaded state. Cached data shows after any error but 403 and 404. */
 export function QueryState<Data>({
   query,
   skeleton = <SkeletonList />,

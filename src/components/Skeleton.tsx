@@ -10,7 +10,7 @@ import Animated, {
 import {useTheme} from '../theme/ThemeScope';
 import {Card} from './Card';
 
-/** A pulsing block, sized and rounded by `className`. Reanimated stills it under reduced motion. */
+/** A pulsing block, sized and rounded by `className`. Reanimated disables the pulse under reduced motion. */
 export function Skeleton({className}: {className: string}) {
   const {colors} = useTheme();
   const opacity = useSharedValue(1);

@@ -1,4 +1,4 @@
-import type {EventSummary} from '@feltside/contract';
+import {UNSTARTED_STATUSES, type EventSummary} from '@feltside/contract';
 import {useTranslation} from 'react-i18next';
 import {formatChips} from '../utils/chips';
 import {formatDateTime} from '../utils/dates';
@@ -10,7 +10,7 @@ export function useEventLabels(event: EventSummary) {
   const formatMoney = useFormatMoney();
   const seatsLeft = event.seatsTotal - event.seatsTaken;
   const isOnline = event.mode === 'online';
-  const isOpen = event.status === 'scheduled' || event.status === 'registering';
+  const isUnstarted = UNSTARTED_STATUSES.includes(event.status);
 
   function getBuyInLabel(): string {
     if (event.buyIn === 0) {
@@ -36,7 +36,7 @@ export function useEventLabels(event: EventSummary) {
     buyIn: getBuyInLabel(),
     seats: getSeatsLabel(),
     start:
-      isOnline && isOpen && event.type === 'sitgo'
+      isOnline && isUnstarted && event.type === 'sitgo'
         ? t('whenFull')
         : formatDateTime(event.startAt, event.utcOffsetMinutes),
   };

@@ -18,7 +18,7 @@ class ScreenBoundary extends Component<PropsWithChildren, BoundaryState> {
     return {error};
   }
 
-  retry = () => {
+  retryRender = () => {
     resetFailedScreens();
     this.setState({error: null});
   };
@@ -27,7 +27,7 @@ class ScreenBoundary extends Component<PropsWithChildren, BoundaryState> {
     if (this.state.error) {
       return (
         <Screen title={null}>
-          <ErrorState error={this.state.error} onRetry={this.retry} />
+          <ErrorState error={this.state.error} onRetry={this.retryRender} />
         </Screen>
       );
     }

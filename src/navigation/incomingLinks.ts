@@ -55,7 +55,7 @@ export async function readLaunchUrl({linkPrefixes}: Platform): Promise<string | 
 }
 
 function handleSessionEnd(): void {
-  // A link that met a lapsed token opens again after the next sign-in.
+  // A link that failed on an expired token opens again after the next sign-in.
   useLinkStore.setState(({pendingPath, openedPath}) => ({
     pendingPath: pendingPath ?? (isSessionConfirmed ? null : openedPath),
     openedPath: null,

@@ -53,7 +53,7 @@ export interface ShareService {
   shareLink(content: {message: string; url: string}): Promise<void>;
 }
 
-export interface ClipboardService {
+interface ClipboardService {
   copyText(text: string): Promise<void>;
 }
 

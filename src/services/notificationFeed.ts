@@ -9,7 +9,7 @@ import {getSocket} from './socket';
 export function subscribeToNotifications(
   listener: (notification: UserNotification) => void,
 ): () => void {
-  /** Null until the first connection, whose unread notifications are not news. */
+  /** Null until the first connection, whose unread notifications are not announced. */
   let newestKnownId: number | null = null;
 
   function deliverNotification(notification: UserNotification) {

@@ -6,7 +6,7 @@ const MAX_RECONNECT_DELAY_MS = 3000;
 const CONNECT_TIMEOUT_MS = 8000;
 const CHECK_TIMEOUT_MS = 2000;
 
-export type AppSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
+type AppSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
 interface SocketOptions {
   serverUrl: string;
@@ -43,7 +43,7 @@ export function configureSocket({serverUrl, getToken, onUnauthenticated}: Socket
   sharedSocket = socket;
 }
 
-/** The app's one connection. The object and its listeners outlast reconnects and sign-outs. */
+/** The app's one connection. The object and its listeners persist across reconnects and sign-outs. */
 export function getSocket(): AppSocket {
   if (!sharedSocket) {
     throw new Error('getSocket was called before configureSocket');
@@ -68,7 +68,7 @@ export function disconnectSocket(): void {
 }
 
 /** Replaces the connection immediately, without waiting for the backoff delay. */
-export function reconnectSocket(): void {
+function reconnectSocket(): void {
   getSocket().disconnect();
   resumeSocket();
 }

@@ -4,7 +4,7 @@ import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 
 interface LinkState {
-  /** The link that opens as soon as a player is signed in. It outlasts a restart of the app. */
+  /** The link that opens as soon as a player is signed in. It persists across a restart of the app. */
   pendingPath: string | null;
   /** The last link that this session has opened since the app started. */
   openedPath: string | null;
@@ -36,7 +36,7 @@ export function selectPendingInviteCode({pendingPath}: LinkState): string | null
   return pendingPath?.startsWith(INVITE_PATH_PREFIX) ? extractInviteCode(pendingPath) : null;
 }
 
-/** True once a link or a notice has chosen the screen, which then wins over resuming a table. */
+/** True once a link or a notice has chosen the screen, which takes precedence over resuming. */
 export function wasOpenedByLink(): boolean {
   return selectLatestPath(useLinkStore.getState()) !== null;
 }

@@ -4,7 +4,7 @@ import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import type {ColorScheme} from '../theme/palettes';
 
-export interface Preferences {
+interface Preferences {
   theme: ColorScheme | 'system';
   /** Null follows the device. */
   language: Language | null;

@@ -79,7 +79,7 @@ export async function restoreSession(tokenStore: TokenStore): Promise<void> {
   }
   await useSessionStore.persist.rehydrate();
   useSessionStore.setState({token});
-  // The iOS keychain outlives a reinstall, and the cached user does not.
+  // The iOS keychain persists across a reinstall, and the cached user does not.
   if (!useSessionStore.getState().user) {
     startSession({token, user: await fetchUser()});
   }

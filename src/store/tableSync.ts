@@ -156,7 +156,7 @@ function handleDisconnect(): void {
   }
 }
 
-/** Keeps the tables store in step with the server. Returns a function that stops it. */
+/** Keeps the tables store in sync with the server. Returns a function that stops it. */
 export function startTableSync(): () => void {
   const socket = getSocket()
     .on('table:seats', handleSeats)

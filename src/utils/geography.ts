@@ -75,7 +75,7 @@ export function framePoints(points: Coordinates[], minMarginDegrees: number): Ma
 
 /**
  * Widens `bounds` by at least a quarter on each side, out to a grid. Small pans then stay inside
- * the same result, and its centre does not give away the user's position.
+ * the same result, and its centre does not reveal the user's position.
  */
 export function expandToGrid(bounds: MapBounds): MapBounds {
   const width = getLongitudeSpan(bounds);

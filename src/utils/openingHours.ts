@@ -2,7 +2,7 @@ import {WEEKDAYS, type OpeningHours} from '@feltside/contract';
 import moment, {type Moment} from 'moment';
 
 /** Times are epoch milliseconds. */
-export type OpeningStatus =
+type OpeningStatus =
   | {kind: 'unknown'}
   | {kind: 'alwaysOpen'}
   | {kind: 'open'; closesAt: number}

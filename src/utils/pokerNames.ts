@@ -1,8 +1,17 @@
-import type {HandDescription, Rank} from '@feltside/poker';
+import {getRank, getSuit, type Card, type HandDescription, type Rank} from '@feltside/poker';
 import i18next from 'i18next';
 
 export function formatRank(rank: Rank): string {
   return rank === 'T' ? '10' : rank;
+}
+
+/** `Ace of hearts`. */
+export function formatCardName(card: Card): string {
+  const t = i18next.getFixedT(null, 'table');
+  return t('cards.name', {
+    rank: t(`cards.ranks.${getRank(card)}`),
+    suit: t(`cards.suits.${getSuit(card)}`),
+  });
 }
 
 /** `Pair of kings`, `Flush, ace high` or `Two pair, K and 9`. */

@@ -52,7 +52,7 @@ function BubbleButton({
   );
 }
 
-/** `x` and `y` are the centre where the bubble rests. */
+/** `x` and `y` are the centre of the bubble between drags. */
 export const Bubble = memo(function BubbleView({slotIndex, bounds, ...buttonProps}: BubbleProps) {
   const {tableId, variant, isMostUrgent, x, y} = buttonProps;
   const {gesture, positionStyle, consumeDrag} = useBubbleDrag(slotIndex, {x, y}, bounds);

@@ -24,7 +24,7 @@ function TurnAlert({table: {info, view}}: {table: LiveTable}) {
   const {sounds, haptics, push} = usePlatform();
   const secondsLeft = useCountdown(view.hand?.turn?.deadline ?? null);
   const isEnding = secondsLeft <= TURN_WARNING_SECONDS;
-  // The deadline also withdraws the notice, since a disconnected app never hears the turn end.
+  // The deadline also withdraws the notice, since a disconnected app receives no turn-end event.
   const needsNotice = useIsInBackground() && secondsLeft > 0;
   const tableId = info.id;
   const title = t('spokenStatus.turn');

@@ -13,7 +13,7 @@ const URGENT_PULSE = css.keyframes({
   to: {opacity: 0.25, transform: [{scale: 1.3}]},
 });
 
-/** The halo behind a bubble on the player's turn. Under reduced motion it stands still. */
+/** The halo behind a bubble on the player's turn. Under reduced motion it is static. */
 export const TurnPulse = memo(function TurnPulseView({
   color,
   isMostUrgent,

@@ -1,8 +1,8 @@
 import i18next from 'i18next';
 import type {MySeat} from '../../hooks/useMySeat';
 import {formatChips} from '../../utils/chips';
+import {formatCardName} from '../../utils/pokerNames';
 import {formatSeatStatus} from '../../utils/seatStatusText';
-import {formatCardName} from '../PlayingCard';
 
 /** The seat for screen readers. It leaves out countdowns, which would be read again every second. */
 export function formatSeatLabel(seat: MySeat): string {

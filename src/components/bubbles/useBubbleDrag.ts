@@ -9,21 +9,21 @@ import {clampPoint, type Bounds, type Point} from '../../utils/bubbleLayout';
 const MIN_DRAG_DISTANCE = 8;
 const MOVE_TIMING = {duration: 220};
 
-/** Drags a bubble on the UI thread. Between drags it moves to `restingCenter`. */
-export function useBubbleDrag(slotIndex: number, restingCenter: Point, bounds: Bounds) {
-  const center = useSharedValue(restingCenter);
-  const grabOffset = useSharedValue({x: 0, y: 0});
+/** Drags a bubble on the UI thread. Between drags it moves to `targetCenter`. */
+export function useBubbleDrag(slotIndex: number, targetCenter: Point, bounds: Bounds) {
+  const center = useSharedValue(targetCenter);
+  const pointerOffset = useSharedValue({x: 0, y: 0});
   const wasDragged = useSharedValue(false);
 
-  const {x, y} = restingCenter;
+  const {x, y} = targetCenter;
   useEffect(() => {
     center.set(withTiming({x, y}, MOVE_TIMING));
   }, [center, x, y]);
 
   const gesture = useMemo(() => {
-    function followPointer({absoluteX, absoluteY}: {absoluteX: number; absoluteY: number}) {
+    function moveToPointer({absoluteX, absoluteY}: {absoluteX: number; absoluteY: number}) {
       'worklet';
-      const offset = grabOffset.get();
+      const offset = pointerOffset.get();
       wasDragged.set(true);
       center.set(clampPoint({x: absoluteX - offset.x, y: absoluteY - offset.y}, bounds));
     }
@@ -34,15 +34,15 @@ export function useBubbleDrag(slotIndex: number, restingCenter: Point, bounds: B
       .maxPointers(1)
       .activeCursor('grabbing')
       .onBegin(({absoluteX, absoluteY}) => {
-        grabOffset.set({x: absoluteX - center.get().x, y: absoluteY - center.get().y});
+        pointerOffset.set({x: absoluteX - center.get().x, y: absoluteY - center.get().y});
         wasDragged.set(false);
       })
-      .onStart(followPointer)
-      .onUpdate(followPointer)
+      .onStart(moveToPointer)
+      .onUpdate(moveToPointer)
       .onEnd(() => {
         scheduleOnRN(dropBubble, slotIndex, center.get());
       });
-  }, [slotIndex, bounds, center, grabOffset, wasDragged]);
+  }, [slotIndex, bounds, center, pointerOffset, wasDragged]);
 
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{translateX: center.get().x}, {translateY: center.get().y}],

@@ -14,7 +14,7 @@ import {useSeatedTableIds} from '../../hooks/useLiveTables';
 import {useOpenTables} from '../../hooks/useOpenTables';
 import {useRegistrations} from '../../hooks/useTournaments';
 import {openTable} from '../../services/tableNavigation';
-import {ClubHeading} from './components/ClubHeading';
+import {ClubBalanceHeading} from './components/ClubBalanceHeading';
 import {MyRegistrations} from './components/MyRegistrations';
 import {MySeats} from './components/MySeats';
 import {groupTablesByClub} from './groupTablesByClub';
@@ -61,7 +61,7 @@ export function PlayScreen() {
         getItemType={row => row.type}
         renderItem={row =>
           row.type === 'club' ? (
-            <ClubHeading club={row} />
+            <ClubBalanceHeading club={row} />
           ) : (
             <OpenTableCard
               table={row}

@@ -27,7 +27,7 @@ interface HeaderActionsProps {
   openPanel: OpenPanel;
 }
 
-/** A tournament's blinds can outgrow the line, so they come before the game. */
+/** A tournament's blinds can overflow the line, so they come before the game. */
 function formatSubtitle(settings: TableSettings): string {
   return settings.mode === 'cash'
     ? formatStakes(settings, formatCompactChips)

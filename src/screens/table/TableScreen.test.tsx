@@ -16,7 +16,7 @@ function dealThreeWayAllIn() {
   return driver;
 }
 
-function listLitRanks() {
+function listHighlightedRanks() {
   return screen
     .getAllByLabelText(/winning card$/)
     .map(card => card.props['aria-label'].split(' ')[0])
@@ -46,11 +46,11 @@ test('lights the five winning cards pot by pot', async () => {
 
   act(() => driver.playToResult());
   expect(screen.getByText('p1 wins 400')).toBeOnTheScreen();
-  expect(listLitRanks()).toEqual(['Jack', 'King', 'King', 'Nine', 'Seven']);
+  expect(listHighlightedRanks()).toEqual(['Jack', 'King', 'King', 'Nine', 'Seven']);
 
   act(() => driver.advanceToDeadline());
   expect(screen.getByText('You win 600')).toBeOnTheScreen();
-  expect(listLitRanks()).toEqual(['Ace', 'Ace', 'Jack', 'Nine', 'Seven']);
+  expect(listHighlightedRanks()).toEqual(['Ace', 'Ace', 'Jack', 'Nine', 'Seven']);
 });
 
 test('shows Reconnecting… from a disconnect until the next snapshot', async () => {

@@ -1,26 +1,22 @@
+import type {Suit} from '@feltside/poker';
 import {View} from 'react-native';
 import Svg, {Circle, Defs, G, Path, RadialGradient, Rect, Stop, Text} from 'react-native-svg';
-import {SPADE_PATH} from '../../../assets/spadePath';
+import {SUIT_PATHS} from '../../../assets/suitPaths';
 import {SVG_BOLD_FONT} from '../../../theme/fonts';
-import {PALETTES} from '../../../theme/palettes';
+import {CARD_COLORS, PALETTES} from '../../../theme/palettes';
 
 const COLORS = PALETTES.dark;
 
-const SPADE = {color: COLORS.ground, path: SPADE_PATH};
-const HEART = {
-  color: '#dc2f45',
-  path: 'M0 47C-17 27-47 7-47-20c0-30 37-37 47-10 10-27 47-20 47 10 0 27-30 47-47 67z',
-};
-
-function HoleCard({rank, suit, transform}: {rank: string; suit: typeof SPADE; transform: string}) {
+function HoleCard({rank, suit, transform}: {rank: string; suit: Suit; transform: string}) {
+  const color = CARD_COLORS.twoColorSuits[suit];
   return (
     <G transform={transform}>
       <Rect x={-38} y={-47} width={74} height={102} rx={12} fill="black" opacity={0.2} />
       <Rect x={-36} y={-50} width={72} height={100} rx={11} fill="white" />
-      <Text x={-27} y={-17} {...SVG_BOLD_FONT} fontSize={32} fill={suit.color}>
+      <Text x={-27} y={-17} {...SVG_BOLD_FONT} fontSize={32} fill={color}>
         {rank}
       </Text>
-      <Path d={suit.path} fill={suit.color} transform="translate(6 20) scale(0.4)" />
+      <Path d={SUIT_PATHS[suit]} fill={color} transform="translate(6 20) scale(0.4)" />
     </G>
   );
 }
@@ -68,8 +64,8 @@ export function FeltIllustration() {
             stroke="white"
             strokeOpacity={0.12}
           />
-          <HoleCard rank="A" suit={SPADE} transform="translate(142 100) rotate(-10)" />
-          <HoleCard rank="K" suit={HEART} transform="translate(200 101) rotate(9)" />
+          <HoleCard rank="A" suit="s" transform="translate(142 100) rotate(-10)" />
+          <HoleCard rank="K" suit="h" transform="translate(200 101) rotate(9)" />
           <PokerChip x={62} y={92} color={COLORS.violet} />
           <PokerChip x={76} y={116} color={COLORS.accent} />
           <PokerChip x={278} y={104} color={COLORS.gold} />

@@ -6,14 +6,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {ErrorBanner} from '../../../components/ErrorBanner';
-import {useJoinClub} from '../../../hooks/useJoinClub';
+import {JoinButton} from '../../../components/JoinButton';
 
 export function MembershipActions({club}: {club: ClubDetail}) {
   const {id: clubId, membership} = club;
   const {t} = useTranslation('clubs');
   const navigation = useNavigation();
-  const join = useJoinClub(clubId);
 
   if (membership?.status === 'active') {
     return (
@@ -44,12 +42,9 @@ export function MembershipActions({club}: {club: ClubDetail}) {
       {membership?.status === 'rejected' && (
         <Banner tone="warning" message={t('membership.rejected')} />
       )}
-      <ErrorBanner error={join.error} />
-      <Button
+      <JoinButton
+        clubId={clubId}
         label={t(club.isPrivate || membership ? 'membership.request' : 'membership.join')}
-        loading={join.isPending}
-        requiresConnection
-        onPress={join.mutate}
       />
     </>
   );

@@ -58,7 +58,7 @@ export function ReviewSheet({club, visible, onClose}: ReviewSheetProps) {
         label={t('reviews.text')}
         hint={t('reviews.textHint', {maxLength: MAX_REVIEW_LENGTH})}
         multiline
-        style={{height: 112, textAlignVertical: 'top'}}
+        style={{height: 112}}
       />
       <ErrorBanner error={error} />
       <Button

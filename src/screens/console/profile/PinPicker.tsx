@@ -26,7 +26,7 @@ interface PinPickerProps {
   onClose: () => void;
 }
 
-/** Covers its screen with a map that moves under a fixed pin. A sheet would take the drags. */
+/** Covers its screen with a map that moves under a fixed pin. A sheet would capture the pan gesture. */
 export function PinPicker({location, country, onPlace, onClose}: PinPickerProps) {
   const {t} = useTranslation('console');
   const platform = usePlatform();

@@ -55,7 +55,7 @@ export function useMapCamera(userPosition: Coordinates | null) {
     viewport,
     setViewport,
     showUser: () => setIsAwaitingUser(true),
-    /** Keeps a position that arrives late from moving the map under the user's hands. */
+    /** Keeps a position that arrives late from moving the map after a user gesture. */
     cancelShowUser: () => setIsAwaitingUser(false),
     showPoints(points: Coordinates[], marginDegrees: number) {
       setIsAwaitingUser(false);

@@ -15,18 +15,21 @@ export interface ClubPin extends MapPin {
 }
 
 /** Equal for points within about 10 m. */
-function getSpotKey({latitude, longitude}: Coordinates): string {
+function getCoordinateKey({latitude, longitude}: Coordinates): string {
   return `${latitude.toFixed(4)},${longitude.toFixed(4)}`;
 }
 
 /** Clubs at one address share a pin: no zoom separates them, and stacked markers crash Android. */
 function groupByAddress(clubs: MapClub[]): [MapClub, ...MapClub[]][] {
-  const clubsBySpot = new Map<string, [MapClub, ...MapClub[]]>();
+  const clubsByCoordinateKey = new Map<string, [MapClub, ...MapClub[]]>();
   for (const club of clubs) {
-    const spotKey = getSpotKey(club.coordinates);
-    clubsBySpot.set(spotKey, [club, ...(clubsBySpot.get(spotKey) ?? [])]);
+    const coordinateKey = getCoordinateKey(club.coordinates);
+    clubsByCoordinateKey.set(coordinateKey, [
+      club,
+      ...(clubsByCoordinateKey.get(coordinateKey) ?? []),
+    ]);
   }
-  return [...clubsBySpot.values()];
+  return [...clubsByCoordinateKey.values()];
 }
 
 function createAddressPin(
@@ -38,7 +41,7 @@ function createAddressPin(
   const club = selectedClub ?? clubs.find(({activity}) => activity) ?? clubs[0];
   const name = clubs.length > 1 ? t('map.clubsHere', {count: clubs.length}) : club.name;
   return {
-    id: getSpotKey(club.coordinates),
+    id: getCoordinateKey(club.coordinates),
     kind: selectedClub ? 'selected' : 'clustered',
     coordinates: club.coordinates,
     clubCount: clubs.length,

@@ -1,4 +1,4 @@
-import type {EventDetail} from '@feltside/contract';
+import {hasEventEnded, type EventDetail} from '@feltside/contract';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {DetailRow} from '../../../components/DetailRow';
@@ -12,14 +12,13 @@ export function EventFacts({event}: {event: EventDetail}) {
   const {t} = useTranslation('events');
   const language = useLanguage();
   const labels = useEventLabels(event);
-  const isOver = event.status === 'finished' || event.status === 'cancelled';
   return (
     <Section title={t('details')}>
       <Card padding="rows">
         <DetailRow label={t('type')} value={labels.type} />
         <DetailRow label={t('game')} value={labels.game} />
         <DetailRow label={t('mode')} value={labels.mode} />
-        {!isOver && <DetailRow label={t('seats')} value={labels.seats} />}
+        {!hasEventEnded(event) && <DetailRow label={t('seats')} value={labels.seats} />}
         {event.currency !== null && (
           <DetailRow label={t('currency')} value={getCurrencyName(event.currency, language)} />
         )}

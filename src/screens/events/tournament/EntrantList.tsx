@@ -12,12 +12,13 @@ import {Text} from '../../../components/Text';
 import {useEntrants} from '../../../hooks/useTournaments';
 import {openTable} from '../../../services/tableNavigation';
 import {formatChips, formatSignedChips} from '../../../utils/chips';
+import {formatPlayerName} from '../../../utils/playerNames';
 
 /** The row of a player who is still in opens their table. */
 function EntrantRow({entrant, isRunning}: {entrant: Entrant; isRunning: boolean}) {
   const {t} = useTranslation('tournaments');
   const {rank, table, stack, place, prize, photoUrl, isMe} = entrant;
-  const name = entrant.name ?? t('formerPlayer');
+  const name = formatPlayerName(entrant.name);
   const status = table ? t('table', {number: table.number}) : t('out');
   return (
     <ListRow

@@ -14,8 +14,8 @@ const PLAYERS_TAB_NAMES: Partial<Record<EventStatus, 'standings' | 'results'>> =
 export function TournamentTabs({tournament}: {tournament: Tournament}) {
   const {t} = useTranslation('tournaments');
   const playersTabName = PLAYERS_TAB_NAMES[tournament.event.status] ?? 'entrants';
-  const [chosenTab, setChosenTab] = useState<'prizes' | 'players' | 'levels'>();
-  const tab = chosenTab ?? (playersTabName === 'entrants' ? 'prizes' : 'players');
+  const [selectedTab, setSelectedTab] = useState<'prizes' | 'players' | 'levels'>();
+  const tab = selectedTab ?? (playersTabName === 'entrants' ? 'prizes' : 'players');
   return (
     <>
       <SegmentedControl
@@ -25,7 +25,7 @@ export function TournamentTabs({tournament}: {tournament: Tournament}) {
           {value: 'levels', label: t('tabs.levels')},
         ]}
         value={tab}
-        onChange={setChosenTab}
+        onChange={setSelectedTab}
       />
       {tab === 'prizes' && <PrizeList tournament={tournament} />}
       {tab === 'players' && <EntrantList event={tournament.event} />}

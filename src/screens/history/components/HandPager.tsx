@@ -32,7 +32,7 @@ export function HandPager({
 }: HandPagerProps) {
   const {t} = useTranslation('history');
   const insets = useSafeAreaInsets();
-  // Kept by id, so that a hand that ends meanwhile does not turn the page.
+  // Kept by id, so that a hand that ends meanwhile does not change the page.
   const [handId, setHandId] = useState(hands[0]?.id);
   const index = Math.max(
     0,

@@ -18,7 +18,7 @@ export function PreActionRow({table, hand, preActions}: PreActionRowProps) {
   const {t} = useTranslation('table');
   const isGuarded = useTapGuard();
   const {info, view, pendingIntent} = table;
-  const chosen =
+  const selectedPreAction =
     pendingIntent?.type === 'setPreAction' ? pendingIntent.preAction : view.me?.preAction;
 
   function togglePreAction(preAction: PreAction) {
@@ -27,7 +27,7 @@ export function PreActionRow({table, hand, preActions}: PreActionRowProps) {
       tableId: info.id,
       handNumber: hand.number,
       street: hand.street,
-      preAction: preAction.type === chosen?.type ? null : preAction,
+      preAction: preAction.type === selectedPreAction?.type ? null : preAction,
     }).catch(showErrorToast);
   }
 
@@ -40,7 +40,7 @@ export function PreActionRow({table, hand, preActions}: PreActionRowProps) {
           tone="quiet"
           label={t(`bet.${preAction.type}`)}
           amount={preAction.type === 'call' ? preAction.amount : undefined}
-          isChecked={preAction.type === chosen?.type}
+          isChecked={preAction.type === selectedPreAction?.type}
           isLocked={isGuarded}
           onPress={() => togglePreAction(preAction)}
         />

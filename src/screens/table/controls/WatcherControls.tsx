@@ -9,14 +9,14 @@ import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage, OptionRow} from './ControlRow';
 import type {ControlsProps} from './controlsProps';
 
-interface Offer {
+interface NextAction {
   message: string;
   label: string;
   onPress: () => void;
 }
 
 /** Why the user has no seat, and the next step. */
-function useOffer({table, openPanel}: ControlsProps): Offer {
+function useNextAction({table, openPanel}: ControlsProps): NextAction {
   const {t} = useTranslation('table');
   const navigation = useNavigation();
   const openPlayTab = useOpenPlayTab();
@@ -57,7 +57,7 @@ function useOffer({table, openPanel}: ControlsProps): Offer {
 
 export function WatcherControls(props: ControlsProps) {
   const {t} = useTranslation('table');
-  const {message, ...button} = useOffer(props);
+  const {message, ...button} = useNextAction(props);
   const isGuarded = useTapGuard();
   const {view, endedSession} = props.table;
   const reason = view.status === 'open' ? endedSession?.reason : null;

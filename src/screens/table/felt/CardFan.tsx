@@ -1,24 +1,31 @@
 import type {Card} from '@feltside/poker';
 import {View} from 'react-native';
-import {getCardEmphasis, PlayingCard} from '../../../components/PlayingCard';
+import {PlayingCard, type CardEmphasis} from '../../../components/PlayingCard';
 import {CARD_ASPECT_RATIO} from '../../../theme/tableLayout';
 import type {Point, Rect} from '../layout/rect';
 import {Entrance} from './Entrance';
 import {Slot} from './Slot';
 
 const STAGGER_MS = 70;
-const LIT_CARD_LIFT = 3;
+const HIGHLIGHT_OFFSET = 3;
 
 interface CardFanProps {
   cards: Card[];
   rect: Rect;
   /** How many cards fill `rect`. Those still to come are outlined. */
   capacity?: number;
-  /** These are lit and the others dimmed. Null leaves all of them plain. */
-  litCards: Card[] | null;
+  /** These are highlighted and the others dimmed. Null leaves all of them plain. */
+  highlightedCards: Card[] | null;
   isAnimated: boolean;
   dealOrigin?: Point;
   testID?: string;
+}
+
+function getCardEmphasis(card: Card, highlightedCards: Card[] | null): CardEmphasis | undefined {
+  if (!highlightedCards) {
+    return undefined;
+  }
+  return highlightedCards.includes(card) ? 'highlighted' : 'dimmed';
 }
 
 /** Cards spread across `rect`, overlapping where it is narrow. */
@@ -26,7 +33,7 @@ export function CardFan({
   cards,
   rect,
   capacity = cards.length,
-  litCards,
+  highlightedCards,
   isAnimated,
   dealOrigin,
   testID,
@@ -44,8 +51,8 @@ export function CardFan({
           />
         ))}
       {cards.map((card, index) => {
-        const emphasis = getCardEmphasis(card, litCards);
-        const top = emphasis === 'lit' ? -LIT_CARD_LIFT : 0;
+        const emphasis = getCardEmphasis(card, highlightedCards);
+        const top = emphasis === 'highlighted' ? -HIGHLIGHT_OFFSET : 0;
         return (
           <View key={index} style={{position: 'absolute', left: index * step, top}}>
             <Entrance isAnimated={isAnimated} origin={dealOrigin} delayMs={index * STAGGER_MS}>

@@ -2,9 +2,9 @@ import type {TableView} from '@feltside/poker';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CARD_COLORS} from '../../../theme/palettes';
+import {formatPlayerName} from '../../../utils/playerNames';
 import type {FeltLayout} from '../layout/feltLayout';
 import {FeltText} from './FeltText';
-import {getSeatName} from './getSeatName';
 import {Slot} from './Slot';
 
 export function DealerButton({view, layout}: {view: TableView; layout: FeltLayout}) {
@@ -16,7 +16,7 @@ export function DealerButton({view, layout}: {view: TableView; layout: FeltLayou
   if (!view.hand || !rect || isCovered) {
     return null;
   }
-  const name = seat ? getSeatName(seat) : t('emptySeat.name');
+  const name = seat ? formatPlayerName(seat.name) : t('emptySeat.name');
   return (
     <Slot
       accessible

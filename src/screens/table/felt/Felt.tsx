@@ -25,7 +25,7 @@ export function Felt({table, openPanel}: {table: LiveTable; openPanel: OpenPanel
   const winningCards = getPresentedPot(view)?.winners.flatMap(
     winner => winner.hand?.bestFive ?? [],
   );
-  const cardProps = {litCards: winningCards?.length ? winningCards : null, isAnimated};
+  const cardProps = {highlightedCards: winningCards?.length ? winningCards : null, isAnimated};
 
   return (
     <View testID="felt" className="flex-1" onLayout={onLayout} onTouchStart={Keyboard.dismiss}>

@@ -12,11 +12,11 @@ import {Slot} from './Slot';
 interface MyCardsProps extends CardMotion {
   view: TableView;
   layout: FeltLayout;
-  litCards: Card[] | null;
+  highlightedCards: Card[] | null;
 }
 
 /** The user's hole cards, with the name of the hand that they make. Folded cards stay, dimmed. */
-export function MyCards({view, layout, litCards, isAnimated, dealKey}: MyCardsProps) {
+export function MyCards({view, layout, highlightedCards, isAnimated, dealKey}: MyCardsProps) {
   const {myCards, myHandName, scale} = layout;
   const {game} = view.settings;
   const seat = getMySeat(view);
@@ -37,7 +37,7 @@ export function MyCards({view, layout, litCards, isAnimated, dealKey}: MyCardsPr
         testID="my-cards"
         cards={cards}
         rect={myCards}
-        litCards={isLive ? litCards : []}
+        highlightedCards={isLive ? highlightedCards : []}
         isAnimated={isAnimated}
         dealOrigin={getOffset(myCards, layout.board)}
       />

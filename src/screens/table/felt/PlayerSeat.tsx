@@ -6,10 +6,10 @@ import {Avatar} from '../../../components/Avatar';
 import {CountdownRing} from '../../../components/CountdownRing';
 import {PALETTES} from '../../../theme/palettes';
 import {formatChips, formatChipsWithin} from '../../../utils/chips';
+import {formatPlayerName} from '../../../utils/playerNames';
 import type {SeatLayout} from '../layout/feltLayout';
 import {ChipAmount} from './ChipAmount';
 import {FeltText} from './FeltText';
-import {getSeatName} from './getSeatName';
 import {getSeatStatus} from './seatStatus';
 import {SeatTag} from './SeatTag';
 import {Slot} from './Slot';
@@ -48,7 +48,7 @@ export const PlayerSeat = memo(function PlayerSeatView({
   const status = getSeatStatus(seat, {isActing: turn !== null, hasWon: wonAmount > 0});
   const isHighlighted = status === 'turn' || status === 'won';
   const isInactive = isHandRunning ? !hasLiveHand(seat) : seat.state !== 'active';
-  const name = isMe ? t('seat.you') : getSeatName(seat);
+  const name = isMe ? t('seat.you') : formatPlayerName(seat.name);
   const description = [
     name,
     t('chips', {count: seat.stack, amount: formatChips(seat.stack)}),

@@ -3,9 +3,9 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatChips, formatChipsWithin} from '../../../utils/chips';
+import {formatPlayerName} from '../../../utils/playerNames';
 import type {FeltLayout} from '../layout/feltLayout';
 import {FeltText} from './FeltText';
-import {getSeatName} from './getSeatName';
 import {getPresentedPot} from './presentedPot';
 import {Slot} from './Slot';
 
@@ -33,7 +33,7 @@ function describeResult(t: TFunction<'table'>, view: TableView, pot: AwardedPot)
   }
   return winner.seatIndex === view.me?.seatIndex
     ? t('result.youWin', {amount})
-    : t('result.playerWins', {name: shortenName(getSeatName(winner)), amount});
+    : t('result.playerWins', {name: shortenName(formatPlayerName(winner.name)), amount});
 }
 
 /** The pot while a hand is played, and then who won each pot. */

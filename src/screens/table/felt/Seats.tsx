@@ -12,12 +12,19 @@ import {getPresentedPot} from './presentedPot';
 interface SeatsProps extends CardMotion {
   view: TableView;
   layout: FeltLayout;
-  litCards: Card[] | null;
+  highlightedCards: Card[] | null;
   openPanel: OpenPanel;
 }
 
 /** Every seat, with the cards of everyone but the user. */
-export function Seats({view, layout, litCards, isAnimated, dealKey, openPanel}: SeatsProps) {
+export function Seats({
+  view,
+  layout,
+  highlightedCards,
+  isAnimated,
+  dealKey,
+  openPanel,
+}: SeatsProps) {
   const {hand, me} = view;
   const winners = getPresentedPot(view)?.winners;
   const isJoinable = view.settings.mode === 'cash' && view.status === 'open';
@@ -63,7 +70,7 @@ export function Seats({view, layout, litCards, isAnimated, dealKey, openPanel}: 
           <CardFan
             cards={seat.shownCards}
             rect={seatLayout.shownCards}
-            litCards={litCards}
+            highlightedCards={highlightedCards}
             isAnimated={isAnimated}
           />
         )}

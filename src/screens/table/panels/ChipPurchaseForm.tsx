@@ -11,13 +11,13 @@ import {Button} from '../../../components/Button';
 import {ChipRequestBanner} from '../../../components/ChipRequestBanner';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {FormTextField} from '../../../components/FormFields';
-import {QueryState} from '../../../components/QueryState';
 import {Skeleton} from '../../../components/Skeleton';
+import {WalletState} from '../../../components/WalletState';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
-import {useRequestChips, useWallet} from '../../../hooks/useWallets';
-import {ApiError} from '../../../services/apiError';
+import {useRequestChips} from '../../../hooks/useWallets';
 import {sendIntent} from '../../../services/tableSocket';
 import type {LiveTable} from '../../../store/tables';
+import {suggestBuyIn} from '../../../utils/buyIns';
 import {formatChips} from '../../../utils/chips';
 
 interface ChipPurchaseFormProps {
@@ -48,8 +48,7 @@ function PurchaseFields({
   const chipRequest = useCurrentChipRequest(wallet);
   const requestChips = useRequestChips(info.club.id);
   const amountSchema = createChipRangeInputSchema(range);
-  const defaultAmount =
-    wallet.balance < range.min ? range.max : Math.min(range.max, wallet.balance);
+  const defaultAmount = suggestBuyIn(wallet.balance, range);
   const form = useForm({
     resolver: zodResolver(z.object({amount: amountSchema})),
     values: {amount: formatChips(defaultAmount)},
@@ -102,16 +101,11 @@ function PurchaseFields({
 
 /** Moves wallet chips to the user's seat, or asks the club for them with one tap. */
 export function ChipPurchaseForm(props: ChipPurchaseFormProps) {
-  const walletQuery = useWallet(props.info.club.id);
   return (
-    <QueryState query={walletQuery} skeleton={<Skeleton className="h-[218px] rounded-card" />}>
-      {wallet =>
-        wallet ? (
-          <PurchaseFields {...props} wallet={wallet} />
-        ) : (
-          <ErrorBanner error={new ApiError('membership_required')} />
-        )
-      }
-    </QueryState>
+    <WalletState
+      clubId={props.info.club.id}
+      skeleton={<Skeleton className="h-[218px] rounded-card" />}>
+      {wallet => <PurchaseFields {...props} wallet={wallet} />}
+    </WalletState>
   );
 }

@@ -6,7 +6,7 @@ import {Text} from '../../../components/Text';
 import {useWallet} from '../../../hooks/useWallets';
 import {formatChips} from '../../../utils/chips';
 
-export function ClubHeading({club}: Pick<TableSummary, 'club'>) {
+export function ClubBalanceHeading({club}: Pick<TableSummary, 'club'>) {
   const {t} = useTranslation('play');
   const wallet = useWallet(club.id).data;
   return (
