@@ -1,6 +1,7 @@
 import {clubDirectoryRoutes, PAGE_SIZE} from '@feltside/contract';
 import {expect} from 'vitest';
 import {seedClub} from '../../../dev/server/seed/factories';
+import {publishEvent} from '../../../test/support/bookingScenarios';
 import {test} from '../../../test/support/serverTest';
 import {DAY_MS, getDate, HOUR_MS} from '../clock';
 import {MAX_LISTED_CLUBS} from './mapArea';
@@ -107,6 +108,26 @@ test.for([
     advanceToFriday(server, 8);
     const club = await server.createClub({timeZone: 'Asia/Tokyo', latitude: 43, longitude: 141});
     await server.createEvent(club, {status, startAt: getDate(server.clock, hours * HOUR_MS)});
+    expect(await getActivity(club.manager, club)).toBe(activity);
+  },
+);
+
+test.for([
+  [3, 'now'],
+  [24, null],
+  [48, 'today'],
+  [51, 'now'],
+])(
+  'with days starting 2 and 50 hours after 08:00, the pin after %s hours is marked: %s',
+  async ([elapsedHours, activity], {server}) => {
+    advanceToFriday(server, 8);
+    const days = [
+      {label: 'Day 1', startAt: getDate(server.clock, 2 * HOUR_MS)},
+      {label: 'Final Table', startAt: getDate(server.clock, 50 * HOUR_MS)},
+    ];
+    const clubValues = {timeZone: 'Asia/Tokyo', latitude: 33, longitude: 130};
+    const {club} = await publishEvent(server, {days}, clubValues);
+    await server.advanceClock(elapsedHours * HOUR_MS);
     expect(await getActivity(club.manager, club)).toBe(activity);
   },
 );

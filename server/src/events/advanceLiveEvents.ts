@@ -10,8 +10,8 @@ import {processDueEvents} from '../sweeper';
 import {IS_CURRENT_EVENT} from './eventQueries';
 import {eventDays, events} from './schema';
 
-/** A live event has no end time, so it counts as finished this long after its last day starts. */
-const LIVE_DAY_DURATION_MS = 12 * HOUR_MS;
+/** A day of a live event has no end time, so it counts as over this long after its start. */
+export const LIVE_DAY_DURATION_MS = 12 * HOUR_MS;
 
 async function setStatusWhere(
   context: Context,
