@@ -6,7 +6,7 @@ import {
   type EventBooking,
   type Page,
 } from '@feltside/contract';
-import {and, eq, inArray, not, sql} from 'drizzle-orm';
+import {and, eq, inArray, isNotNull, not, or, sql, type SQL} from 'drizzle-orm';
 import {users} from '../accounts/schema';
 import {requireManager} from '../clubs/memberships';
 import {clubs} from '../clubs/schema';
@@ -14,7 +14,7 @@ import type {Context} from '../context';
 import {createPage, PAGE_QUERY_LIMIT} from '../database/paging';
 import {getOnlyRow, requireRow} from '../database/rows';
 import {createTimeKeyset} from '../database/timeKeyset';
-import {IS_CURRENT_EVENT} from '../events/eventQueries';
+import {IS_CURRENT_EVENT, matchEventAccess} from '../events/eventQueries';
 import {listEventDayRows, requireEvent} from '../events/eventRows';
 import {eventSummaryColumns, toEventDay, toEventSummary} from '../events/eventSummary';
 import {events} from '../events/schema';
@@ -25,13 +25,20 @@ import {bookings, seatAssignments} from './schema';
 
 const IS_UPCOMING = sql`(${IS_ACTIVE_BOOKING} AND ${IS_CURRENT_EVENT})`;
 
-function selectBookings({database}: Context) {
-  return database
+/** Outside a private club, a user sees only the bookings that hold a seat or have a payment. */
+function selectBookings(context: Context, userId: string, condition: SQL | undefined) {
+  const isVisible = or(
+    IS_ACTIVE_BOOKING,
+    isNotNull(payments.id),
+    matchEventAccess(context, userId),
+  );
+  return context.database
     .select({booking: bookings, payment: payments, ...eventSummaryColumns})
     .from(bookings)
     .innerJoin(events, eq(events.id, bookings.eventId))
     .innerJoin(clubs, eq(clubs.id, events.clubId))
-    .leftJoin(payments, eq(payments.bookingId, bookings.id));
+    .leftJoin(payments, eq(payments.bookingId, bookings.id))
+    .where(and(eq(bookings.userId, userId), isVisible, condition));
 }
 
 async function attachSeats<Row extends {booking: BookingRow}>({database}: Context, rows: Row[]) {
@@ -65,9 +72,7 @@ export async function getBooking(
   bookingId: string,
   userId: string,
 ): Promise<Booking> {
-  const rows = await selectBookings(context).where(
-    and(eq(bookings.id, bookingId), eq(bookings.userId, userId)),
-  );
+  const rows = await selectBookings(context, userId, eq(bookings.id, bookingId));
   const {booking, club} = requireRow(rows, `Booking ${bookingId}`);
   const days = await listEventDayRows(context, booking.eventId);
   return {
@@ -82,9 +87,8 @@ export async function findEventBooking(
   eventId: string,
   userId: string,
 ): Promise<BookingSummary | null> {
-  const rows = await selectBookings(context).where(
-    and(eq(bookings.eventId, eventId), eq(bookings.userId, userId), IS_ACTIVE_BOOKING),
-  );
+  const holdsSeat = and(eq(bookings.eventId, eventId), IS_ACTIVE_BOOKING);
+  const rows = await selectBookings(context, userId, holdsSeat);
   const [booking] = await loadSummaries(context, rows);
   return booking ?? null;
 }
@@ -100,8 +104,7 @@ export async function listUserBookings(
     isUpcoming ? 'ascending' : 'descending',
     cursor,
   );
-  const rows = await selectBookings(context)
-    .where(and(eq(bookings.userId, userId), inPeriod, afterCursor))
+  const rows = await selectBookings(context, userId, and(inPeriod, afterCursor))
     .orderBy(...order)
     .limit(PAGE_QUERY_LIMIT);
   return createPage(await loadSummaries(context, rows), ({event, id}) => [event.startAt, id]);

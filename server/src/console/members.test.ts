@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   accountRoutes,
+  bookingRoutes,
   joinRoutes,
   memberRoutes,
   PAGE_SIZE,
@@ -82,6 +83,20 @@ test('removing a member cancels their pending booking', async ({server}) => {
   const {player, getBooking} = await createPendingBooking();
   await manager.call(memberRoutes.remove, {params: {clubId: club.id, userId: player.id}});
   expect(await getBooking()).toMatchObject({status: 'cancelled', event: {seatsTaken: 0}});
+});
+
+test("a removed member's cancelled booking no longer shows a private event", async ({server}) => {
+  const {club, manager, createPendingBooking} = await publishEvent(server, {}, {isPrivate: true});
+  const {player} = await createPendingBooking();
+  await manager.call(memberRoutes.remove, {params: {clubId: club.id, userId: player.id}});
+  expect((await player.call(bookingRoutes.list, {query: {period: 'past'}})).items).toEqual([]);
+});
+
+test('a removed member still sees a paid booking at a private club', async ({server}) => {
+  const {club, manager, createPaidBooking} = await publishEvent(server, {}, {isPrivate: true});
+  const {player, getBooking} = await createPaidBooking();
+  await manager.call(memberRoutes.remove, {params: {clubId: club.id, userId: player.id}});
+  expect(await getBooking()).toMatchObject({status: 'paid'});
 });
 
 test.for([['leave'], ['remove'], ['setRole', {role: 'player'}]])(
