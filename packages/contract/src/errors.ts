@@ -25,6 +25,7 @@ export const ERROR_STATUSES = {
   membership_required: 403,
   manager_required: 403,
   last_manager: 409,
+  club_limit: 409,
 
   // Wallets
   insufficient_chips: 409,

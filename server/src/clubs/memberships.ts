@@ -8,9 +8,12 @@ import {publishChange} from '../realtime/publishChange';
 import {RequestError} from '../requestError';
 import {memberships} from './schema';
 
+/** Bounds a user's lists of wallets and tables, which are not paged. */
+export const MAX_CLUBS_PER_USER = 100;
+
 interface LockOptions {
   /** Keeps the membership from changing until the transaction ends. */
-  lock?: 'share' | 'update';
+  lock?: 'share';
 }
 
 /** A join or filter condition: `userId` is an active member of `clubId`. */
@@ -63,6 +66,17 @@ export async function requireManager(
   const membership = await findMembership(context, clubId, userId);
   if (membership?.status !== 'active' || membership.role !== 'manager') {
     throw new RequestError('manager_required', `User ${userId} is not a manager of the club`);
+  }
+}
+
+/** Call this before the user creates, joins or asks to join a club. */
+export async function enforceClubLimit({database}: Context, userId: string): Promise<void> {
+  const clubCount = await database.$count(
+    memberships,
+    and(eq(memberships.userId, userId), inArray(memberships.status, ['active', 'requested'])),
+  );
+  if (clubCount >= MAX_CLUBS_PER_USER) {
+    throw new RequestError('club_limit', `User ${userId} has ${clubCount} clubs and join requests`);
   }
 }
 

@@ -1,7 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {clubDirectoryRoutes, clubProfileRoutes, walletRoutes} from '@feltside/contract';
 import {expect} from 'vitest';
+import {seedClub} from '../../../dev/server/seed/factories';
+import {joinClub} from '../../../test/support/inviteScenarios';
 import {test} from '../../../test/support/serverTest';
+import {MAX_CLUBS_PER_USER} from '../clubs/memberships';
 
 const PROFILE = {
   name: 'Sala Norte',
@@ -72,4 +75,16 @@ test('a pin at 1e-200 degrees does not break the list of nearest clubs', async (
   const query = {latitude: 0, longitude: 0};
   const {items} = await user.call(clubDirectoryRoutes.listNearest, {query});
   expect(items[0].name).toBe('Origin');
+});
+
+test('a user at the club limit can neither create nor join another', async ({server}) => {
+  const user = await server.createUser();
+  for (let index = 0; index < MAX_CLUBS_PER_USER; index += 1) {
+    await seedClub(server.context, user.id);
+  }
+  const results = await Promise.allSettled([
+    joinClub(user, await server.createClub()),
+    user.call(clubProfileRoutes.save, {params: {clubId: randomUUID()}, body: PROFILE}),
+  ]);
+  expect(results.map(result => result.reason?.code)).toEqual(['club_limit', 'club_limit']);
 });

@@ -10,7 +10,7 @@ import {
   type ClubValues,
 } from '../clubs/clubs';
 import {lockClub} from '../clubs/lockClub';
-import {listActiveMemberIds, requireManager} from '../clubs/memberships';
+import {enforceClubLimit, listActiveMemberIds, requireManager} from '../clubs/memberships';
 import {clubs, memberships} from '../clubs/schema';
 import {resolveTimeZone} from '../clubs/timeZone';
 import type {Context, TransactionContext} from '../context';
@@ -84,6 +84,7 @@ export async function saveClubProfile(
     await requireOwnImage(transaction, profile.logoId, userId);
   }
   if (!club) {
+    await enforceClubLimit(transaction, userId);
     await createClub(transaction, userId, {...values, id: clubId});
     return;
   }

@@ -3,7 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import {DAY_MS, getDate} from '../clock';
 import {requireClub} from '../clubs/clubs';
 import {lockClub} from '../clubs/lockClub';
-import {listManagerIds, saveMembership} from '../clubs/memberships';
+import {enforceClubLimit, listManagerIds, saveMembership} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
 import type {Context, TransactionContext} from '../context';
 import {requireActiveInvite} from '../invites/storedInvites';
@@ -48,6 +48,8 @@ export async function joinClub(
   if (previous?.status === 'rejected' && hasRecentRequest) {
     throw new RequestError('join_request_too_soon', 'The rejected request is under 24 hours old');
   }
+
+  await enforceClubLimit(transaction, userId);
 
   // A user who was removed or rejected needs approval, even at a public club.
   const needsApproval = club.isPrivate || previous !== undefined;
