@@ -21,6 +21,7 @@ const profileSchema = z.object({
   photoId: z.uuid().nullable(),
   photoUrl: z.string().nullable(),
   phone: z.string(),
+  formattedPhone: z.string(),
   country: z.string(),
   language: languageSchema,
   currency: z.string(),

@@ -1,5 +1,6 @@
 import {getImageUrl, type ProfileInput, type User} from '@feltside/contract';
 import {and, eq, isNull} from 'drizzle-orm';
+import {formatIncompletePhoneNumber} from 'libphonenumber-js';
 import {getDate} from '../clock';
 import {renameMember} from '../clubs/memberships';
 import type {Context} from '../context';
@@ -18,7 +19,12 @@ export function toUser(row: typeof users.$inferSelect): User {
     return {id, email, profile: null};
   }
   const photoUrl = getImageUrl(photoId);
-  return {id, email, profile: {displayName, photoId, photoUrl, phone, country, language, currency}};
+  const formattedPhone = formatIncompletePhoneNumber(phone);
+  return {
+    id,
+    email,
+    profile: {displayName, photoId, photoUrl, phone, formattedPhone, country, language, currency},
+  };
 }
 
 export async function findOrCreateUser(context: Context, email: string): Promise<User> {

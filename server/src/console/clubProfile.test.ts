@@ -12,7 +12,7 @@ const PROFILE = {
   country: 'ES',
   address: 'Calle Mayor 1, Madrid',
   location: {latitude: 40.41, longitude: -3.7},
-  phone: '+34912345678',
+  phone: '+34 912 34 56 78',
   hours: {fri: {open: '20:00', close: '04:00'}},
   timeZone: 'Europe/Madrid',
   isPrivate: true,

@@ -1,5 +1,6 @@
 import type {ClubProfile, ManagedClub} from '@feltside/contract';
 import {and, eq} from 'drizzle-orm';
+import {formatIncompletePhoneNumber} from 'libphonenumber-js';
 import {normalizePhone} from '../accounts/normalizePhone';
 import {
   buildClubSearchText,
@@ -26,7 +27,7 @@ function toClubProfile(club: ClubRow): ClubProfile {
     country,
     address: club.address ?? '',
     location: latitude === null || longitude === null ? null : {latitude, longitude},
-    phone: club.phone ?? '',
+    phone: formatIncompletePhoneNumber(club.phone ?? ''),
     hours,
     timeZone,
     isPrivate,
