@@ -99,6 +99,7 @@ export function PagedList<Item>({
       refreshing={isRefreshing && query.fetchStatus === 'fetching'}
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       contentContainerStyle={{paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomClearance}}
     />
   );
