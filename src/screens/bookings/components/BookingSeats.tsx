@@ -7,6 +7,7 @@ import {Text} from '../../../components/Text';
 import {findSeat, formatSeat} from '../../../utils/bookings';
 import {formatChips} from '../../../utils/chips';
 import {formatDateTime} from '../../../utils/dates';
+import {formatEventDay} from '../../../utils/eventDays';
 
 function SeatCard({seat}: {seat: SeatAssignment | undefined}) {
   const {t} = useTranslation('bookings');
@@ -50,7 +51,7 @@ export function BookingSeats({booking}: {booking: Booking}) {
   return days.map((day, dayIndex) => (
     <Section
       key={day.id}
-      title={day.label}
+      title={formatEventDay(dayIndex, days.length)}
       action={
         <Text variant="detail" color="soft">
           {formatDateTime(day.startAt, day.utcOffsetMinutes)}

@@ -11,6 +11,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {translateIssue} from '../../../services/apiError';
+import {formatEventDay} from '../../../utils/eventDays';
 import {DateField} from '../components/DateField';
 import {TimeField} from '../components/TimeField';
 import {getTimeZoneCity} from '../getTimeZoneCity';
@@ -64,7 +65,7 @@ export function EventScheduleFields({form, timeZone}: {form: EventFormState; tim
           key={day.id}
           form={form}
           dayIndex={dayIndex}
-          label={days.length > 1 ? day.label : t('pickers.date')}
+          label={days.length > 1 ? formatEventDay(dayIndex, days.length) : t('pickers.date')}
         />
       ))}
       <Text variant="detail" color="soft">

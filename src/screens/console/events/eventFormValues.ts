@@ -9,11 +9,11 @@ import {
   type EventDetail,
   type EventInput,
 } from '@feltside/contract';
-import i18next from 'i18next';
 import moment from 'moment';
 import type {UseFormReturn} from 'react-hook-form';
 import * as z from 'zod';
 import {createMoment} from '../../../utils/dates';
+import {formatEventDay} from '../../../utils/eventDays';
 
 /** Wall-clock time: the club's for a live event, and the device's for an online one. */
 const LOCAL_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
@@ -48,14 +48,10 @@ function addDays(localTime: string, dayCount: number): string {
   return moment.utc(localTime).add(dayCount, 'days').format(LOCAL_TIME_FORMAT);
 }
 
-/** Day 1, Day 2 and so on. The last of several days is the Final Table. */
 function labelDays(startTimes: string[]): FormDay[] {
   return startTimes.map((startAt, index) => ({
     startAt,
-    label:
-      index > 0 && index === startTimes.length - 1
-        ? i18next.t('editor.finalTable', {ns: 'console'})
-        : i18next.t('editor.day', {ns: 'console', number: index + 1}),
+    label: formatEventDay(index, startTimes.length),
   }));
 }
 

@@ -14,6 +14,7 @@ import {useEventBookings} from '../../../hooks/useEventManagement';
 import {useEvent} from '../../../hooks/useEvents';
 import type {ScreenProps} from '../../../types/navigation';
 import {findSeat, formatSeat} from '../../../utils/bookings';
+import {formatEventDay} from '../../../utils/eventDays';
 import {DrawSheet} from './DrawSheet';
 import {SeatSheet} from './SeatSheet';
 
@@ -25,10 +26,14 @@ export function SeatingScreen({route}: ScreenProps<'Seating'>) {
   const [dayIndex, setDayIndex] = useState(0);
   const [openSheet, setOpenSheet] = useState<'draw' | 'seat' | null>(null);
   const [selectedBooking, setSelectedBooking] = useState<EventBooking | null>(null);
-  const dayOptions = event?.days.map((day, index) => ({value: index, label: day.label})) ?? [];
+  const dayCount = event?.days.length ?? 0;
+  const dayOptions = Array.from({length: dayCount}, (_, index) => ({
+    value: index,
+    label: formatEventDay(index, dayCount),
+  }));
   const sheetProps = {
     dayIndex,
-    dayLabel: event?.days[dayIndex]?.label,
+    dayLabel: dayOptions[dayIndex]?.label,
     defaultStack: String(event?.startingStack ?? ''),
     onClose: () => setOpenSheet(null),
   };

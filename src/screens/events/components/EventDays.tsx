@@ -4,6 +4,7 @@ import {Card} from '../../../components/Card';
 import {DetailRow} from '../../../components/DetailRow';
 import {Section} from '../../../components/Section';
 import {formatDateTime} from '../../../utils/dates';
+import {formatEventDay} from '../../../utils/eventDays';
 
 export function EventDays({days}: {days: EventDay[]}) {
   const {t} = useTranslation('events');
@@ -13,10 +14,10 @@ export function EventDays({days}: {days: EventDay[]}) {
   return (
     <Section title={t('days')}>
       <Card padding="rows">
-        {days.map(day => (
+        {days.map((day, dayIndex) => (
           <DetailRow
             key={day.id}
-            label={day.label}
+            label={formatEventDay(dayIndex, days.length)}
             value={formatDateTime(day.startAt, day.utcOffsetMinutes)}
           />
         ))}

@@ -9,6 +9,7 @@ import {KeyFigure} from '../../../components/KeyFigure';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {useEventLabels} from '../../../hooks/useEventLabels';
+import {BlindsFigure} from './BlindsFigure';
 
 const STATUS_TONES: Record<EventStatus, BadgeTone> = {
   scheduled: 'neutral',
@@ -32,7 +33,11 @@ export function EventOverview({event}: {event: EventDetail}) {
           {event.name}
         </Text>
         <View className="flex-row flex-wrap gap-2">
-          <KeyFigure label={t(isLive ? 'startClubTime' : 'start')} value={labels.start} />
+          {isOnlineCash ? (
+            <BlindsFigure event={event} />
+          ) : (
+            <KeyFigure label={t(isLive ? 'startClubTime' : 'start')} value={labels.start} />
+          )}
           <KeyFigure label={t(isOnlineCash ? 'minimumBuyIn' : 'buyIn')} value={labels.buyIn} />
         </View>
       </View>
