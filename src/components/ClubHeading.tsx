@@ -43,7 +43,7 @@ export function ClubHeading({club, distance}: {club: ClubListing; distance?: str
       <ClubLogo logoUrl={club.logoUrl} size={56} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="heading" numberOfLines={2} className="shrink">
+          <Text variant="heading" numberOfLines={3} className="shrink">
             {club.name}
           </Text>
           {club.isPrivate && (

@@ -26,9 +26,16 @@ export function EventCard({event, status, onPress}: EventCardProps) {
       <View className="flex-row items-center gap-3">
         <ClubLogo logoUrl={event.club.logoUrl} size={52} />
         <View className="flex-1">
-          <Text variant="caption" weight="semibold" color={isRunning ? 'success' : 'link'}>
-            {isRunning ? labels.status : labels.start}
-          </Text>
+          <View className="-mt-1 flex-row items-center gap-2">
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={isRunning ? 'success' : 'link'}
+              className="flex-1">
+              {isRunning ? labels.status : labels.start}
+            </Text>
+            <Badge label={labels.mode} tone={event.mode === 'online' ? 'violet' : 'neutral'} />
+          </View>
           <Text variant="subheading" numberOfLines={2}>
             {event.name}
           </Text>
@@ -36,11 +43,6 @@ export function EventCard({event, status, onPress}: EventCardProps) {
             {event.club.name}
           </Text>
         </View>
-        <Badge
-          label={labels.mode}
-          tone={event.mode === 'online' ? 'violet' : 'neutral'}
-          className="self-start"
-        />
       </View>
       <View className="flex-row items-center gap-3 border-t border-line pt-3">
         <View className="flex-1 items-start">

@@ -46,7 +46,7 @@ export function ListRow({
         </View>
       )}
       <View className="flex-1">
-        <Text weight="semibold" color={color} numberOfLines={2}>
+        <Text weight="semibold" color={color}>
           {title}
         </Text>
         {!!subtitle && (

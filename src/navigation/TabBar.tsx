@@ -25,7 +25,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      className="absolute inset-x-4 flex-row items-center rounded-full border border-line bg-card px-2"
+      className="absolute inset-x-4 flex-row items-center rounded-full border border-ink/15 bg-card px-2"
       style={[FLOATING_SHADOW, {height: TAB_BAR_HEIGHT, bottom: insets.bottom + TAB_BAR_OFFSET}]}>
       {TABS.map(({name, icon, labelKey}) => {
         const isSelected = name === selectedName;

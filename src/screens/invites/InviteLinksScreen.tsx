@@ -14,6 +14,7 @@ import {RevokeInviteButton} from '../../components/RevokeInviteButton';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useClubInviteLinks} from '../../hooks/useInvites';
+import {useManagedClub} from '../../hooks/useManagedClub';
 import type {ScreenProps} from '../../types/navigation';
 import {formatDateTime} from '../../utils/dates';
 
@@ -43,6 +44,7 @@ function InviteLinkCard({link}: {link: InviteLink}) {
 /** Every active link into a club, for its managers. */
 export function InviteLinksScreen({route}: ScreenProps<'InviteLinks'>) {
   const {clubId} = route.params;
+  const club = useManagedClub(clubId).data;
   const {t} = useTranslation('invites');
   const query = useClubInviteLinks(clubId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -56,7 +58,8 @@ export function InviteLinksScreen({route}: ScreenProps<'InviteLinks'>) {
   return (
     <Screen
       title={t('links.title')}
-      actions={<IconButton icon={Add} {...inviteAction} />}
+      subtitle={club?.name}
+      actions={<IconButton icon={Add} variant="filled" {...inviteAction} />}
       scroll={false}>
       <PagedList
         query={query}

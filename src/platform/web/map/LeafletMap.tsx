@@ -101,7 +101,7 @@ export function LeafletMap(props: MapProps) {
 
   const style = {
     background: MAP_PALETTES[scheme].water,
-    color: MAP_PALETTES[scheme].label,
+    color: MAP_PALETTES[scheme].majorLabel,
     '--map-padding-bottom': `${props.padding.bottom}px`,
   };
   return (

@@ -39,6 +39,7 @@
   border-bottom: 2px solid;
   background: none;
   color: inherit;
+  font-size: 12px;
   text-shadow: none;
 }
 

@@ -1,4 +1,4 @@
-import {WEEKDAYS, type ClubDetail} from '@feltside/contract';
+import {WEEKDAYS, type ClubDetail, type Weekday} from '@feltside/contract';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import ArrowUp2 from 'iconsax-react-nativejs/dist/esm/ArrowUp2';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
@@ -13,14 +13,15 @@ import {DetailRow} from '../../../components/DetailRow';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {useCountryNames} from '../../../hooks/useLocaleOptions';
-import {formatTimeOfDay} from '../../../utils/dates';
+import {formatTimeOfDay, formatWeekday} from '../../../utils/dates';
 
 /** Today's hours, which expand to the whole week. */
 function WeeklyHours({club}: {club: ClubDetail}) {
   const {t} = useTranslation('clubs');
   const [isExpanded, setIsExpanded] = useState(false);
   const todayIndex = moment().utcOffset(club.utcOffsetMinutes).isoWeekday() - 1;
-  const labels = WEEKDAYS.map(weekday => {
+
+  function formatHours(weekday: Weekday): string {
     const hours = club.hours[weekday];
     if (!hours) {
       return t('hours.closed');
@@ -28,19 +29,20 @@ function WeeklyHours({club}: {club: ClubDetail}) {
     return hours.open === '00:00' && hours.close === '00:00'
       ? t('hours.alwaysOpen')
       : `${formatTimeOfDay(hours.open)} – ${formatTimeOfDay(hours.close)}`;
-  });
+  }
+
   return (
     <>
       <ListRow
         icon={Clock}
-        title={t('hours.today', {hours: labels[todayIndex]})}
+        title={t('hours.today', {hours: WEEKDAYS.map(formatHours)[todayIndex]})}
         subtitle={t('hours.title')}
         trailing={<Icon icon={isExpanded ? ArrowUp2 : ArrowDown2} color="soft" size={18} />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded &&
-        labels.map((label, index) => (
-          <DetailRow key={index} label={moment.weekdays((index + 1) % 7)} value={label} />
+        WEEKDAYS.map(weekday => (
+          <DetailRow key={weekday} label={formatWeekday(weekday)} value={formatHours(weekday)} />
         ))}
     </>
   );

@@ -9,12 +9,14 @@ import {PagedList} from '../../../components/PagedList';
 import {PeriodControl} from '../../../components/PeriodControl';
 import {Screen} from '../../../components/Screen';
 import {useClubEvents} from '../../../hooks/useEventManagement';
+import {useManagedClub} from '../../../hooks/useManagedClub';
 import type {ScreenProps} from '../../../types/navigation';
 import {ManagedEventCard} from './ManagedEventCard';
 
 export function ClubEventsScreen({route, navigation}: ScreenProps<'ClubEvents'>) {
   const {t} = useTranslation('console');
   const {clubId} = route.params;
+  const club = useManagedClub(clubId).data;
   const [period, setPeriod] = useState<BookingPeriod>('upcoming');
   const eventsQuery = useClubEvents(clubId, period);
   const createAction = {
@@ -24,6 +26,7 @@ export function ClubEventsScreen({route, navigation}: ScreenProps<'ClubEvents'>)
   return (
     <Screen
       title={t('events.title')}
+      subtitle={club?.name}
       scroll={false}
       actions={<IconButton {...createAction} icon={Add} variant="filled" />}
       headerContent={<PeriodControl value={period} onChange={setPeriod} />}>

@@ -1,6 +1,5 @@
 import {hasEventEnded, type EventSummary} from '@feltside/contract';
 import {useNavigation} from '@react-navigation/native';
-import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
 import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Export from 'iconsax-react-nativejs/dist/esm/Export';
@@ -40,7 +39,6 @@ function CancelEventButton({event}: {event: EventSummary}) {
     <Button
       {...GRID_BUTTON}
       variant="danger"
-      icon={CalendarRemove}
       label={t('events.cancel.action')}
       loading={cancelEvent.isPending}
       requiresConnection

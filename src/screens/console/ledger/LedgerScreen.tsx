@@ -9,6 +9,7 @@ import {PagedList} from '../../../components/PagedList';
 import {PlayerRow} from '../../../components/PlayerRow';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {useManagedClub} from '../../../hooks/useManagedClub';
 import {useChipTotals, useClubLedger} from '../../../hooks/useMembers';
 import type {ScreenProps} from '../../../types/navigation';
 import {formatChips, formatSignedChips} from '../../../utils/chips';
@@ -69,11 +70,12 @@ function EntryCard({entry}: {entry: ClubLedgerEntry}) {
 export function LedgerScreen({route, navigation}: ScreenProps<'Ledger'>) {
   const {t} = useTranslation('console');
   const {clubId} = route.params;
+  const club = useManagedClub(clubId).data;
   const totalsQuery = useChipTotals(clubId);
   const entriesQuery = useClubLedger(clubId);
   const refetch = () => Promise.all([totalsQuery.refetch(), entriesQuery.refetch()]);
   return (
-    <Screen title={t('ledger.title')} scroll={false}>
+    <Screen title={t('ledger.title')} subtitle={club?.name} scroll={false}>
       <PagedList
         query={{...entriesQuery, refetch}}
         items={entriesQuery.data}

@@ -7,6 +7,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {PagedList} from '../../../components/PagedList';
 import {Screen} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
+import {useManagedClub} from '../../../hooks/useManagedClub';
 import {useMembers} from '../../../hooks/useMembers';
 import type {ScreenProps} from '../../../types/navigation';
 import {MemberCard} from './MemberCard';
@@ -16,12 +17,14 @@ const SEARCH_DEBOUNCE_MS = 250;
 export function MembersScreen({route, navigation}: ScreenProps<'Members'>) {
   const {t} = useTranslation('console');
   const {clubId} = route.params;
+  const club = useManagedClub(clubId).data;
   const [searchText, setSearchText] = useState('');
   const [search] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const membersQuery = useMembers(clubId, search);
   return (
     <Screen
       title={t('members.title')}
+      subtitle={club?.name}
       scroll={false}
       headerContent={
         <SearchField

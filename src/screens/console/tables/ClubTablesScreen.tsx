@@ -70,6 +70,7 @@ export function ClubTablesScreen({route, navigation}: ScreenProps<'ClubTables'>)
   return (
     <Screen
       title={t('tables.title')}
+      subtitle={clubQuery.data?.name}
       scroll={false}
       actions={clubQuery.data && <IconButton {...createAction} icon={Add} variant="filled" />}>
       <QueryState query={clubQuery}>

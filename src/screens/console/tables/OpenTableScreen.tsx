@@ -12,6 +12,7 @@ import {Screen} from '../../../components/Screen';
 import {useOpenCashTable} from '../../../hooks/useCashTables';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {useManagedClub} from '../../../hooks/useManagedClub';
 import type {ScreenProps} from '../../../types/navigation';
 import {SubmitSection} from '../components/SubmitSection';
 import {listSeatCountOptions} from '../listSeatCountOptions';
@@ -40,6 +41,7 @@ const DEFAULT_VALUES: z.input<typeof tableFormSchema> = {
 export function OpenTableScreen({route, navigation}: ScreenProps<'OpenTable'>) {
   const {t} = useTranslation(['console', 'common', 'events']);
   const {clubId} = route.params;
+  const club = useManagedClub(clubId).data;
   const [tableId] = useState(() => createUuid());
   const openTable = useOpenCashTable(clubId, tableId);
   const form = useForm({resolver: zodResolver(tableFormSchema), defaultValues: DEFAULT_VALUES});
@@ -58,7 +60,7 @@ export function OpenTableScreen({route, navigation}: ScreenProps<'OpenTable'>) {
   }
 
   return (
-    <Screen title={t('tables.newTitle')}>
+    <Screen title={t('tables.newTitle')} subtitle={club?.name}>
       <FormTextField
         control={control}
         name="name"

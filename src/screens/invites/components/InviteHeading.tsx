@@ -4,6 +4,9 @@ import {Icon, type Glyph} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import type {ColorToken} from '../../../theme/palettes';
 
+/** About three lines on a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 60;
+
 interface InviteHeadingProps {
   logoUrl: string | null;
   /** Drawn on the corner of the logo. */
@@ -23,7 +26,10 @@ export function InviteHeading({logoUrl, status, title, message}: InviteHeadingPr
           </View>
         )}
       </View>
-      <Text role="heading" variant="title" className="text-center">
+      <Text
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        className="text-center">
         {title}
       </Text>
       <Text color="soft" className="text-center">

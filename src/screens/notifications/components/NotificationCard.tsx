@@ -1,26 +1,14 @@
 import type {UserNotification} from '@feltside/contract';
-import DirectInbox from 'iconsax-react-nativejs/dist/esm/DirectInbox';
-import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
-import Play from 'iconsax-react-nativejs/dist/esm/Play';
-import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
-import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
-import {Icon, type Glyph} from '../../../components/Icon';
+import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {openLink} from '../../../store/links';
 import {formatDateTime} from '../../../utils/dates';
 import {formatNotification} from '../../../utils/notifications';
-
-const ICONS: Record<UserNotification['kind'], Glyph> = {
-  start: Play,
-  assignment: Ticket,
-  change: InfoCircle,
-  turn: Timer1,
-  request: DirectInbox,
-};
+import {getNotificationIcon} from '../getNotificationIcon';
 
 interface NotificationCardProps {
   notification: UserNotification;
@@ -29,13 +17,17 @@ interface NotificationCardProps {
 
 export function NotificationCard({notification, isNew}: NotificationCardProps) {
   const {t} = useTranslation('notifications');
-  const {kind, payload, createdAt} = notification;
+  const {payload, createdAt} = notification;
   const {title, body} = formatNotification(payload);
   return (
     <Card onPress={() => openLink(payload.link)} className="flex-row gap-3">
       <View
         className={`h-11 w-11 items-center justify-center rounded-full ${isNew ? 'bg-violet/15' : 'bg-tonal'}`}>
-        <Icon icon={ICONS[kind]} color={isNew ? 'link' : 'soft'} bold={isNew} />
+        <Icon
+          icon={getNotificationIcon(notification)}
+          color={isNew ? 'link' : 'soft'}
+          bold={isNew}
+        />
       </View>
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-2">

@@ -3,13 +3,14 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
+import {ChipIcon} from '../../../components/ChipIcon';
 import {Text} from '../../../components/Text';
 import {formatDateTime} from '../../../utils/dates';
 
 interface RequestCardProps {
   request: {user: Requester; createdAt: string};
   detail: string;
-  /** Formatted chips or money. */
+  /** Formatted chips. */
   amount?: string;
   /** The buttons that answer the request. */
   children: ReactNode;
@@ -27,9 +28,12 @@ export function RequestCard({request, detail, amount, children}: RequestCardProp
               {user.displayName}
             </Text>
             {!!amount && (
-              <Text variant="subheading" weight="bold">
-                {amount}
-              </Text>
+              <View className="flex-row items-center gap-1.5 self-start">
+                <ChipIcon size={16} />
+                <Text variant="subheading" weight="bold">
+                  {amount}
+                </Text>
+              </View>
             )}
           </View>
           <Text variant="detail">{detail}</Text>
