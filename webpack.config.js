@@ -21,10 +21,19 @@ const COMPRESSIBLE_FILES = /\.(js|css|svg|ttf|json)$/;
 /** Workbox's default of 2 MB would leave out the main script. */
 const MAX_PRECACHED_FILE_BYTES = 20 * 1024 * 1024;
 
-function createBabelLoader(presets) {
+function createBabelLoader(mode, presets) {
   return {
     loader: 'babel-loader',
-    options: {configFile: false, babelrc: false, sourceType: 'unambiguous', presets},
+    options: {
+      configFile: false,
+      babelrc: false,
+      sourceType: 'unambiguous',
+      // Babel's default is development, in which every worklet captures a stack trace.
+      envName: mode,
+      // Only a phone's UI thread needs a worklet's source text.
+      plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+      presets,
+    },
   };
 }
 
@@ -68,12 +77,12 @@ module.exports = (env = {}, {mode = 'production'} = {}) => {
           test: /\.(js|tsx?)$/,
           // Expo publishes TypeScript, so only JavaScript is excluded.
           exclude: /node_modules.*\.js$/,
-          use: createBabelLoader(['nativewind/babel', '@babel/preset-typescript']),
+          use: createBabelLoader(mode, ['nativewind/babel', '@babel/preset-typescript']),
         },
         {
           test: /\.js$/,
           include: UNCOMPILED_PACKAGES.map(name => path.join(__dirname, 'node_modules', name)),
-          use: createBabelLoader(['nativewind/babel']),
+          use: createBabelLoader(mode, ['nativewind/babel']),
         },
         // This barrel installs the `expo` global, and webpack would skip it as free of side effects.
         {test: /expo-modules-core[\\/]src[\\/]index\.ts$/, sideEffects: true},
