@@ -6,6 +6,7 @@ import {useBottomClearance} from '../hooks/useScreenLayout';
 import {translateError} from '../services/apiError';
 import {SCREEN_MARGIN} from '../theme/layout';
 import {Banner} from './Banner';
+import {ListCell} from './ListCell';
 import {QueryState, type QueryResult} from './QueryState';
 import {Spinner} from './Spinner';
 
@@ -86,6 +87,7 @@ export function PagedList<Item>({
       {...listProps}
       data={items ?? []}
       renderItem={({item}) => renderItem(item)}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={<View className={header ? 'gap-4 py-4' : 'h-4'}>{header}</View>}
       ListEmptyComponent={
