@@ -1,16 +1,8 @@
 import {memo, useEffect} from 'react';
 import {View} from 'react-native';
-import Animated, {
-  clamp,
-  Easing,
-  ReduceMotion,
-  useAnimatedProps,
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {clamp, useAnimatedProps, useSharedValue} from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
-import {getServerTime, onClockOffsetChange} from '../store/tables';
+import {getServerTime} from '../store/tables';
 import type {ColorToken} from '../theme/palettes';
 import {useTheme} from '../theme/ThemeScope';
 
@@ -29,7 +21,7 @@ interface CountdownRingProps {
   color?: ColorToken;
 }
 
-/** A ring that empties towards `deadline`. It animates on the UI thread, without re-rendering. */
+/** A ring that empties towards `deadline`. It moves without re-rendering. */
 export const CountdownRing = memo(function CountdownRingView({
   deadline,
   durationMs,
@@ -43,25 +35,18 @@ export const CountdownRing = memo(function CountdownRingView({
   const circumference = 2 * Math.PI * radius;
 
   useEffect(() => {
-    function restartAnimation() {
-      const duration = Math.max(0, deadline - getServerTime());
-      remainingMs.value = duration;
-      // The ring shows the time left, so it also runs under reduced motion.
-      remainingMs.value = withTiming(0, {
-        duration,
-        easing: Easing.linear,
-        reduceMotion: ReduceMotion.Never,
-      });
+    let timer: ReturnType<typeof setTimeout>;
+    function handleStep() {
+      const now = getServerTime();
+      remainingMs.set(Math.max(0, deadline - now));
+      timer = setTimeout(handleStep, STEP_MS - (now % STEP_MS));
     }
-    restartAnimation();
-    return onClockOffsetChange(restartAnimation);
+    handleStep();
+    return () => clearTimeout(timer);
   }, [deadline, remainingMs]);
 
-  const steppedMs = useDerivedValue(
-    () => deadline - Math.ceil((deadline - remainingMs.value) / STEP_MS) * STEP_MS,
-  );
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - clamp(steppedMs.value / durationMs, 0, 1)),
+    strokeDashoffset: circumference * (1 - clamp(remainingMs.get() / durationMs, 0, 1)),
   }));
 
   const circle = {cx: size / 2, cy: size / 2, r: radius, stroke: colors[color], strokeWidth};

@@ -5,13 +5,21 @@ export function formatRank(rank: Rank): string {
   return rank === 'T' ? '10' : rank;
 }
 
+/** By language and card. A table switch names every card in view. */
+const cardNameCache = new Map<string, string>();
+
 /** `Ace of hearts`. */
 export function formatCardName(card: Card): string {
-  const t = i18next.getFixedT(null, 'table');
-  return t('cards.name', {
-    rank: t(`cards.ranks.${getRank(card)}`),
-    suit: t(`cards.suits.${getSuit(card)}`),
-  });
+  const cacheKey = `${i18next.language} ${card}`;
+  const name =
+    cardNameCache.get(cacheKey) ??
+    i18next.t('cards.name', {
+      ns: 'table',
+      rank: i18next.t(`cards.ranks.${getRank(card)}`, {ns: 'table'}),
+      suit: i18next.t(`cards.suits.${getSuit(card)}`, {ns: 'table'}),
+    });
+  cardNameCache.set(cacheKey, name);
+  return name;
 }
 
 /** `Pair of kings`, `Flush, ace high` or `Two pair, K and 9`. */

@@ -28,8 +28,8 @@ function BubbleButton({
   isMostUrgent,
   x,
   y,
-  onPress,
-}: BubbleButtonProps & Point & {onPress: () => void}) {
+  onOpen,
+}: BubbleButtonProps & Point & {onOpen: () => void}) {
   const {t} = useTranslation('bubbles');
   const seat = useMySeat(tableId);
   // The second tap of a double tap would otherwise open whichever table has arrived under it.
@@ -38,17 +38,22 @@ function BubbleButton({
     return null;
   }
   const label = formatSeatLabel(seat);
+  // The guard is on a wrapper: disabling the focused button would force two layouts in a browser.
   return (
-    <Pressable
-      role="button"
-      testID="bubble"
-      aria-label={isMostUrgent ? t('mostUrgent', {label}) : label}
-      accessibilityHint={t('hint')}
-      disabled={isGuarded}
-      onPress={onPress}
-      className="flex-1 active:opacity-80">
-      <BubbleFace seat={seat} variant={variant} isMostUrgent={isMostUrgent} />
-    </Pressable>
+    <View
+      aria-disabled={isGuarded}
+      pointerEvents={isGuarded ? 'box-only' : 'auto'}
+      className="flex-1">
+      <Pressable
+        role="button"
+        testID="bubble"
+        aria-label={isMostUrgent ? t('mostUrgent', {label}) : label}
+        accessibilityHint={t('hint')}
+        onPress={isGuarded ? undefined : onOpen}
+        className="flex-1 active:opacity-80">
+        <BubbleFace seat={seat} variant={variant} isMostUrgent={isMostUrgent} />
+      </Pressable>
+    </View>
   );
 }
 
@@ -73,10 +78,15 @@ export const Bubble = memo(function BubbleView({slotIndex, bounds, ...buttonProp
         collapsable={false}
         pointerEvents="box-none"
         style={[StyleSheet.absoluteFill, {zIndex: isMostUrgent ? 1 : 0}]}>
-        <Animated.View style={[{position: 'absolute'}, frame, positionStyle]}>
-          <BubbleButton {...buttonProps} onPress={handlePress} />
+        <Animated.View style={[styles.bubble, frame, positionStyle]}>
+          <BubbleButton {...buttonProps} onOpen={handlePress} />
         </Animated.View>
       </View>
     </GestureDetector>
   );
+});
+
+const styles = StyleSheet.create({
+  // A hidden back face gives the bubble its own layer in browsers, so a drag repaints nothing.
+  bubble: {position: 'absolute', backfaceVisibility: 'hidden'},
 });

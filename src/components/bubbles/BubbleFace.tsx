@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useCountdown} from '../../hooks/useCountdown';
+import {useIsDueWithin} from '../../hooks/useCountdown';
 import type {MySeat} from '../../hooks/useMySeat';
 import type {ColorToken} from '../../theme/palettes';
 import {BUBBLE_SIZES, type BubbleVariant} from '../../utils/bubbleLayout';
@@ -36,20 +36,28 @@ export const BubbleFace = memo(function BubbleFaceView({
   // The formatters read the current language.
   useTranslation();
   const {status, stack, cards, deadline, durationMs} = seat;
-  const secondsLeft = useCountdown(deadline);
+  const isEnding = useIsDueWithin(deadline, TURN_WARNING_SECONDS);
   const {diameter} = BUBBLE_SIZES[variant];
   const isFull = variant === 'full';
   const isTurn = status === 'turn';
-  const color = isTurn && secondsLeft <= TURN_WARNING_SECONDS ? 'danger' : STATUS_COLORS[status];
+  const color = isTurn && isEnding ? 'danger' : STATUS_COLORS[status];
   const Tags = isFull ? FullTags : CompactTags;
 
   return (
     <View aria-hidden className="flex-1 items-center justify-center">
       <View style={{width: diameter, height: diameter}}>
         {isTurn && color && <TurnPulse color={color} isMostUrgent={isMostUrgent} />}
-        <View className="absolute inset-0 rounded-full border border-soft/30 bg-card" style={DISC_SHADOW} />
+        <View
+          className="absolute inset-0 rounded-full border border-soft/30 bg-card"
+          style={DISC_SHADOW}
+        />
         {deadline !== null && (
-          <CountdownRing deadline={deadline} durationMs={durationMs} size={diameter} color={color} />
+          <CountdownRing
+            deadline={deadline}
+            durationMs={durationMs}
+            size={diameter}
+            color={color}
+          />
         )}
         <View className="absolute inset-0 items-center justify-center">
           <MiniHand cards={cards} status={status} variant={variant} />
@@ -61,7 +69,7 @@ export const BubbleFace = memo(function BubbleFaceView({
         </View>
       </View>
       <View className="pointer-events-none absolute -inset-x-1 inset-y-0 items-center justify-between">
-        <Tags seat={seat} secondsLeft={secondsLeft} color={color} isMostUrgent={isMostUrgent} />
+        <Tags seat={seat} color={color} isMostUrgent={isMostUrgent} />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import type {ColorToken} from '../../theme/palettes';
 import {useTheme} from '../../theme/ThemeScope';
@@ -19,7 +20,7 @@ interface BubbleTagProps {
 }
 
 /** A pill on a bubble's rim. A bubble has a fixed size, so its text does not scale. */
-export function BubbleTag({label, size, icon, fill}: BubbleTagProps) {
+export const BubbleTag = memo(function BubbleTagView({label, size, icon, fill}: BubbleTagProps) {
   const {colors} = useTheme();
   const {height, fontSize, paddingHorizontal} = SIZES[size];
   const contentColor = fill ? 'on-accent' : 'ink';
@@ -39,4 +40,4 @@ export function BubbleTag({label, size, icon, fill}: BubbleTagProps) {
       {icon && <Icon icon={icon} color={contentColor} size={fontSize} bold />}
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Pause from 'iconsax-react-nativejs/dist/esm/Pause';
 import Wifi from 'iconsax-react-nativejs/dist/esm/Wifi';
+import {useCountdown} from '../../hooks/useCountdown';
 import type {MySeat} from '../../hooks/useMySeat';
 import type {ColorToken} from '../../theme/palettes';
 import {formatCompactChips} from '../../utils/chips';
@@ -21,12 +22,12 @@ const STATUS_ICONS: Partial<Record<SeatStatus, Glyph>> = {
 
 interface TagsProps {
   seat: MySeat;
-  secondsLeft: number;
   color: ColorToken | undefined;
   isMostUrgent: boolean;
 }
 
-export function FullTags({seat, secondsLeft, color, isMostUrgent}: TagsProps) {
+export function FullTags({seat, color, isMostUrgent}: TagsProps) {
+  const secondsLeft = useCountdown(seat.deadline);
   return (
     <>
       <BubbleTag size="small" label={seat.tableName} fill={isMostUrgent ? color : undefined} />
@@ -35,7 +36,8 @@ export function FullTags({seat, secondsLeft, color, isMostUrgent}: TagsProps) {
   );
 }
 
-export function CompactTags({seat, secondsLeft, color, isMostUrgent}: TagsProps) {
+export function CompactTags({seat, color, isMostUrgent}: TagsProps) {
+  const secondsLeft = useCountdown(seat.deadline);
   const {tableName, status, stack} = seat;
   const initials = abbreviateTableName(tableName);
   return (

@@ -1,9 +1,9 @@
 import {APP_PATHS, buildPath} from '@feltside/contract';
-import {useEffect} from 'react';
+import {memo, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import {useCountdown} from '../../hooks/useCountdown';
+import {useIsDueWithin} from '../../hooks/useCountdown';
 import {useIsInBackground} from '../../hooks/useIsInBackground';
 import {useSeatedTableIds} from '../../hooks/useLiveTables';
 import {usePlatform} from '../../platform/PlatformContext';
@@ -19,13 +19,14 @@ function getTurnKey({info, view: {hand}}: LiveTable): string {
 }
 
 /** Mounted for the length of one turn. */
-function TurnAlert({table: {info, view}}: {table: LiveTable}) {
+const TurnAlert = memo(function TurnAlertEffects({table: {info, view}}: {table: LiveTable}) {
   const {t} = useTranslation('bubbles');
   const {sounds, haptics, push} = usePlatform();
-  const secondsLeft = useCountdown(view.hand?.turn?.deadline ?? null);
-  const isEnding = secondsLeft <= TURN_WARNING_SECONDS;
+  const deadline = view.hand?.turn?.deadline ?? null;
+  const isEnding = useIsDueWithin(deadline, TURN_WARNING_SECONDS);
+  const isOver = useIsDueWithin(deadline, 0);
   // The deadline also withdraws the notice, since a disconnected app receives no turn-end event.
-  const needsNotice = useIsInBackground() && secondsLeft > 0;
+  const needsNotice = useIsInBackground() && !isOver;
   const tableId = info.id;
   const title = t('spokenStatus.turn');
   const body = t('turnNotice', {table: info.name});
@@ -46,7 +47,7 @@ function TurnAlert({table: {info, view}}: {table: LiveTable}) {
   }, [needsNotice, tableId, title, body, push]);
 
   return null;
-}
+});
 
 function useTurnPageTitle(tableNames: string[]): void {
   const {t} = useTranslation('bubbles');

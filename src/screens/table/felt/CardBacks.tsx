@@ -16,6 +16,21 @@ interface CardBacksProps {
   isAnimated: boolean;
 }
 
+const CardPair = memo(function CardPairView({width, inward}: {width: number; inward: number}) {
+  const size = {width, height: width * CARD_ASPECT_RATIO};
+  const outerTransform = [
+    {translateX: inward * width * 0.4},
+    {translateY: 2},
+    {rotate: `${inward * 26}deg`},
+  ];
+  return (
+    <View style={size}>
+      <View style={[styles.back, size, {transform: [{rotate: `${inward * 8}deg`}]}]} />
+      <View style={[styles.back, size, {transform: outerTransform}]} />
+    </View>
+  );
+});
+
 /** Two face-down cards behind an avatar, which mark a live hand in any game. */
 export const CardBacks = memo(function CardBacksView({
   layout,
@@ -25,24 +40,15 @@ export const CardBacks = memo(function CardBacksView({
 }: CardBacksProps) {
   const {avatar, inward} = layout;
   const width = avatar.width * 0.42;
-  const size = {width, height: width * CARD_ASPECT_RATIO};
   const centerX = getCenter(avatar).x + inward * avatar.width * 0.38;
-  const rect = createCenteredRect(centerX, avatar.top - 3, size.width, size.height);
-  const outerTransform = [
-    {translateX: inward * width * 0.4},
-    {translateY: 2},
-    {rotate: `${inward * 26}deg`},
-  ];
+  const rect = createCenteredRect(centerX, avatar.top - 3, width, width * CARD_ASPECT_RATIO);
   return (
     <Slot rect={rect}>
       <Entrance
         isAnimated={isAnimated}
         origin={getOffset(rect, dealer)}
         delayMs={seatIndex * STAGGER_MS}>
-        <View style={size}>
-          <View style={[styles.back, size, {transform: [{rotate: `${inward * 8}deg`}]}]} />
-          <View style={[styles.back, size, {transform: outerTransform}]} />
-        </View>
+        <CardPair width={width} inward={inward} />
       </Entrance>
     </Slot>
   );

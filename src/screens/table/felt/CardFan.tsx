@@ -1,4 +1,6 @@
 import type {Card} from '@feltside/poker';
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {PlayingCard, type CardEmphasis} from '../../../components/PlayingCard';
 import {CARD_ASPECT_RATIO} from '../../../theme/tableLayout';
@@ -29,7 +31,7 @@ function getCardEmphasis(card: Card, highlightedCards: Card[] | null): CardEmpha
 }
 
 /** Cards spread across `rect`, overlapping where it is narrow. */
-export function CardFan({
+export const CardFan = memo(function CardFanView({
   cards,
   rect,
   capacity = cards.length,
@@ -63,4 +65,4 @@ export function CardFan({
       })}
     </Slot>
   );
-}
+}, isEqual);

@@ -1,10 +1,17 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {ChipIcon} from '../../../components/ChipIcon';
 import {formatChipsWithin} from '../../../utils/chips';
 import {FeltText} from './FeltText';
 
 /** A bet on the felt, or chips on their way to or from the pot. */
-export function ChipAmount({amount, scale}: {amount: number; scale: number}) {
+export const ChipAmount = memo(function ChipAmountView({
+  amount,
+  scale,
+}: {
+  amount: number;
+  scale: number;
+}) {
   return (
     <View
       className="flex-row items-center rounded-full bg-black/45"
@@ -18,4 +25,4 @@ export function ChipAmount({amount, scale}: {amount: number; scale: number}) {
       <FeltText size={10.5 * scale}>{formatChipsWithin(amount, 4)}</FeltText>
     </View>
   );
-}
+});

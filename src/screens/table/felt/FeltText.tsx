@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {PALETTES, type ColorToken} from '../../../theme/palettes';
 
@@ -8,7 +9,7 @@ interface FeltTextProps extends TextProps {
 }
 
 /** Text in a box of the felt's layout. It scales with the table, not with the system's font size. */
-export function FeltText({
+export const FeltText = memo(function FeltTextView({
   size,
   weight = 'semibold',
   color = 'ink',
@@ -17,6 +18,7 @@ export function FeltText({
 }: FeltTextProps) {
   return (
     <Text
+      cssInterop={false}
       allowFontScaling={false}
       numberOfLines={1}
       {...textProps}
@@ -27,7 +29,7 @@ export function FeltText({
       ]}
     />
   );
-}
+});
 
 const BASE_STYLE = {flexShrink: 1, textAlign: 'center', includeFontPadding: false} as const;
 

@@ -1,8 +1,8 @@
 import {hasLiveHand, type Seat, type Turn} from '@feltside/poker';
+import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Avatar} from '../../../components/Avatar';
+import {StyleSheet} from 'react-native';
 import {CountdownRing} from '../../../components/CountdownRing';
 import {PALETTES} from '../../../theme/palettes';
 import {formatChips, formatChipsWithin} from '../../../utils/chips';
@@ -10,6 +10,7 @@ import {formatPlayerName} from '../../../utils/playerNames';
 import type {SeatLayout} from '../layout/feltLayout';
 import {ChipAmount} from './ChipAmount';
 import {FeltText} from './FeltText';
+import {SeatAvatar} from './SeatAvatar';
 import {getSeatStatus} from './seatStatus';
 import {SeatTag} from './SeatTag';
 import {Slot} from './Slot';
@@ -57,11 +58,12 @@ export const PlayerSeat = memo(function PlayerSeatView({
   ];
   return (
     <>
-      <Slot rect={layout.avatar} style={styles.avatar}>
-        <View style={isInactive && styles.inactive}>
-          <Avatar name={seat.name} photoUrl={seat.photoUrl} size={layout.avatar.width} />
-        </View>
-      </Slot>
+      <SeatAvatar
+        rect={layout.avatar}
+        name={seat.name}
+        photoUrl={seat.photoUrl}
+        isInactive={isInactive}
+      />
       {turn && (
         <Slot rect={layout.avatar}>
           <CountdownRing
@@ -100,15 +102,9 @@ export const PlayerSeat = memo(function PlayerSeatView({
       )}
     </>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
-  avatar: {
-    borderRadius: 999,
-    backgroundColor: PALETTES.dark.ground,
-    boxShadow: `0 0 0 2px ${PALETTES.dark.ground}`,
-  },
-  inactive: {opacity: 0.4},
   plate: {
     paddingHorizontal: 3,
     borderRadius: 11,

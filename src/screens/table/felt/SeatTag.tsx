@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useCountdown} from '../../../hooks/useCountdown';
@@ -30,7 +32,13 @@ interface SeatTagProps {
   scale: number;
 }
 
-export function SeatTag({status, deadline, wonAmount, rect, scale}: SeatTagProps) {
+export const SeatTag = memo(function SeatTagView({
+  status,
+  deadline,
+  wonAmount,
+  rect,
+  scale,
+}: SeatTagProps) {
   const {t} = useTranslation('table');
   const isTimer = status === 'turn' || status === 'rebuy';
   const seconds = useCountdown(isTimer ? deadline : null);
@@ -53,4 +61,4 @@ export function SeatTag({status, deadline, wonAmount, rect, scale}: SeatTagProps
       </View>
     </Slot>
   );
-}
+}, isEqual);

@@ -1,0 +1,38 @@
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../../components/Avatar';
+import {PALETTES} from '../../../theme/palettes';
+import type {Rect} from '../layout/rect';
+import {Slot} from './Slot';
+
+interface SeatAvatarProps {
+  rect: Rect;
+  name: string;
+  photoUrl: string | null;
+  isInactive: boolean;
+}
+
+export const SeatAvatar = memo(function SeatAvatarView({
+  rect,
+  name,
+  photoUrl,
+  isInactive,
+}: SeatAvatarProps) {
+  return (
+    <Slot rect={rect} style={styles.frame}>
+      <View style={isInactive && styles.inactive}>
+        <Avatar name={name} photoUrl={photoUrl} size={rect.width} />
+      </View>
+    </Slot>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({
+  frame: {
+    borderRadius: 999,
+    backgroundColor: PALETTES.dark.ground,
+    boxShadow: `0 0 0 2px ${PALETTES.dark.ground}`,
+  },
+  inactive: {opacity: 0.4},
+});
