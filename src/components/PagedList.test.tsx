@@ -19,6 +19,7 @@ function findLayoutHandler(element) {
 }
 
 test('keeps its rows when a layout event arrives after the list has shrunk', () => {
+  jest.useFakeTimers();
   render(<NameList names={['Ana', 'Ben']} />);
   const onLayout = findLayoutHandler(screen.getByText('Ben'));
   screen.rerender(<NameList names={['Ben']} />);
