@@ -4,13 +4,38 @@ const colors = Object.fromEntries(
   Object.keys(PALETTES.dark).map(token => [token, `rgb(var(--color-${token}) / <alpha-value>)`]),
 );
 
+/**
+ * These compose their values from about 50 CSS variables, which Tailwind would declare on every
+ * element and a browser would resolve in every style calculation. Use `style` for them.
+ */
+const VARIABLE_BASED_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'rotate',
+  'scale',
+  'scrollSnapType',
+  'skew',
+  'touchAction',
+  'transform',
+  'translate',
+];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: {relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}']},
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each weight of Poppins is its own family, so `font-bold` sets the family, not the weight.
-  corePlugins: {fontWeight: false},
+  corePlugins: {
+    ...Object.fromEntries(VARIABLE_BASED_PLUGINS.map(name => [name, false])),
+    // Each weight of Poppins is its own family, so `font-bold` sets the family, not the weight.
+    fontWeight: false,
+  },
   theme: {
     colors: {...colors, transparent: 'transparent', white: '#ffffff', black: '#000000'},
     extend: {

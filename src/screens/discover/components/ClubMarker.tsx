@@ -53,7 +53,8 @@ export const ClubMarker = memo(
             boxShadow: SHADOW,
           }}>
           <View
-            className={`absolute -bottom-1 h-3 w-3 rotate-45 self-center rounded-sm ${frameColor}`}
+            className={`absolute -bottom-1 h-3 w-3 self-center rounded-sm ${frameColor}`}
+            style={{transform: [{rotate: '45deg'}]}}
           />
           <ClubLogo logoUrl={logoUrl} size={logoSize} onLoadEnd={onImageLoad} />
         </View>
