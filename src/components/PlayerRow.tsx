@@ -1,11 +1,11 @@
-import type {Requester} from '@feltside/contract';
+import type {UserReference} from '@feltside/contract';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from './Avatar';
 import {ListRow} from './ListRow';
 
 interface PlayerRowProps {
-  player: Requester;
+  player: UserReference;
   subtitle?: string;
   trailing?: ReactNode;
   onPress?: () => void;

@@ -3,18 +3,11 @@ import {
   bookingRoutes,
   eventEditorRoutes,
   eventRoutes,
-  notificationRoutes,
   paymentRoutes,
   requestRoutes,
 } from '@feltside/contract';
 import {DAY_MS} from '../../server/src/clock';
 import type {TestServer} from './testServer';
-
-/** The user's notifications of one type, newest first. */
-export async function listNotifications(user, type: string) {
-  const {items} = await user.call(notificationRoutes.list, {query: {}});
-  return items.filter(notification => notification.payload.type === type);
-}
 
 /** Consecutive days, the first of which starts in 24 hours. */
 export function createDays(server: TestServer, labels = ['Day 1']) {

@@ -1,6 +1,6 @@
 import {type Card, ORDERED_DECK} from '@feltside/poker';
 
-export interface StackedDeal {
+interface StackedDeal {
   /** One hand for each player dealt in, in seat order, such as `['Ah Ad', 'Kh Kd']`. */
   holeCards: string[];
   /** Up to five cards, such as `'2c 7d 9h Js 3s'`. */

@@ -1,8 +1,6 @@
 import {tournamentRoutes} from '@feltside/contract';
 import {getLegalActions, getView, listSurvivors, ORDERED_DECK} from '@feltside/poker';
-import {eq} from 'drizzle-orm';
 import {getDate, HOUR_MS} from '../../server/src/clock';
-import {notifications} from '../../server/src/notifications/schema';
 import {loadTable} from '../../server/src/tables/tableStore';
 import {listTournamentTables} from '../../server/src/tournaments/entryStore';
 import {connectMember, fetchBalance} from './tableScenarios';
@@ -23,15 +21,6 @@ export function fetchTournament(user, event) {
 
 export function fetchBalances(users) {
   return Promise.all(users.map(fetchBalance));
-}
-
-export async function listNotificationPayloads(server: TestServer, user) {
-  const rows = await server.context.database
-    .select()
-    .from(notifications)
-    .where(eq(notifications.userId, user.id))
-    .orderBy(notifications.id);
-  return rows.map(row => row.payload);
 }
 
 /**

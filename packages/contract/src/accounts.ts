@@ -9,7 +9,7 @@ import {withMessage} from './validation';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
-export const MAX_DISPLAY_NAME_LENGTH = 40;
+const MAX_DISPLAY_NAME_LENGTH = 40;
 
 export const signInCodeSchema = z
   .string(withMessage('required'))

@@ -4,8 +4,8 @@ import {chipAmountSchema} from './fields/chips';
 import {idSchema} from './fields/id';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {paymentSchema} from './payments';
-import {requesterSchema} from './requester';
 import {defineRoute} from './route';
+import {userReferenceSchema} from './userReference';
 import {withMessage} from './validation';
 
 export const BOOKING_HOLD_MINUTES = 15;
@@ -88,7 +88,7 @@ export function canPlayerCancel({
 
 const eventBookingSchema = bookingSummarySchema
   .omit({event: true})
-  .extend({player: requesterSchema, createdAt: z.iso.datetime()});
+  .extend({player: userReferenceSchema, createdAt: z.iso.datetime()});
 export type EventBooking = z.infer<typeof eventBookingSchema>;
 
 const bookingParamsSchema = z.object({bookingId: idSchema});

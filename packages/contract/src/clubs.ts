@@ -6,7 +6,6 @@ export type MemberRole = (typeof MEMBER_ROLES)[number];
 
 /** A `removed` member needs approval to return, even to a public club. */
 export const MEMBERSHIP_STATUSES = ['requested', 'active', 'rejected', 'removed'] as const;
-export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
 
 export const membershipSchema = z.object({
   role: z.enum(MEMBER_ROLES),

@@ -10,7 +10,6 @@ const publicConfigSchema = z.object({
   mapTileUrl: z.string().optional(),
   mapTileAttribution: z.string().optional(),
 });
-export type PublicConfig = z.infer<typeof publicConfigSchema>;
 
 export const configRoutes = {
   get: defineRoute({

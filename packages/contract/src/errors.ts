@@ -82,7 +82,7 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
-export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]);
+const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]);
 
 const fieldIssueSchema = z.object({
   /** Dot-separated path of the field, such as `days.0.startAt`. */

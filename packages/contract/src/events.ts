@@ -12,7 +12,6 @@ export const EVENT_MODES = ['live', 'online'] as const;
 export type EventMode = (typeof EVENT_MODES)[number];
 
 export const EVENT_GAMES = ['holdem', 'omaha4', 'omaha5', 'omaha6', 'dealers_choice'] as const;
-export type EventGame = (typeof EVENT_GAMES)[number];
 
 export const EVENT_STATUSES = [
   'scheduled',

@@ -4,14 +4,14 @@ import {chipAmountSchema} from './fields/chips';
 import {idSchema} from './fields/id';
 import {createLineSchema, createRequiredLineSchema} from './fields/text';
 import {createPageSchema, pageQuerySchema} from './paging';
-import {requesterSchema} from './requester';
 import {defineRoute} from './route';
+import {userReferenceSchema} from './userReference';
 import {ledgerEntrySchema} from './wallets';
 
 export const MAX_MEMBER_SEARCH_LENGTH = 60;
 export const ADJUSTMENT_KINDS = ['credit', 'debit'] as const;
 
-const memberSchema = requesterSchema.extend({
+const memberSchema = userReferenceSchema.extend({
   role: z.enum(MEMBER_ROLES),
   balance: z.number(),
   joinedAt: z.iso.datetime(),
@@ -37,7 +37,7 @@ const chipTotalsSchema = z.object({
 export type ChipTotals = z.infer<typeof chipTotalsSchema>;
 
 const clubLedgerEntrySchema = ledgerEntrySchema.extend({
-  player: requesterSchema,
+  player: userReferenceSchema,
   actorName: z.string().nullable(),
 });
 export type ClubLedgerEntry = z.infer<typeof clubLedgerEntrySchema>;

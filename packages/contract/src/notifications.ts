@@ -66,7 +66,7 @@ const notificationPayloadSchema = z.object({
 });
 export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: z.number(),
   kind: z.enum(NOTIFICATION_KINDS),
   payload: notificationPayloadSchema,

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import {eventSummarySchema} from './events';
 import {idSchema} from './fields/id';
-import {requesterSchema} from './requester';
 import {defineRoute} from './route';
+import {userReferenceSchema} from './userReference';
 import {decisionSchema} from './wallets';
 
 export const PAYMENT_STATUSES = [
@@ -31,7 +31,7 @@ export const paymentSchema = z.object({
 export type Payment = z.infer<typeof paymentSchema>;
 
 export const clubPaymentSchema = paymentSchema.extend({
-  player: requesterSchema,
+  player: userReferenceSchema,
   event: eventSummarySchema,
   /** False once the booking has expired or been cancelled. */
   holdsSeat: z.boolean(),

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import {clubParamsSchema, clubReferenceSchema} from './clubs';
 import {clubPaymentSchema} from './payments';
-import {requesterSchema} from './requester';
 import {defineRoute} from './route';
+import {userReferenceSchema} from './userReference';
 
 /** Each section holds its oldest requests. Later ones appear as those are answered. */
 export const INBOX_SECTION_LIMIT = 50;
 
-const inboxItemSchema = z.object({user: requesterSchema, createdAt: z.iso.datetime()});
+const inboxItemSchema = z.object({user: userReferenceSchema, createdAt: z.iso.datetime()});
 
 const inboxJoinRequestSchema = inboxItemSchema.extend({inviterName: z.string().nullable()});
 export type InboxJoinRequest = z.infer<typeof inboxJoinRequestSchema>;

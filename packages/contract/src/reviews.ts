@@ -3,6 +3,7 @@ import {clubParamsSchema} from './clubs';
 import {createMultilineSchema} from './fields/text';
 import {createPageSchema, pageQuerySchema} from './paging';
 import {defineRoute} from './route';
+import {userReferenceSchema} from './userReference';
 import {withMessage} from './validation';
 
 export const MAX_REVIEW_STARS = 5;
@@ -10,7 +11,7 @@ export const MAX_REVIEW_LENGTH = 1000;
 
 const reviewSchema = z.object({
   id: z.number(),
-  author: z.object({id: z.uuid(), displayName: z.string(), photoUrl: z.string().nullable()}),
+  author: userReferenceSchema,
   stars: z.number(),
   text: z.string(),
   updatedAt: z.iso.datetime(),

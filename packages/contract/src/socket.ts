@@ -15,14 +15,6 @@ export type ResourceName =
   | 'user'
   | 'wallets';
 
-/**
- * The handshake's `auth` object. A refused handshake raises `connect_error` with an error code as
- * its message: `unauthenticated` and `profile_required` are final, and any other may be retried.
- */
-export interface SocketAuth {
-  token: string;
-}
-
 export interface ServerToClientEvents extends TableServerEvents {
   /** Cached copies of the resource are stale. */
   'resource:changed': (resource: ResourceName) => void;

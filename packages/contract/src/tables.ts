@@ -11,7 +11,7 @@ const TABLE_NAME_MAX_LENGTH = 40;
 /** Keeps a buy-in of 100 big blinds within MAX_CHIP_AMOUNT. */
 const MAX_BLIND = 10_000_000;
 
-export const tableParamsSchema = z.object({tableId: idSchema});
+const tableParamsSchema = z.object({tableId: idSchema});
 
 const tableInfoSchema = z.object({
   id: z.uuid(),

@@ -1,33 +1,16 @@
-import {and, eq, exists, notInArray} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {cancelUnpaidBookings} from '../bookings/cancellations';
 import {lockClub} from '../clubs/lockClub';
 import {listManagerIds} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
 import {leaveClub} from '../console/members';
 import type {TransactionContext} from '../context';
-import {events} from '../events/schema';
+import {IS_CURRENT_EVENT} from '../events/eventQueries';
 import {publishChange} from '../realtime/publishChange';
 import {refreshSeatedProfile} from '../tables/userSeats';
-import {matchEntry} from '../tournaments/entryStore';
-import {tournamentEntries} from '../tournaments/schema';
-import {lockTournaments} from '../tournaments/tournamentStore';
+import {lockEnteredTournaments} from '../tournaments/tournamentStore';
 import {revokeUserAuthSessions, type SignedInUser} from './authSessions';
 import {erasePersonalData} from './erasePersonalData';
-
-/** Otherwise a concurrent start or table move could copy the user's name to another table. */
-async function lockEnteredTournaments(
-  transaction: TransactionContext,
-  userId: string,
-): Promise<void> {
-  const entry = transaction.database
-    .select()
-    .from(tournamentEntries)
-    .where(matchEntry(events.id, userId));
-  await lockTournaments(
-    transaction,
-    and(notInArray(events.status, ['finished', 'cancelled']), exists(entry)),
-  );
-}
 
 async function deleteInactiveMemberships(
   transaction: TransactionContext,
@@ -63,7 +46,8 @@ export async function deleteAccount(
   for (const {clubId} of userMemberships) {
     await lockClub(transaction, clubId);
   }
-  await lockEnteredTournaments(transaction, userId);
+  // Otherwise a concurrent start or table move could copy the user's name to another table.
+  await lockEnteredTournaments(transaction, userId, IS_CURRENT_EVENT);
   await cancelUnpaidBookings(transaction, {userId});
   for (const {clubId} of userMemberships) {
     await leaveClub(transaction, {clubId, userId});

@@ -8,6 +8,7 @@ import {
 } from '@feltside/contract';
 import {and, eq, inArray, isNotNull, not, or, sql, type SQL} from 'drizzle-orm';
 import {users} from '../accounts/schema';
+import {userReferenceColumns, toUserReference} from '../accounts/userReference';
 import {requireManager} from '../clubs/memberships';
 import {clubs} from '../clubs/schema';
 import type {Context} from '../context';
@@ -19,7 +20,6 @@ import {listEventDayRows, requireEvent} from '../events/eventRows';
 import {eventSummaryColumns, toEventDay, toEventSummary} from '../events/eventSummary';
 import {events} from '../events/schema';
 import {payments} from '../payments/schema';
-import {requesterColumns, toRequester} from '../requests/requester';
 import {IS_ACTIVE_BOOKING, type BookingRow} from './bookingStore';
 import {bookings, seatAssignments} from './schema';
 
@@ -127,7 +127,7 @@ export async function listEventBookings(
     filter === 'confirmed' ? inArray(bookings.status, CONFIRMED_BOOKING_STATUSES) : undefined;
   const keyset = createTimeKeyset([bookings.createdAt, bookings.id], 'ascending', cursor);
   const rows = await context.database
-    .select({booking: bookings, payment: payments, user: requesterColumns})
+    .select({booking: bookings, payment: payments, user: userReferenceColumns})
     .from(bookings)
     .innerJoin(users, eq(users.id, bookings.userId))
     .leftJoin(payments, eq(payments.bookingId, bookings.id))
@@ -137,7 +137,7 @@ export async function listEventBookings(
   const items = (await attachSeats(context, rows)).map(({booking, payment, seats, user}) => ({
     id: booking.id,
     status: booking.status,
-    player: toRequester(user),
+    player: toUserReference(user),
     payment,
     seats,
     createdAt: booking.createdAt.toISOString(),

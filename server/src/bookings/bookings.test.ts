@@ -1,6 +1,7 @@
 import {bookingRoutes, PAGE_SIZE} from '@feltside/contract';
 import {expect} from 'vitest';
-import {listNotifications, publishEvent} from '../../../test/support/bookingScenarios';
+import {publishEvent} from '../../../test/support/bookingScenarios';
+import {fetchNotificationPayloads} from '../../../test/support/fetchNotificationPayloads';
 import {test} from '../../../test/support/serverTest';
 import {DAY_MS, getDate, MINUTE_MS} from '../clock';
 
@@ -32,7 +33,7 @@ test('an unpaid booking expires after exactly 15 minutes and frees its seat', as
   expect(await getBooking()).toMatchObject({status: 'pending', event: {seatsTaken: 1}});
   await server.advanceClock(1);
   expect(await getBooking()).toMatchObject({status: 'expired', event: {seatsTaken: 0}});
-  expect(await listNotifications(player, 'booking_expired')).toHaveLength(1);
+  expect(await fetchNotificationPayloads(player, 'booking_expired')).toHaveLength(1);
 });
 
 test('a booking that fell due during a restart expires', async ({server}) => {

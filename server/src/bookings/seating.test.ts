@@ -1,6 +1,7 @@
 import {bookingRoutes} from '@feltside/contract';
 import {expect} from 'vitest';
-import {createDays, listNotifications, publishEvent} from '../../../test/support/bookingScenarios';
+import {createDays, publishEvent} from '../../../test/support/bookingScenarios';
+import {fetchNotificationPayloads} from '../../../test/support/fetchNotificationPayloads';
 import {test} from '../../../test/support/serverTest';
 
 async function createTwoPaidBookings(server) {
@@ -37,8 +38,8 @@ test('a retried assignment notifies the player once', async ({server}) => {
   await assignSeat(first.bookingId);
   await assignSeat(first.bookingId);
   const values = {eventName: 'Friday Deepstack · Day 1', tableNumber: 3, seatNumber: 7};
-  expect(await listNotifications(first.player, 'live_seat_assigned')).toMatchObject([
-    {kind: 'assignment', payload: {values}},
+  expect(await fetchNotificationPayloads(first.player, 'live_seat_assigned')).toMatchObject([
+    {values},
   ]);
 });
 

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   clubDirectoryRoutes,
   clubProfileRoutes,
@@ -90,7 +91,7 @@ test('a manager cannot open a table at a club that is closing', async ({server})
   const club = await server.createClub();
   const result = await sendWhileClosing(server, club, () =>
     club.manager.call(tableRoutes.open, {
-      params: {clubId: club.id},
+      params: {clubId: club.id, tableId: randomUUID()},
       body: {name: 'Late Game', game: 'holdem', smallBlind: 5, bigBlind: 10, maxSeats: 6},
     }),
   );

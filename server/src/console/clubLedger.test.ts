@@ -1,8 +1,18 @@
 import {randomUUID} from 'node:crypto';
-import {clubLedgerRoutes, memberRoutes, tournamentRoutes} from '@feltside/contract';
+import {
+  clubLedgerRoutes,
+  clubProfileRoutes,
+  memberRoutes,
+  tournamentRoutes,
+} from '@feltside/contract';
 import {expect, onTestFinished} from 'vitest';
 import {test} from '../../../test/support/serverTest';
 import {startHeadsUpHand} from '../../../test/support/tableScenarios';
+import {
+  advanceToNextHand,
+  playAllIn,
+  startTournament,
+} from '../../../test/support/tournamentScenarios';
 import {openDatabase} from '../database/connection';
 import {getChipTotals} from './clubLedger';
 
@@ -34,6 +44,30 @@ test('a buy-in is in a prize pool until its entrant leaves the club', async ({se
   expect(await fetchTotals(club)).toMatchObject({issued: 500, inWallets: 400, inPrizePools: 100});
   await member.call(memberRoutes.leave, {params: {clubId: club.id}});
   expect(await fetchTotals(club)).toMatchObject({issued: 500, inWallets: 500, inPrizePools: 0});
+});
+
+test('a member who is removed during a tournament is still paid its prize', async ({server}) => {
+  const {club, entrants, tables} = await startTournament(server, 2);
+  await playAllIn(server, tables[0], entrants[0], [entrants[1]]);
+  await club.manager.call(memberRoutes.remove, {params: {clubId: club.id, userId: entrants[0].id}});
+  await advanceToNextHand(server, tables[0]);
+  expect(await getChipTotals(server.context, club.id)).toMatchObject({
+    issued: 2000,
+    inWallets: 2000,
+  });
+});
+
+test("closing a club during a tournament's last hand returns each buy-in once", async ({
+  server,
+}) => {
+  const {club, entrants, tables} = await startTournament(server, 2);
+  await playAllIn(server, tables[0], entrants[0], [entrants[1]]);
+  await club.manager.call(clubProfileRoutes.close, {params: {clubId: club.id}});
+  await server.advanceTableUntil(tables[0].id, table => table.status === 'closed');
+  expect(await getChipTotals(server.context, club.id)).toMatchObject({
+    issued: 2000,
+    inWallets: 2000,
+  });
 });
 
 test('an adjustment is listed with its player, manager and note', async ({server}) => {

@@ -8,10 +8,10 @@ import {listSeats, type PublicTable} from '@feltside/poker';
 import {and, desc, eq, inArray, ne} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {users} from '../accounts/schema';
+import {userReferenceColumns, toUserReference} from '../accounts/userReference';
 import {runTransaction, type Context} from '../context';
 import {createPage, filterBeforeCursor, PAGE_QUERY_LIMIT} from '../database/paging';
 import {getOnlyRow} from '../database/rows';
-import {requesterColumns, toRequester} from '../requests/requester';
 import {tables} from '../tables/schema';
 import {loadTables} from '../tables/tableStore';
 import {sumChips} from '../tournaments/entryStore';
@@ -61,7 +61,7 @@ export async function listClubLedgerEntries(
   {clubId, cursor}: {clubId: string; cursor?: string},
 ): Promise<Page<ClubLedgerEntry>> {
   const rows = await database
-    .select({entry: ledgerEntries, user: requesterColumns, actorName: actors.displayName})
+    .select({entry: ledgerEntries, user: userReferenceColumns, actorName: actors.displayName})
     .from(ledgerEntries)
     .innerJoin(users, eq(users.id, ledgerEntries.userId))
     .leftJoin(actors, eq(actors.id, ledgerEntries.actorId))
@@ -70,7 +70,7 @@ export async function listClubLedgerEntries(
     .limit(PAGE_QUERY_LIMIT);
   const entries = rows.map(({entry, user, actorName}) => ({
     ...toLedgerEntry(entry),
-    player: toRequester(user),
+    player: toUserReference(user),
     actorName,
   }));
   return createPage(entries, entry => entry.id);

@@ -1,6 +1,7 @@
 import {eventEditorRoutes, tournamentRoutes, walletRoutes} from '@feltside/contract';
 import {expect} from 'vitest';
-import {createDays, listNotifications, publishEvent} from '../../../test/support/bookingScenarios';
+import {createDays, publishEvent} from '../../../test/support/bookingScenarios';
+import {fetchNotificationPayloads} from '../../../test/support/fetchNotificationPayloads';
 import {test} from '../../../test/support/serverTest';
 import {DAY_MS, HOUR_MS} from '../clock';
 
@@ -32,7 +33,7 @@ test('a retried change notifies those booked once', async ({server}) => {
   const days = createDays(server, ['Day 1', 'Final Table']);
   await saveEvent({days});
   await saveEvent({days});
-  expect(await listNotifications(player, 'event_changed')).toHaveLength(1);
+  expect(await fetchNotificationPayloads(player, 'event_changed')).toHaveLength(1);
 });
 
 test.for([
@@ -103,7 +104,7 @@ test('a change to an online event notifies its entrants', async ({server}) => {
   const scenario = await publishEvent(server, SIT_AND_GO);
   const entrant = await registerEntrant(server, scenario);
   await scenario.saveEvent({blindMinutes: 5});
-  expect(await listNotifications(entrant, 'event_changed')).toHaveLength(1);
+  expect(await fetchNotificationPayloads(entrant, 'event_changed')).toHaveLength(1);
 });
 
 test('an online event in play cannot be edited', async ({server}) => {
@@ -121,3 +122,15 @@ test('cancelling an online event refunds its buy-ins', async ({server}) => {
   await scenario.manager.call(eventEditorRoutes.cancel, {params: scenario.params});
   expect(await entrant.call(walletRoutes.list)).toMatchObject([{balance: 500}]);
 });
+
+test.for([eventEditorRoutes.save, eventEditorRoutes.cancel])(
+  "$method $path does not reach another club's event",
+  async (route, {server}) => {
+    const {eventId, getEvent} = await publishEvent(server);
+    const body = route.body && {...(await getEvent()), days: createDays(server)};
+    const {id: clubId, manager} = await server.createClub();
+    await expect(manager.call(route, {params: {clubId, eventId}, body})).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  },
+);

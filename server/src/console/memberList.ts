@@ -2,12 +2,12 @@ import {normalizeSearchText, type Member, type Page} from '@feltside/contract';
 import {and, eq, sql, type SQL} from 'drizzle-orm';
 import * as z from 'zod';
 import {users} from '../accounts/schema';
+import {userReferenceColumns, toUserReference} from '../accounts/userReference';
 import {matchActiveMember} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
 import type {Context} from '../context';
 import {createPage, decodeCursor, PAGE_QUERY_LIMIT} from '../database/paging';
 import {requireRow} from '../database/rows';
-import {requesterColumns, toRequester} from '../requests/requester';
 import {wallets} from '../wallets/schema';
 
 /** Matches the memberships_by_name index. ICU sorts any script alike in every database locale. */
@@ -23,7 +23,7 @@ function filterAfterCursor(cursor: string): SQL {
 
 function selectMembers({database}: Context, clubId: string) {
   return database
-    .select({user: requesterColumns, membership: memberships, balance: wallets.balance})
+    .select({user: userReferenceColumns, membership: memberships, balance: wallets.balance})
     .from(users)
     .innerJoin(memberships, matchActiveMember(clubId, users.id))
     .leftJoin(wallets, and(eq(wallets.clubId, clubId), eq(wallets.userId, users.id)));
@@ -33,7 +33,7 @@ type MemberRow = Awaited<ReturnType<typeof selectMembers>>[number];
 
 function toMember({user, membership, balance}: MemberRow): Member {
   return {
-    ...toRequester(user),
+    ...toUserReference(user),
     role: membership.role,
     balance: balance ?? 0,
     joinedAt: membership.createdAt.toISOString(),

@@ -1,12 +1,10 @@
 import type {EventStatus, Invitation, InviteDestination} from '@feltside/contract';
 import {listSeats, type PublicTable} from '@feltside/poker';
-import {eq} from 'drizzle-orm';
 import {getRatingAverage, toClubReference} from '../clubs/clubs';
 import {findMembership} from '../clubs/memberships';
 import type {Context} from '../context';
-import {requireRow} from '../database/rows';
+import {requireEvent} from '../events/eventRows';
 import {toEventSummary} from '../events/eventSummary';
-import {events} from '../events/schema';
 import {toTableSummary} from '../tables/tableQueries';
 import {loadTable} from '../tables/tableStore';
 import {requireActiveInvite, type StoredInvite} from './storedInvites';
@@ -40,8 +38,7 @@ async function getDestination(
       return {type: 'table', availability, table: toTableSummary(storedTable)};
     }
     case 'event': {
-      const rows = await context.database.select().from(events).where(eq(events.id, targetId));
-      const event = toEventSummary({event: requireRow(rows, `Event ${targetId}`), club});
+      const event = toEventSummary({event: await requireEvent(context, targetId), club});
       return {type: 'event', availability: getEventAvailability(event.status), event};
     }
     case 'club':

@@ -1,5 +1,6 @@
-import {inviteRoutes, notificationRoutes, requestRoutes, walletRoutes} from '@feltside/contract';
+import {inviteRoutes, requestRoutes, walletRoutes} from '@feltside/contract';
 import {describe, expect, vi} from 'vitest';
+import {fetchNotificationPayloads} from '../../../test/support/fetchNotificationPayloads';
 import {
   createTableInvite,
   joinClub,
@@ -8,11 +9,6 @@ import {
 import {test} from '../../../test/support/serverTest';
 import {fetchBalance} from '../../../test/support/tableScenarios';
 import {DAY_MS} from '../clock';
-
-async function listPayloads(user) {
-  const {items} = await user.call(notificationRoutes.list);
-  return items.map(notification => notification.payload);
-}
 
 /** A guest who has followed an invite and asked to join a private club. */
 async function createJoinRequest(server, profile = {}) {
@@ -56,7 +52,7 @@ describe('joining', () => {
 
     await Promise.all([1, 2, 3, 4].map(() => joinClub(guest, club)));
 
-    expect(await listPayloads(club.manager)).toEqual([
+    expect(await fetchNotificationPayloads(club.manager)).toEqual([
       {
         type: 'join_requested',
         link: `/clubs/${club.id}/requests`,
@@ -133,7 +129,7 @@ describe('answering a request', () => {
 
       await resolveJoinRequest(club, guest, decision);
 
-      expect(await listPayloads(guest)).toMatchObject([
+      expect(await fetchNotificationPayloads(guest)).toMatchObject([
         {type: `join_${decision}`, link: invite.path},
       ]);
     },
@@ -145,7 +141,7 @@ describe('answering a request', () => {
 
     await resolveJoinRequest(club, guest, 'approved');
 
-    expect(await listPayloads(guest)).toMatchObject([{link: `/clubs/${club.id}`}]);
+    expect(await fetchNotificationPayloads(guest)).toMatchObject([{link: `/clubs/${club.id}`}]);
   });
 
   test("an approval is e-mailed in the guest's language, with the link", async ({server}) => {

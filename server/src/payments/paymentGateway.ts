@@ -1,6 +1,6 @@
 import type {Payment} from '@feltside/contract';
 
-export interface CheckoutRequest {
+interface CheckoutRequest {
   paymentId: string;
   /** Minor units of `currency`. */
   amount: number;

@@ -6,6 +6,7 @@ import {
 } from '@feltside/contract';
 import {and, desc, eq, type SQL} from 'drizzle-orm';
 import {users} from '../accounts/schema';
+import {userReferenceColumns, toUserReference} from '../accounts/userReference';
 import {bookings} from '../bookings/schema';
 import {requireManager} from '../clubs/memberships';
 import {clubs} from '../clubs/schema';
@@ -13,7 +14,6 @@ import type {Context} from '../context';
 import {requireRow} from '../database/rows';
 import {eventSummaryColumns, toEventSummary} from '../events/eventSummary';
 import {events} from '../events/schema';
-import {requesterColumns, toRequester} from '../requests/requester';
 import {payments} from './schema';
 
 async function loadPayments({database}: Context, condition?: SQL): Promise<ClubPayment[]> {
@@ -21,7 +21,7 @@ async function loadPayments({database}: Context, condition?: SQL): Promise<ClubP
     .select({
       payment: payments,
       bookingStatus: bookings.status,
-      user: requesterColumns,
+      user: userReferenceColumns,
       ...eventSummaryColumns,
     })
     .from(payments)
@@ -35,7 +35,7 @@ async function loadPayments({database}: Context, condition?: SQL): Promise<ClubP
     .limit(INBOX_SECTION_LIMIT);
   return rows.map(row => ({
     ...row.payment,
-    player: toRequester(row.user),
+    player: toUserReference(row.user),
     event: toEventSummary(row),
     holdsSeat: ACTIVE_BOOKING_STATUSES.includes(row.bookingStatus),
   }));

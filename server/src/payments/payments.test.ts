@@ -1,6 +1,7 @@
 import {bookingRoutes, eventEditorRoutes, paymentRoutes} from '@feltside/contract';
 import {expect} from 'vitest';
-import {listNotifications, publishEvent} from '../../../test/support/bookingScenarios';
+import {publishEvent} from '../../../test/support/bookingScenarios';
+import {fetchNotificationPayloads} from '../../../test/support/fetchNotificationPayloads';
 import {test} from '../../../test/support/serverTest';
 import {MINUTE_MS} from '../clock';
 
@@ -27,7 +28,7 @@ test('a retried checkout opens one payment', async ({server}) => {
   const {startPayment} = await createPendingBooking();
   await Promise.all([startPayment(), startPayment()]);
   expect((await getInbox()).paymentsToConfirm).toHaveLength(1);
-  expect(await listNotifications(manager, 'payment_started')).toHaveLength(1);
+  expect(await fetchNotificationPayloads(manager, 'payment_started')).toHaveLength(1);
 });
 
 test('two managers approving one payment confirm it once', async ({server}) => {
@@ -39,7 +40,7 @@ test('two managers approving one payment confirm it once', async ({server}) => {
     resolvePayment(payment.id, 'approved', secondManager),
   ]);
   expect(await getBooking()).toMatchObject({status: 'paid', event: {seatsTaken: 1}});
-  expect(await listNotifications(player, 'payment_approved')).toHaveLength(1);
+  expect(await fetchNotificationPayloads(player, 'payment_approved')).toHaveLength(1);
 });
 
 test('an approved payment cannot be rejected', async ({server}) => {
@@ -139,7 +140,7 @@ test('cancelling an event cancels its bookings and lists the paid ones as refund
   await manager.call(eventEditorRoutes.cancel, {params});
   for (const {player, getBooking} of [paid, pending]) {
     expect(await getBooking()).toMatchObject({status: 'cancelled', event: {status: 'cancelled'}});
-    expect(await listNotifications(player, 'event_cancelled')).toHaveLength(1);
+    expect(await fetchNotificationPayloads(player, 'event_cancelled')).toHaveLength(1);
   }
   expect((await scenario.getInbox()).refundsDue).toMatchObject([{id: paid.payment.id}]);
 });

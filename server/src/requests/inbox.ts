@@ -7,6 +7,7 @@ import {
 import {and, eq} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {users} from '../accounts/schema';
+import {userReferenceColumns, toUserReference} from '../accounts/userReference';
 import {requireClub, toClubReference} from '../clubs/clubs';
 import {matchActiveMember, requireManager} from '../clubs/memberships';
 import {memberships} from '../clubs/schema';
@@ -14,13 +15,16 @@ import type {Context} from '../context';
 import {invites} from '../invites/schema';
 import {listClubPayments} from '../payments/paymentQueries';
 import {chipRequests, wallets} from '../wallets/schema';
-import {requesterColumns, toRequester} from './requester';
 
 const inviters = alias(users, 'inviters');
 
 async function listJoinRequests(context: Context, clubId: string): Promise<InboxJoinRequest[]> {
   const rows = await context.database
-    .select({membership: memberships, user: requesterColumns, inviterName: inviters.displayName})
+    .select({
+      membership: memberships,
+      user: userReferenceColumns,
+      inviterName: inviters.displayName,
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(invites, eq(invites.id, memberships.inviteId))
@@ -29,7 +33,7 @@ async function listJoinRequests(context: Context, clubId: string): Promise<Inbox
     .orderBy(memberships.requestedAt, memberships.userId)
     .limit(INBOX_SECTION_LIMIT);
   return rows.map(({membership, user, inviterName}) => ({
-    user: toRequester(user),
+    user: toUserReference(user),
     inviterName,
     createdAt: (membership.requestedAt ?? membership.createdAt).toISOString(),
   }));
@@ -37,7 +41,7 @@ async function listJoinRequests(context: Context, clubId: string): Promise<Inbox
 
 async function listChipRequests(context: Context, clubId: string): Promise<InboxChipRequest[]> {
   const rows = await context.database
-    .select({request: chipRequests, user: requesterColumns, balance: wallets.balance})
+    .select({request: chipRequests, user: userReferenceColumns, balance: wallets.balance})
     .from(chipRequests)
     .innerJoin(users, eq(users.id, chipRequests.userId))
     .innerJoin(memberships, matchActiveMember(clubId, chipRequests.userId))
@@ -47,7 +51,7 @@ async function listChipRequests(context: Context, clubId: string): Promise<Inbox
     .limit(INBOX_SECTION_LIMIT);
   return rows.map(({request, user, balance}) => ({
     id: request.id,
-    user: toRequester(user),
+    user: toUserReference(user),
     amount: request.amount,
     balance: balance ?? 0,
     createdAt: request.createdAt.toISOString(),

@@ -1,6 +1,7 @@
-import {getImageUrl, type Page, type Review, type ReviewInput} from '@feltside/contract';
+import type {Page, Review, ReviewInput} from '@feltside/contract';
 import {and, count, desc, eq, notExists, sql, type SQL} from 'drizzle-orm';
 import {users} from '../accounts/schema';
+import {toUserReference, userReferenceColumns} from '../accounts/userReference';
 import {getDate} from '../clock';
 import {requireClub} from '../clubs/clubs';
 import {requireMember} from '../clubs/memberships';
@@ -58,7 +59,7 @@ export async function listReviews(
     .from(reviewReports)
     .where(and(eq(reviewReports.reviewId, reviews.id), eq(reviewReports.reporterId, userId)));
   const rows = await context.database
-    .select({review: reviews, displayName: users.displayName, photoId: users.photoId})
+    .select({review: reviews, author: userReferenceColumns})
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.userId))
     .where(
@@ -66,9 +67,9 @@ export async function listReviews(
     )
     .orderBy(desc(reviews.id))
     .limit(PAGE_QUERY_LIMIT);
-  const items = rows.map(({review, displayName, photoId}) => ({
+  const items = rows.map(({review, author}) => ({
     id: review.id,
-    author: {id: review.userId, displayName: displayName ?? '', photoUrl: getImageUrl(photoId)},
+    author: toUserReference(author),
     stars: review.stars,
     text: review.text,
     updatedAt: review.updatedAt.toISOString(),

@@ -1,10 +1,10 @@
 import {expect} from 'vitest';
+import {fetchNotificationPayloads} from '../../../test/support/fetchNotificationPayloads';
 import {test} from '../../../test/support/serverTest';
 import {
   advanceToNextHand,
   createTournament,
   fetchBalances,
-  listNotificationPayloads,
   playAllIn,
   startTournament,
 } from '../../../test/support/tournamentScenarios';
@@ -30,7 +30,7 @@ test('repeated cancellations refund every entry once', async ({server}) => {
 test('entrants are notified of a cancellation', async ({server}) => {
   const {event, entrants} = await createTournament(server, 1);
   await cancelEvent(server, event);
-  expect(await listNotificationPayloads(server, entrants[0])).toMatchObject([
+  expect(await fetchNotificationPayloads(entrants[0])).toMatchObject([
     {type: 'tournament_cancelled'},
   ]);
 });

@@ -1,11 +1,11 @@
 import {eq, sql} from 'drizzle-orm';
 import {expect, onTestFinished, test} from 'vitest';
+import {fetchNotificationPayloads} from '../../../test/support/fetchNotificationPayloads';
 import {startTestServer} from '../../../test/support/testServer';
 import {
   createTournament,
   fetchBalances,
   fetchTournament,
-  listNotificationPayloads,
   listSeatings,
   playAllIn,
   startTournament,
@@ -46,8 +46,8 @@ async function advanceOnTwoNodes(server, durationMs) {
   await node.stop();
 }
 
-async function listNotificationTypes(server, user) {
-  return (await listNotificationPayloads(server, user)).map(payload => payload.type);
+async function fetchNotificationTypes(user) {
+  return (await fetchNotificationPayloads(user)).map(payload => payload.type);
 }
 
 const FAULTS = [
@@ -62,7 +62,7 @@ test.for(FAULTS)('with $fault, a tournament starts once', async ({advanceClock})
   await advanceClock(server, HOUR_MS);
 
   expect(await server.context.database.$count(tableRows, eq(tableRows.eventId, event.id))).toBe(2);
-  expect(await listNotificationTypes(server, entrants[0])).toEqual(['tournament_started']);
+  expect(await fetchNotificationTypes(entrants[0])).toEqual(['tournament_started']);
 });
 
 test.for(FAULTS)('with $fault, a table breaks once', async ({advanceClock}) => {
@@ -75,10 +75,7 @@ test.for(FAULTS)('with $fault, a table breaks once', async ({advanceClock}) => {
 
   const seatings = await listSeatings(server, event, entrants);
   expect(seatings.map(table => new Set(table.entrants).size)).toEqual([9]);
-  expect(await listNotificationTypes(server, winner)).toEqual([
-    'tournament_started',
-    'tournament_moved',
-  ]);
+  expect(await fetchNotificationTypes(winner)).toEqual(['tournament_started', 'tournament_moved']);
 });
 
 test.for(FAULTS)('with $fault, prizes are paid once', async ({advanceClock}) => {

@@ -1,6 +1,7 @@
-import {PAGE_SIZE, tournamentRoutes} from '@feltside/contract';
+import {memberRoutes, PAGE_SIZE, tournamentRoutes} from '@feltside/contract';
 import {eq} from 'drizzle-orm';
 import {expect} from 'vitest';
+import {joinClub} from '../../../test/support/inviteScenarios';
 import {test} from '../../../test/support/serverTest';
 import {fetchBalance} from '../../../test/support/tableScenarios';
 import {
@@ -10,16 +11,14 @@ import {
   registerUser,
   startTournament,
 } from '../../../test/support/tournamentScenarios';
-import {runTransaction} from '../context';
 import {events} from '../events/schema';
-import {withdrawRegistrations} from './registration';
 
 function unregisterUser(user, event) {
   return user.call(tournamentRoutes.unregister, {params: {eventId: event.id}});
 }
 
-function withdrawUser(server, scope) {
-  return runTransaction(server.context, transaction => withdrawRegistrations(transaction, scope));
+function leaveClub(user, club) {
+  return user.call(memberRoutes.leave, {params: {clubId: club.id}});
 }
 
 test('repeated registrations debit the buy-in once', async ({server}) => {
@@ -113,21 +112,25 @@ test("a private club's entrants are hidden from non-members", async ({server}) =
   ).rejects.toMatchObject({code: 'membership_required'});
 });
 
-test('withdrawing refunds an unstarted registration', async ({server}) => {
-  const {entrants} = await createTournament(server, 2);
-  await withdrawUser(server, {userId: entrants[0].id});
+test('leaving the club refunds an unstarted registration', async ({server}) => {
+  const {club, entrants} = await createTournament(server, 2);
+  await leaveClub(entrants[0], club);
+  await joinClub(entrants[0], club);
   expect(await fetchBalances(entrants)).toEqual([1000, 900]);
 });
 
-test("withdrawing from one club keeps another club's registration", async ({server}) => {
+test("leaving one club keeps another club's registration", async ({server}) => {
   const {entrants} = await createTournament(server, 1);
-  await withdrawUser(server, {userId: entrants[0].id, clubId: (await server.createClub()).id});
+  const otherClub = await server.createClub();
+  await joinClub(entrants[0], otherClub);
+  await leaveClub(entrants[0], otherClub);
   expect(await fetchBalances(entrants)).toEqual([900]);
 });
 
-test('withdrawing keeps the entry of a running tournament', async ({server}) => {
-  const {entrants} = await startTournament(server, 2);
-  await withdrawUser(server, {userId: entrants[0].id});
+test('leaving the club keeps the entry of a running tournament', async ({server}) => {
+  const {club, entrants} = await startTournament(server, 2);
+  await leaveClub(entrants[0], club);
+  await joinClub(entrants[0], club);
   expect(await fetchBalances(entrants)).toEqual([900, 900]);
 });
 

@@ -1,5 +1,5 @@
 import {UNSTARTED_STATUSES} from '@feltside/contract';
-import {and, eq, exists, inArray} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import {requireMember} from '../clubs/memberships';
 import type {TransactionContext} from '../context';
 import {events} from '../events/schema';
@@ -9,7 +9,12 @@ import {matchEntry} from './entryStore';
 import {movePoolChips} from './prizePool';
 import {tournamentEntries} from './schema';
 import {startTournamentIfDue} from './startTournament';
-import {isUnstarted, lockTournament, lockTournaments, type TournamentRow} from './tournamentStore';
+import {
+  isUnstarted,
+  lockEnteredTournaments,
+  lockTournament,
+  type TournamentRow,
+} from './tournamentStore';
 
 interface EntryKey {
   eventId: string;
@@ -18,8 +23,7 @@ interface EntryKey {
 
 interface RegistrationScope {
   userId: string;
-  /** Omitted for every club. */
-  clubId?: string;
+  clubId: string;
 }
 
 function requireOpenRegistration(tournament: TournamentRow): void {
@@ -100,15 +104,8 @@ export function lockRegistrations(
   transaction: TransactionContext,
   {userId, clubId}: RegistrationScope,
 ): Promise<TournamentRow[]> {
-  const entry = transaction.database
-    .select()
-    .from(tournamentEntries)
-    .where(matchEntry(events.id, userId));
-  const inClub = clubId === undefined ? undefined : eq(events.clubId, clubId);
-  return lockTournaments(
-    transaction,
-    and(inArray(events.status, UNSTARTED_STATUSES), exists(entry), inClub),
-  );
+  const condition = and(eq(events.clubId, clubId), inArray(events.status, UNSTARTED_STATUSES));
+  return lockEnteredTournaments(transaction, userId, condition);
 }
 
 /**

@@ -1,6 +1,7 @@
 import {handRoutes, tournamentRoutes} from '@feltside/contract';
 import {getMySeat} from '@feltside/poker';
 import {expect} from 'vitest';
+import {fetchNotificationPayloads} from '../../../test/support/fetchNotificationPayloads';
 import {test} from '../../../test/support/serverTest';
 import {
   advanceToNextHand,
@@ -8,7 +9,6 @@ import {
   queueWinningHand,
   fetchBalances,
   fetchTournament,
-  listNotificationPayloads,
   listSeatings,
   playAllIn,
   playToResult,
@@ -41,7 +41,7 @@ test('a player who goes out is told the place and prize', async ({server}) => {
   await playAllIn(server, tables[0], entrants[0], entrants.slice(1));
   await advanceToNextHand(server, tables[0]);
 
-  expect((await listNotificationPayloads(server, entrants[1])).at(-1)).toEqual({
+  expect((await fetchNotificationPayloads(entrants[1])).at(-1)).toEqual({
     type: 'tournament_prize',
     link: `/events/${event.id}`,
     values: {eventName: 'Sunday Major', place: 2, amount: 46},
@@ -137,7 +137,7 @@ test('a player from a broken table keeps the stack and is told the new seat', as
   const seat = getMySeat(winner.player.views.get(tables[1].id));
   expect(seat.stack).toBe(stack);
   expect(winner.player.views.get(tables[0].id)).toMatchObject({status: 'closed', me: null});
-  expect((await listNotificationPayloads(server, winner)).at(-1)).toMatchObject({
+  expect((await fetchNotificationPayloads(winner)).at(-1)).toMatchObject({
     type: 'tournament_moved',
     values: {tableNumber: 2, seatNumber: seat.seatIndex + 1},
   });

@@ -1,10 +1,10 @@
 import {expect} from 'vitest';
+import {fetchNotificationPayloads} from '../../../test/support/fetchNotificationPayloads';
 import {test} from '../../../test/support/serverTest';
 import {
   createTournament,
   fetchBalances,
   fetchTournament,
-  listNotificationPayloads,
   registerUser,
   startTournament,
 } from '../../../test/support/tournamentScenarios';
@@ -57,7 +57,7 @@ test('each entrant is notified of the table and seat that their device receives'
   for (const [tableIndex, table] of tables.entries()) {
     for (const entrant of table.entrants) {
       const {me} = await entrant.player.waitForView(table.id);
-      expect(await listNotificationPayloads(server, entrant)).toEqual([
+      expect(await fetchNotificationPayloads(entrant)).toEqual([
         {
           type: 'tournament_started',
           link: `/tables/${table.id}`,

@@ -10,6 +10,7 @@ import {
 } from '@feltside/poker';
 import {and, eq, inArray, lte, or, type SQL} from 'drizzle-orm';
 import {users} from '../accounts/schema';
+import {userReferenceColumns} from '../accounts/userReference';
 import {getDate} from '../clock';
 import type {Context, TransactionContext} from '../context';
 import {events} from '../events/schema';
@@ -43,12 +44,7 @@ async function listRegisteredPlayers(
   eventId: string,
 ): Promise<Pick<EntrantArrival, 'player' | 'sessionId'>[]> {
   const rows = await database
-    .select({
-      id: users.id,
-      displayName: users.displayName,
-      photoId: users.photoId,
-      sessionId: tournamentEntries.sessionId,
-    })
+    .select({...userReferenceColumns, sessionId: tournamentEntries.sessionId})
     .from(tournamentEntries)
     .innerJoin(users, eq(users.id, tournamentEntries.userId))
     .where(eq(tournamentEntries.eventId, eventId));

@@ -1,6 +1,6 @@
 import {UNSTARTED_STATUSES} from '@feltside/contract';
 import {getLevelAt, listLevels, type PokerGame, type Stakes} from '@feltside/poker';
-import {and, eq, sql, type SQL} from 'drizzle-orm';
+import {and, eq, exists, sql, type SQL} from 'drizzle-orm';
 import {listActiveMemberIds} from '../clubs/memberships';
 import type {TransactionContext} from '../context';
 import {requireRow} from '../database/rows';
@@ -8,6 +8,8 @@ import type {EventRow} from '../events/eventSummary';
 import {events} from '../events/schema';
 import {publishChange} from '../realtime/publishChange';
 import {RequestError} from '../requestError';
+import {matchEntry} from './entryStore';
+import {tournamentEntries} from './schema';
 
 /** The event of an online tournament or sit & go. */
 export interface TournamentRow extends EventRow {
@@ -60,6 +62,18 @@ export async function lockTournament(
 ): Promise<TournamentRow> {
   const rows = await lockTournaments(transaction, eq(events.id, eventId));
   return requireRow(rows, `Tournament ${eventId}`);
+}
+
+export function lockEnteredTournaments(
+  transaction: TransactionContext,
+  userId: string,
+  condition: SQL | undefined,
+): Promise<TournamentRow[]> {
+  const entry = transaction.database
+    .select()
+    .from(tournamentEntries)
+    .where(matchEntry(events.id, userId));
+  return lockTournaments(transaction, and(exists(entry), condition));
 }
 
 /** Tells every member of the club. */

@@ -23,7 +23,7 @@ const SIGN_BY_KIND: Record<LedgerKind, 1 | -1> = {
 type LedgerRow = typeof ledgerEntries.$inferSelect;
 
 /** `amount` is positive; `kind` gives the direction. */
-export type ChipMovement = Omit<typeof ledgerEntries.$inferInsert, 'balanceAfter' | 'createdAt'>;
+type ChipMovement = Omit<typeof ledgerEntries.$inferInsert, 'balanceAfter' | 'createdAt'>;
 
 export function toLedgerEntry(row: LedgerRow): LedgerEntry {
   const {id, kind, amount, balanceAfter, tableId, sessionId, eventId, subjectName, note} = row;

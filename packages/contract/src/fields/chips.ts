@@ -15,7 +15,7 @@ const PLAIN_INTEGER = /^\d+$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,'’ ])\d{3}(\1\d{3})*$/;
 const FRACTION = /^[\d.,'’ ]*[.,]\d+$/;
 
-export type ChipParseResult = {amount: number} | {error: ValidationKey};
+type ChipParseResult = {amount: number} | {error: ValidationKey};
 
 /** Reads `1200`, `1,200`, `1.200` and `1 200` alike. */
 export function parseChipAmount(text: string): ChipParseResult {

@@ -15,7 +15,7 @@ const LADDER = [
 const STARTING_STACK_SMALL_BLINDS = 200;
 const MINUTE_MS = 60_000;
 
-export interface BlindSchedule {
+interface BlindSchedule {
   /** Epoch milliseconds. */
   startedAt: number;
   levelMinutes: number;

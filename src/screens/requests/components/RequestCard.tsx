@@ -1,4 +1,4 @@
-import type {Requester} from '@feltside/contract';
+import type {UserReference} from '@feltside/contract';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
@@ -8,7 +8,7 @@ import {Text} from '../../../components/Text';
 import {formatDateTime} from '../../../utils/dates';
 
 interface RequestCardProps {
-  request: {user: Requester; createdAt: string};
+  request: {user: UserReference; createdAt: string};
   detail: string;
   /** Formatted chips. */
   amount?: string;
