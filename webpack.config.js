@@ -102,6 +102,7 @@ module.exports = (env = {}, {mode = 'production'} = {}) => {
     },
     performance: false,
     stats: 'errors-warnings',
+    infrastructureLogging: {level: 'warn'},
     plugins: [
       new webpack.DefinePlugin({
         __DEV__: mode === 'development',
