@@ -71,19 +71,30 @@ test.for([
   expect(release.getOutput()).not.toContain('secret');
 });
 
-test('a hand continues with the same cards after SIGTERM and a restart', async ({server}) => {
-  const release = await startRelease(server);
-  const {tableId, players} = await startHand(server, release);
-  await players[0].play(tableId, 30);
-  const {cards} = players[0].views.get(tableId).me;
+test.for([
+  {signal: 'SIGTERM', exitCode: 0},
+  {signal: 'SIGKILL', exitCode: null},
+])(
+  'a hand continues with the same cards after $signal and a restart',
+  async ({signal, exitCode}, {server}) => {
+    const release = await startRelease(server);
+    const {tableId, players} = await startHand(server, release);
+    await players[0].play(tableId, 'call');
+    await players[1].play(tableId, 'check');
+    await players[1].play(tableId, 20);
+    const {me, hand: flop} = players[1].views.get(tableId);
 
-  expect(await release.stop('SIGTERM')).toBe(0);
-  await startRelease(server, {PORT: new URL(release.url).port});
+    expect(await release.stop(signal)).toBe(exitCode);
+    await startRelease(server, {PORT: new URL(release.url).port});
 
-  await players[1].play(tableId, 'call');
-  const view = await players[0].waitForView(tableId, ({hand}) => hand.street === 'flop');
-  expect(view).toMatchObject({hand: {number: 1, totalPot: 60}, me: {cards}});
-});
+    await players[0].play(tableId, 'call');
+    const view = await players[1].waitForView(tableId, ({hand}) => hand.street === 'turn');
+    expect(view).toMatchObject({
+      hand: {number: 1, totalPot: 60, board: [...flop.board, expect.any(String)]},
+      me: {cards: me.cards},
+    });
+  },
+);
 
 test('SIGTERM does not wait for a connection that sends nothing', async ({server}) => {
   const release = await startRelease(server);
