@@ -68,3 +68,14 @@ test('the table opens by itself at the start, with a notice of table and seat', 
   await expect(page.getByText(/Sunday Major: table 1, seat [12]\./)).toBeVisible();
   await expect(page.getByTestId('felt')).toBeVisible();
 });
+
+test("the wallet's buy-in entry opens its tournament", async ({server, openApp}) => {
+  const {club, event} = await createTournament(server, 0);
+  const user = await server.createMember(club, {chips: 1000});
+  await registerUser(user, event);
+  const page = await openApp({user, path: `/wallets/${club.id}`});
+
+  await page.getByRole('button', {name: /Buy-in.*Sunday Major/}).click();
+
+  await expect(page.getByText("You're registered")).toBeVisible();
+});
