@@ -18,6 +18,8 @@ import {SheetBackdrop, SheetBackground, SheetHandle, SheetHeader} from './SheetP
 
 const TOP_GAP = 24;
 const TALL_SNAP_POINTS = ['92%'];
+/** Only vertical movement drags a sheet, which leaves horizontal swipes to its content. */
+const DRAG_OFFSET_Y: [number, number] = [-10, 10];
 
 interface SheetProps {
   visible: boolean;
@@ -131,6 +133,7 @@ export function Sheet({
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enablePanDownToClose={!isDirty}
+      activeOffsetY={DRAG_OFFSET_Y}
       // Over-drag pads the sheet below the screen, and focusing a field scrolls that padding in.
       enableOverDrag={false}
       overDragResistanceFactor={0}

@@ -1,4 +1,5 @@
 import {startHeadsUpHand} from '../../support/tableScenarios';
+import {dragWithTouch, getBubbleCenter} from '../support/bubbles';
 import {expect, test} from '../support/fixtures';
 import {expectCardNames} from '../support/tablePage';
 
@@ -50,6 +51,16 @@ test('a page of the drawer shows the cards, actions, pot and result of one hand'
   await expect(
     drawer.getByRole('region', {name: 'Flop', exact: true}).getByRole('listitem'),
   ).toHaveText(['BenBet 20', 'YouCall 20']);
+});
+
+test('a swipe to the right turns to the previous hand', async ({server, openApp}) => {
+  const {drawer} = await openDrawer({server, openApp});
+  const cards = drawer.getByRole('group', {name: 'Your cards'});
+  const {x, y} = await getBubbleCenter(cards);
+
+  await dragWithTouch(cards, {x: x + 160, y});
+
+  await expect(drawer.getByText('Hand 1 of 2')).toBeVisible();
 });
 
 test("a hand that ends updates the session's net without turning the page", async ({

@@ -10,6 +10,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {formatDateTime} from '../../../utils/dates';
 import {HandPage} from './HandPage';
+import {PageSwipe} from './PageSwipe';
 
 export interface HandPagerProps {
   /** The loaded hands, newest first. */
@@ -40,7 +41,12 @@ export function HandPager({
   );
   const hand = hands[index];
 
+  const canShowHand = (nextIndex: number) => !isLoading && nextIndex >= 0 && nextIndex < handCount;
+
   async function showHand(nextIndex: number) {
+    if (!canShowHand(nextIndex)) {
+      return;
+    }
     const loadedHands = nextIndex < hands.length ? hands : await loadOlderHands();
     setHandId(loadedHands[nextIndex]?.id ?? handId);
   }
@@ -49,8 +55,12 @@ export function HandPager({
     hand && (
       <>
         <View className="flex-1">
-          <ScrollContainer key={hand.id} tabIndex={0}>
-            <HandPage hand={hand} />
+          <ScrollContainer key={hand.id} tabIndex={0} contentContainerStyle={{flexGrow: 1}}>
+            <PageSwipe
+              onSwipeLeft={() => showHand(index - 1)}
+              onSwipeRight={() => showHand(index + 1)}>
+              <HandPage hand={hand} />
+            </PageSwipe>
           </ScrollContainer>
         </View>
         <View
@@ -59,7 +69,7 @@ export function HandPager({
           <IconButton
             icon={ArrowLeft2}
             label={t('previous')}
-            disabled={isLoading || index + 1 >= handCount}
+            disabled={!canShowHand(index + 1)}
             onPress={() => showHand(index + 1)}
           />
           <View aria-live="polite" className="flex-1 items-center">
@@ -73,7 +83,7 @@ export function HandPager({
           <IconButton
             icon={ArrowRight2}
             label={t('next')}
-            disabled={isLoading || index === 0}
+            disabled={!canShowHand(index - 1)}
             onPress={() => showHand(index - 1)}
           />
         </View>
