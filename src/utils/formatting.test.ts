@@ -2,6 +2,7 @@ import {applyLanguage} from '../services/i18n';
 import {formatChips, formatCompactChips, formatSignedChips} from './chips';
 import {formatMoney, suggestCurrency} from './currencies';
 import {formatCountdown, formatDateTime} from './dates';
+import {formatStakesWithin} from './stakes';
 
 beforeEach(() => applyLanguage('en'));
 
@@ -59,3 +60,18 @@ test.each([
 test("suggests a country's currency", () => {
   expect(['AR', 'GB', 'PT', 'EC'].map(suggestCurrency)).toEqual(['ARS', 'GBP', 'EUR', 'USD']);
 });
+
+test.each([
+  [5, 0, "Hold'em · 5 / 10"],
+  [25, 5, '25 / 50 · Ante 5'],
+  [10_000, 0, '10,000 / 20,000'],
+  [10_000, 2500, '10K / 20K · Ante 2.5K'],
+  [250_000, 50_000, '250K / 500K'],
+])(
+  'a small blind of %i and an ante of %i fit 21 characters as %s',
+  (smallBlind, ante, expected) => {
+    const stakes = {game: 'holdem', smallBlind, bigBlind: 2 * smallBlind, ante};
+
+    expect(formatStakesWithin(stakes, 21)).toBe(expected);
+  },
+);

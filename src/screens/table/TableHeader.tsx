@@ -1,6 +1,4 @@
-import type {TableSettings} from '@feltside/poker';
 import {useNavigation} from '@react-navigation/native';
-import i18next from 'i18next';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Logout from 'iconsax-react-nativejs/dist/esm/Logout';
@@ -11,12 +9,16 @@ import {View} from 'react-native';
 import {BackButton} from '../../components/BackButton';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
+import {useColumnSize} from '../../hooks/useScreenLayout';
 import {getSessionId, type LiveTable} from '../../store/tables';
 import {FIXED_HEIGHT_TEXT_PROPS} from '../../theme/fonts';
 import {TABLE_HEADER_HEIGHT} from '../../theme/tableLayout';
-import {formatCompactChips} from '../../utils/chips';
-import {formatBlinds, formatStakes} from '../../utils/stakes';
+import {formatStakesWithin} from '../../utils/stakes';
 import type {OpenPanel} from './panels/usePanel';
+
+/** The width of the margins, Back and three actions. */
+const RESERVED_WIDTH = 220;
+const SUBTITLE_CHARACTER_WIDTH = 6.5;
 
 interface HeaderActionsProps {
   hasHistory: boolean;
@@ -25,13 +27,6 @@ interface HeaderActionsProps {
   canInvite: boolean;
   canLeave: boolean;
   openPanel: OpenPanel;
-}
-
-/** A tournament's blinds can overflow the line, so they come before the game. */
-function formatSubtitle(settings: TableSettings): string {
-  return settings.mode === 'cash'
-    ? formatStakes(settings, formatCompactChips)
-    : `${formatBlinds(settings)} · ${i18next.t(`games.${settings.game}`)}`;
 }
 
 const MemoizedBackButton = memo(BackButton);
@@ -75,6 +70,7 @@ export function TableHeader({
   openPanel: OpenPanel;
 }) {
   const {t} = useTranslation('table');
+  const maxSubtitleLength = (useColumnSize().width - RESERVED_WIDTH) / SUBTITLE_CHARACTER_WIDTH;
   const lineProps = {numberOfLines: 1, ...FIXED_HEIGHT_TEXT_PROPS};
   return (
     <View className="flex-row items-center gap-2 px-2.5" style={{height: TABLE_HEADER_HEIGHT}}>
@@ -85,7 +81,7 @@ export function TableHeader({
         </Text>
         {table && (
           <Text {...lineProps} variant="caption" color="soft">
-            {formatSubtitle(table.view.settings)}
+            {formatStakesWithin(table.view.settings, maxSubtitleLength)}
           </Text>
         )}
       </View>
