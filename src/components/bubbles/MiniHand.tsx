@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import type {BubbleVariant} from '../../utils/bubbleLayout';
 import type {SeatStatus} from '../../utils/seatSummary';
+import {sortHoleCards} from '../../utils/sortHoleCards';
 import {PlayingCardsGlyph} from '../glyphs';
 import {Icon} from '../Icon';
 import {PlayingCard} from '../PlayingCard';
@@ -33,7 +34,7 @@ export const MiniHand = memo(function MiniHandView({cards, status, variant}: Min
     <View
       className="flex-row flex-wrap justify-center"
       style={{width: columnCount * (cardWidth + CARD_GAP), gap: CARD_GAP}}>
-      {cards.map((card, index) => (
+      {sortHoleCards(cards).map((card, index) => (
         <PlayingCard
           key={index}
           card={card}

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
 import {renderTable, switchTable} from '../../../test/support/app/renderTable';
 import {stackDeck} from '../../../test/support/stackedDeck';
 import {TableDriver} from '../../../test/support/TableDriver';
@@ -32,6 +32,20 @@ test("names the user's current hand", async () => {
   act(() => driver.play('call', 'check'));
 
   expect(screen.getByText('Two pair, K and 9')).toBeOnTheScreen();
+});
+
+test('shows hole cards from the highest rank down', async () => {
+  const deck = stackDeck({holeCards: ['8h Kd 3c 8s', '2c 2d 4h 5h'], board: 'Qs 9h 4d'});
+  await renderTable(TableDriver.deal([400, 400], {game: 'omaha4'}, deck));
+
+  const cards = within(screen.getByTestId('my-cards')).getAllByLabelText(/ of /);
+
+  expect(cards.map(card => card.props['aria-label'].split(' ')[0])).toEqual([
+    'King',
+    'Eight',
+    'Eight',
+    'Three',
+  ]);
 });
 
 test('names the side pots', async () => {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {ThemeScope} from '../../../theme/ThemeScope';
+import {sortHoleCards} from '../../../utils/sortHoleCards';
 import {formatStakes} from '../../../utils/stakes';
 import {CardRow} from './CardRow';
 import {NetAmount} from './NetAmount';
@@ -27,7 +28,7 @@ export function HandOverview({hand}: {hand: PlayedHand}) {
         <View className="flex-row items-center justify-between gap-2 px-4 py-3">
           <CardRow
             label={t('myCards')}
-            cards={me.cards}
+            cards={sortHoleCards(me.cards)}
             cardWidth={me.cards.length > 4 ? 26 : 38}
           />
           <View accessible testID="hand-result" className="shrink items-end">

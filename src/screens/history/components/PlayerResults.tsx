@@ -2,6 +2,7 @@ import type {PlayedHand} from '@feltside/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../../components/Text';
+import {sortHoleCards} from '../../../utils/sortHoleCards';
 import {CardRow} from './CardRow';
 import {HandSection} from './HandSection';
 import {NetAmount} from './NetAmount';
@@ -22,7 +23,7 @@ export function PlayerResults({hand}: {hand: PlayedHand}) {
               </Text>
               <NetAmount variant="detail" amount={net} />
             </View>
-            {cards && <CardRow label={name} cards={cards} cardWidth={22} />}
+            {cards && <CardRow label={name} cards={sortHoleCards(cards)} cardWidth={22} />}
           </View>
         );
       })}

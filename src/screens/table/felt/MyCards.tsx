@@ -2,6 +2,7 @@ import {findBestHand, getMySeat, hasLiveHand, type Card, type TableView} from '@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {formatHandName} from '../../../utils/pokerNames';
+import {sortHoleCards} from '../../../utils/sortHoleCards';
 import type {CardMotion} from '../hooks/useCardMotion';
 import type {FeltLayout} from '../layout/feltLayout';
 import {getOffset} from '../layout/rect';
@@ -35,7 +36,7 @@ export function MyCards({view, layout, highlightedCards, isAnimated, dealKey}: M
       <CardFan
         key={dealKey}
         testID="my-cards"
-        cards={cards}
+        cards={sortHoleCards(cards)}
         rect={myCards}
         highlightedCards={isLive ? highlightedCards : []}
         isAnimated={isAnimated}

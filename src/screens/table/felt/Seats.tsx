@@ -1,5 +1,6 @@
 import {hasLiveHand, type Card, type TableView} from '@feltside/poker';
 import {Fragment} from 'react';
+import {sortHoleCards} from '../../../utils/sortHoleCards';
 import type {CardMotion} from '../hooks/useCardMotion';
 import type {FeltLayout} from '../layout/feltLayout';
 import type {OpenPanel} from '../panels/usePanel';
@@ -68,7 +69,7 @@ export function Seats({
         />
         {!isMe && seat.shownCards && (
           <CardFan
-            cards={seat.shownCards}
+            cards={sortHoleCards(seat.shownCards)}
             rect={seatLayout.shownCards}
             highlightedCards={highlightedCards}
             isAnimated={isAnimated}
