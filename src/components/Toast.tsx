@@ -6,6 +6,7 @@ import ToastMessage, {type ToastConfig, type ToastConfigParams} from 'react-nati
 import {translateError} from '../services/apiError';
 import {FLOATING_SHADOW} from '../theme/layout';
 import {ThemeScope} from '../theme/ThemeScope';
+import {useTopClearance} from './bubbles/useTopClearance';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -24,28 +25,33 @@ interface ToastOptions {
 }
 
 function ToastCard({message, title, tone = 'info', onPress}: ToastOptions) {
+  // Bubbles are drawn above toasts, and would cover the text.
+  const marginTop = useTopClearance();
+
   function handlePress() {
     ToastMessage.hide();
     onPress?.();
   }
 
   return (
-    <ThemeScope scheme="dark" role="alert" className="max-w-full px-5">
-      <Touchable
-        onPress={handlePress}
-        style={FLOATING_SHADOW}
-        className="min-h-12 flex-row items-center gap-3 rounded-card border border-soft/30 bg-tonal py-2.5 pl-4 pr-5">
-        <Icon {...TONES[tone]} bold />
-        <View className="shrink">
-          {!!title && (
-            <Text variant="label" weight="semibold">
-              {title}
-            </Text>
-          )}
-          <Text variant={title ? 'detail' : 'label'}>{message}</Text>
-        </View>
-      </Touchable>
-    </ThemeScope>
+    <View className="max-w-full px-5" style={{marginTop}}>
+      <ThemeScope scheme="dark" role="alert">
+        <Touchable
+          onPress={handlePress}
+          style={FLOATING_SHADOW}
+          className="min-h-12 flex-row items-center gap-3 rounded-card border border-soft/30 bg-tonal py-2.5 pl-4 pr-5">
+          <Icon {...TONES[tone]} bold />
+          <View className="shrink">
+            {!!title && (
+              <Text variant="label" weight="semibold">
+                {title}
+              </Text>
+            )}
+            <Text variant={title ? 'detail' : 'label'}>{message}</Text>
+          </View>
+        </Touchable>
+      </ThemeScope>
+    </View>
   );
 }
 

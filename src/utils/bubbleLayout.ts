@@ -66,7 +66,8 @@ function getRowCenter(index: number, {area, bubbleCount, surface}: Arrangement):
   const columnCount = Math.min(bubbleCount, getRowCapacity(width));
   const pitch = Math.min(MAX_ROW_PITCH, (width - 2 * EDGE_MARGIN) / columnCount);
   const centeringMargin = (width - pitch * columnCount) / 2;
-  const left = area.left + (surface === 'sheet' ? centeringMargin : Math.min(ROW_MARGIN, centeringMargin));
+  const left =
+    area.left + (surface === 'sheet' ? centeringMargin : Math.min(ROW_MARGIN, centeringMargin));
   const top = area.top + ROW_TOPS[surface];
   return {
     x: Math.round(left + pitch * ((index % columnCount) + 0.5)),
@@ -87,6 +88,18 @@ export function getDefaultCenter(index: number, arrangement: Arrangement): Point
   }
   const {height} = BUBBLE_SIZES.full;
   return {x: max.x, y: area.top + SCREEN_COLUMN_TOP + height / 2 + index * (height + COLUMN_GAP)};
+}
+
+/** From the top inset to below the bubbles that start along the top of the screen. */
+export function getTopClearance(arrangement: Arrangement): number {
+  const {area, bubbleCount, surface} = arrangement;
+  if (bubbleCount === 0) {
+    return 0;
+  }
+  if (getBubbleVariant(arrangement) === 'compact') {
+    return ROW_TOPS[surface] + getBubbleRowsHeight(bubbleCount, area.right - area.left);
+  }
+  return surface === 'table' ? TABLE_HEADER_HEIGHT + BUBBLE_CORNER_AREA.height : 0;
 }
 
 /** The centres that keep a whole bubble inside `area`. */

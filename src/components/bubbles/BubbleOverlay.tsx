@@ -3,7 +3,6 @@ import {useSeatedTableIds} from '../../hooks/useLiveTables';
 import {useTableIdInView} from '../../hooks/useTableIdInView';
 import {setBubbleTables, useBubblesStore} from '../../store/bubbles';
 import {findMostUrgentTableId} from '../../store/pendingTurns';
-import {useSheetsStore} from '../../store/sheets';
 import {useTablesStore} from '../../store/tables';
 import {ThemeScope} from '../../theme/ThemeScope';
 import {
@@ -11,10 +10,10 @@ import {
   getBubbleVariant,
   getCenterBounds,
   getDefaultCenter,
-  type Surface,
 } from '../../utils/bubbleLayout';
 import {Bubble} from './Bubble';
 import {useSafeArea} from './useSafeArea';
+import {useSurface} from './useSurface';
 
 function useOccupiedSlots(tableIdInView: string | null) {
   const seatedTableIds = useSeatedTableIds();
@@ -31,14 +30,6 @@ function useOccupiedSlots(tableIdInView: string | null) {
   return hasLoadedSeats
     ? slots.flatMap((tableId, slotIndex) => (tableId === null ? [] : {tableId, slotIndex}))
     : [];
-}
-
-function useSurface(tableIdInView: string | null): Surface {
-  const isSheetOpen = useSheetsStore(state => state.openSheetCount > 0);
-  if (isSheetOpen) {
-    return 'sheet';
-  }
-  return tableIdInView === null ? 'screen' : 'table';
 }
 
 /** One bubble for each of the user's seats, except the table in view. */

@@ -3,7 +3,7 @@ import {EIGHT_TABLES, startTables, TWO_TABLES} from '../../support/multiTableSce
 import {connectMember} from '../../support/tableScenarios';
 import {getBubbles, switchToTable} from '../support/bubbles';
 import {expect, test} from '../support/fixtures';
-import {getTableHeading} from '../support/tablePage';
+import {getTableHeading, leaveTable} from '../support/tablePage';
 
 const viewport = {width: 360, height: 640};
 const CONTENT_SELECTOR = 'button, input, h1, [role=group], [role=img], [role=tab], [dir=auto]';
@@ -71,6 +71,17 @@ test('bubbles move clear of a sheet, and stay usable above it', async ({server, 
   await expect.poll(() => listCoveredElements(page.getByRole('dialog'))).toEqual([]);
   await switchToTable(page, 'Omaha Night');
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a toast appears clear of the bubbles', async ({server, openApp}) => {
+  const {ana, tableIds} = await startTables(server, EIGHT_TABLES.slice(0, 5));
+  const page = await openApp({user: ana, path: `/tables/${tableIds[0]}`, viewport});
+
+  await leaveTable(page);
+
+  const toast = page.getByRole('alert');
+  await toast.getByRole('button').click({trial: true});
+  expect(await listCoveredElements(toast)).toEqual([]);
 });
 
 test('a bubble is usable above a dialog', async ({server, openApp}) => {
