@@ -1,6 +1,7 @@
 import {formatInviteCode, type InviteLink, type InviteTarget} from '@feltside/contract';
 import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import Export from 'iconsax-react-nativejs/dist/esm/Export';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useInviteLink} from '../hooks/useInvites';
@@ -95,13 +96,16 @@ interface InviteSheetProps {
   target: InviteTarget;
   visible: boolean;
   onClose: () => void;
+  /** Shown above the link. */
+  children?: ReactNode;
 }
 
 /** Shows the user's invite link to `target`, to share, copy, scan or revoke. */
-export function InviteSheet({target, visible, onClose}: InviteSheetProps) {
+export function InviteSheet({target, visible, onClose, children}: InviteSheetProps) {
   const {t} = useTranslation('invites');
   return (
     <Sheet visible={visible} onClose={onClose} title={t('share.title')}>
+      {children}
       <InviteLinkPanel target={target} />
     </Sheet>
   );

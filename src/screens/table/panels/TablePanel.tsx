@@ -6,6 +6,7 @@ import type {LiveTable} from '../../../store/tables';
 import {AddChipsSheet} from './AddChipsSheet';
 import {HistorySheet} from './HistorySheet';
 import {LeaveDialog} from './LeaveDialog';
+import {TurnReminder} from './TurnReminder';
 import type {Panel} from './usePanel';
 
 interface TablePanelProps {
@@ -23,7 +24,11 @@ export function TablePanel({table, panel, onClose}: TablePanelProps) {
     case 'history':
       return <HistorySheet {...panelProps} table={table} />;
     case 'invite':
-      return <InviteSheet {...panelProps} target={{type: 'table', id: info.id}} />;
+      return (
+        <InviteSheet {...panelProps} target={{type: 'table', id: info.id}}>
+          <TurnReminder table={table} onReturn={onClose} />
+        </InviteSheet>
+      );
     case 'leave':
       return <LeaveDialog {...panelProps} table={table} />;
     case 'requestChips':
