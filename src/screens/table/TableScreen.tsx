@@ -44,7 +44,7 @@ export function TableScreen({route}: ScreenProps<'Table'>) {
           {isTournament && (
             <TournamentStrip eventId={table.info.eventId} handNumber={table.view.hand?.number} />
           )}
-          <TableControls table={table} openPanel={openPanel} />
+          <TableControls table={table} openPanel={openPanel} isPanelOpen={!!panel?.isOpen} />
           {table.isStale && <ReconnectingOverlay isSeated={table.view.me !== null} />}
         </KeyboardAvoidingView>
       ) : (

@@ -45,7 +45,7 @@ test('a tap right after a switch does nothing', async ({server, openApp}) => {
 
 test('a tap right after a price change does nothing', async ({server, openApp}) => {
   const {page, tableId, ana} = await openHeadsUpHand({server, openApp}, {viewer: 'ben'});
-  await clickOnAppearance(page, 'Call 390');
+  await clickOnAppearance(page, 'Call all-in 390');
 
   await ana.player.play(tableId, 400);
 

@@ -30,7 +30,7 @@ export function getFoldButton(page: Page) {
 }
 
 export function getCheckOrCallButton(page: Page) {
-  return page.getByRole('button', {name: /^(Check|Call [\d,]+)$/});
+  return page.getByRole('button', {name: /^(Check|Call (all-in )?[\d,]+)$/});
 }
 
 export function getRaiseButton(page: Page) {

@@ -10,6 +10,7 @@ import type {LiveTable} from '../../../store/tables';
 import {ControlButton} from './ControlButton';
 import {ActionRow} from './ControlRow';
 import {FoldDialog} from './FoldDialog';
+import {getCallLabelKey} from './getCallLabelKey';
 import {resolveRaiseAmount} from './raiseAmount';
 import {RaiseSizing} from './RaiseSizing';
 
@@ -53,7 +54,7 @@ export function BetBar({table, legalActions, turn}: BetBarProps) {
           }
         />
         <ControlButton
-          label={t(`bet.${passiveType}`)}
+          label={t(callAmount === 0 ? 'bet.check' : getCallLabelKey(table.view, callAmount))}
           amount={callAmount || undefined}
           isLocked={isLocked}
           isBusy={pendingType === passiveType}

@@ -6,6 +6,7 @@ import {sendBettingIntent} from '../../../store/tableBetting';
 import type {LiveTable} from '../../../store/tables';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage} from './ControlRow';
+import {getCallLabelKey} from './getCallLabelKey';
 
 interface PreActionRowProps {
   table: LiveTable;
@@ -16,10 +17,11 @@ interface PreActionRowProps {
 /** Each choice lies where the bet bar has the same action, and nothing lies where Raise will. */
 export function PreActionRow({table, hand, preActions}: PreActionRowProps) {
   const {t} = useTranslation('table');
-  const isGuarded = useTapGuard();
   const {info, view, pendingIntent} = table;
   const selectedPreAction =
     pendingIntent?.type === 'setPreAction' ? pendingIntent.preAction : view.me?.preAction;
+  // The second tap of a double tap would otherwise clear the choice.
+  const isGuarded = useTapGuard(selectedPreAction?.type);
 
   function togglePreAction(preAction: PreAction) {
     sendBettingIntent({
@@ -38,7 +40,11 @@ export function PreActionRow({table, hand, preActions}: PreActionRowProps) {
           key={preAction.type}
           role="checkbox"
           tone="quiet"
-          label={t(`bet.${preAction.type}`)}
+          label={t(
+            preAction.type === 'call'
+              ? getCallLabelKey(view, preAction.amount)
+              : `bet.${preAction.type}`,
+          )}
           amount={preAction.type === 'call' ? preAction.amount : undefined}
           isChecked={preAction.type === selectedPreAction?.type}
           isLocked={isGuarded}

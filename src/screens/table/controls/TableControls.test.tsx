@@ -62,6 +62,16 @@ describe('the tap guard', () => {
     expect(getButton('Call 5')).toBeEnabled();
   });
 
+  test('restarts when a dialog closes over the bet bar', async () => {
+    await renderTable(dealHeadsUp());
+    fireEvent.press(getButton('Leave table'));
+    await advanceTime(TAP_GUARD_MS);
+
+    fireEvent.press(getButton(/^Stay/));
+
+    expect(getButton('Call 5')).toBeDisabled();
+  });
+
   test('restarts when the price of a choice made ahead changes', async () => {
     const driver = TableDriver.deal([400, 400, 400]);
     await renderTable(driver, {userId: 'p2'});
@@ -72,7 +82,26 @@ describe('the tap guard', () => {
   });
 });
 
+test('a call for the whole stack says all-in', async () => {
+  const driver = TableDriver.deal([400, 300]);
+  driver.play(400);
+
+  await renderTable(driver, {userId: 'p1'});
+
+  expect(getButton('Call all-in 290')).toBeEnabled();
+});
+
 describe('a choice made ahead', () => {
+  test('stays chosen after a double tap', async () => {
+    const {user} = await renderTable(dealHeadsUp(), {userId: 'p1'});
+    const getChoice = () => screen.getByRole('checkbox', {name: 'Check / Fold'});
+
+    await user.press(getChoice());
+    await user.press(getChoice());
+
+    expect(getChoice()).toBeChecked();
+  });
+
   test('clears when the price changes', async () => {
     const driver = TableDriver.deal([400, 400, 400, 400]);
     const {user} = await renderTable(driver, {userId: 'p1'});

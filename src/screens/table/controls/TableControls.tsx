@@ -9,7 +9,12 @@ import {RebuyControls} from './RebuyControls';
 import {WaitingControls} from './WaitingControls';
 import {WatcherControls} from './WatcherControls';
 
-function CurrentControls(props: ControlsProps) {
+interface TableControlsProps extends ControlsProps {
+  /** A tap meant for a sheet or dialog that has just closed must not reach the bet bar. */
+  isPanelOpen: boolean;
+}
+
+function CurrentControls({isPanelOpen, ...props}: TableControlsProps) {
   const {view} = props.table;
   const seat = getMySeat(view);
   if (!seat) {
@@ -20,7 +25,7 @@ function CurrentControls(props: ControlsProps) {
     const turn = {handNumber: view.hand.number, turnNumber: view.hand.turn.number};
     return (
       <BetBar
-        key={`${turn.handNumber}:${turn.turnNumber}`}
+        key={`${turn.handNumber}:${turn.turnNumber}:${isPanelOpen}`}
         table={props.table}
         legalActions={legalActions}
         turn={turn}
@@ -37,7 +42,7 @@ function CurrentControls(props: ControlsProps) {
 }
 
 /** The area under the felt. A switch, a return to the screen or a reconnect restarts the tap guard. */
-export function TableControls(props: ControlsProps) {
+export function TableControls(props: TableControlsProps) {
   const {height, rowGap, paddingBottom} = useControlsLayout();
   const isFocused = useIsFocused();
   const {info, isStale} = props.table;
