@@ -37,7 +37,13 @@ test('a retried assignment notifies the player once', async ({server}) => {
   const {first, assignSeat} = await createTwoPaidBookings(server);
   await assignSeat(first.bookingId);
   await assignSeat(first.bookingId);
-  const values = {eventName: 'Friday Deepstack · Day 1', tableNumber: 3, seatNumber: 7};
+  const values = {
+    eventName: 'Friday Deepstack',
+    dayIndex: 0,
+    dayCount: 2,
+    tableNumber: 3,
+    seatNumber: 7,
+  };
   expect(await fetchNotificationPayloads(first.player, 'live_seat_assigned')).toMatchObject([
     {values},
   ]);

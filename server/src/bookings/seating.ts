@@ -24,8 +24,7 @@ interface DayRequest {
 interface SeatingDay {
   event: EventRow;
   dayIndex: number;
-  /** The event's name, with the day's label if the event has several days. */
-  title: string;
+  dayCount: number;
   seats: (typeof seatAssignments.$inferSelect)[];
 }
 
@@ -36,15 +35,16 @@ async function loadSeatingDay(
 ): Promise<SeatingDay> {
   await requireManager(transaction, event.clubId, managerId);
   requireUnfinished(event);
-  const day = (await listEventDayRows(transaction, event.id))[dayIndex];
-  if (!day && dayIndex > 0) {
+  // A single-day event has no day rows.
+  const dayCount = Math.max(1, (await listEventDayRows(transaction, event.id)).length);
+  if (dayIndex >= dayCount) {
     throw new RequestError('not_found', `Event ${event.id} has no dayIndex ${dayIndex}`);
   }
   const seats = await transaction.database
     .select()
     .from(seatAssignments)
     .where(and(eq(seatAssignments.eventId, event.id), eq(seatAssignments.dayIndex, dayIndex)));
-  return {event, dayIndex, title: day ? `${event.name} · ${day.label}` : event.name, seats};
+  return {event, dayIndex, dayCount, seats};
 }
 
 async function deleteSeat({database}: TransactionContext, bookingId: string, dayIndex: number) {
@@ -55,7 +55,7 @@ async function deleteSeat({database}: TransactionContext, bookingId: string, day
 
 async function saveSeats(
   transaction: TransactionContext,
-  {event, dayIndex, title}: SeatingDay,
+  {event, dayIndex, dayCount}: SeatingDay,
   placements: {booking: BookingRow; seat: SeatInput}[],
 ): Promise<void> {
   const seatedBookings = placements.map(({booking}) => booking);
@@ -67,7 +67,12 @@ async function saveSeats(
     dayIndex,
   }));
   const drafts = placements.map(({booking, seat}) =>
-    draftBookingNotification({event, booking}, 'live_seat_assigned', {...seat, eventName: title}),
+    draftBookingNotification({event, booking}, 'live_seat_assigned', {
+      ...seat,
+
+      dayIndex,
+      dayCount,
+    }),
   );
   await transaction.database.insert(seatAssignments).values(rows);
   await setBookingStatus(transaction, bookingIds, 'seated');

@@ -1,6 +1,6 @@
 import {sandboxPaymentGateway} from '../../../dev/server/sandboxCheckout';
 import {MINUTE_MS} from '../../../server/src/clock';
-import {publishEvent} from '../../support/bookingScenarios';
+import {createDays, publishEvent} from '../../support/bookingScenarios';
 import {expect, test} from '../support/fixtures';
 import {assignSeat, getButton, getText, pressAndConfirm} from './consolePage';
 
@@ -78,4 +78,19 @@ test('a full event shows Sold out', async ({server, openApp}) => {
   const page = await openApp({user: await server.createUser(), path: `/events/${eventId}`});
 
   await expect(getButton(page, 'Sold out')).toBeDisabled();
+});
+
+test("a seat's day is named in the player's language, not the manager's", async ({
+  server,
+  openApp,
+}) => {
+  const days = createDays(server, ['Day 1', 'Final Table']);
+  const event = await publishEvent(server, {days});
+  const {player, bookingId} = await event.createPaidBooking({language: 'es'});
+  await event.assignSeat(bookingId, {}, 1);
+  const page = await openApp({user: player, path: '/notifications'});
+
+  await page.getByRole('button', {name: 'Friday Deepstack · Mesa final'}).first().click();
+
+  await expect(page.getByRole('heading', {name: 'Mesa final'})).toBeVisible();
 });
