@@ -59,7 +59,7 @@ export function InviteLinksScreen({route}: ScreenProps<'InviteLinks'>) {
     <Screen
       title={t('links.title')}
       subtitle={club?.name}
-      actions={<IconButton icon={Add} variant="filled" {...inviteAction} />}
+      actions={club && <IconButton icon={Add} variant="filled" {...inviteAction} />}
       scroll={false}>
       <PagedList
         query={query}

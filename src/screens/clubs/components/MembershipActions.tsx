@@ -1,7 +1,7 @@
 import type {ClubDetail} from '@feltside/contract';
 import {useNavigation} from '@react-navigation/native';
 import EmptyWallet from 'iconsax-react-nativejs/dist/esm/EmptyWallet';
-import Setting4 from 'iconsax-react-nativejs/dist/esm/Setting4';
+import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner} from '../../../components/Banner';
@@ -26,7 +26,7 @@ export function MembershipActions({club}: {club: ClubDetail}) {
         {membership.role === 'manager' && (
           <Button
             label={t('manage')}
-            icon={Setting4}
+            icon={Setting2}
             onPress={() => navigation.navigate('Console', {clubId})}
             className="grow"
           />

@@ -63,15 +63,13 @@ export function ReviewCard({clubId, review}: ReviewCardProps) {
           <Text weight="semibold" numberOfLines={1}>
             {displayName}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Stars value={review.stars} />
-            <Text variant="caption" color="soft">
-              {formatDay(review.updatedAt)}
-            </Text>
-          </View>
+          <Text variant="caption" color="soft">
+            {formatDay(review.updatedAt)}
+          </Text>
         </View>
         <ReviewAction clubId={clubId} review={review} />
       </View>
+      <Stars value={review.stars} />
       {review.text !== '' && (
         <Text variant="label" weight="regular">
           {review.text}

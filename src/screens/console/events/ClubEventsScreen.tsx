@@ -28,7 +28,7 @@ export function ClubEventsScreen({route, navigation}: ScreenProps<'ClubEvents'>)
       title={t('events.title')}
       subtitle={club?.name}
       scroll={false}
-      actions={<IconButton {...createAction} icon={Add} variant="filled" />}
+      actions={club && <IconButton {...createAction} icon={Add} variant="filled" />}
       headerContent={<PeriodControl value={period} onChange={setPeriod} />}>
       <PagedList
         key={period}

@@ -37,7 +37,7 @@ function RevokeButton({booking}: {booking: EventBooking}) {
       label={label}
       variant="text"
       size="small"
-      className="-mr-4"
+      className="-mr-4 ml-auto"
       loading={revokeBooking.isPending}
       requiresConnection
       onPress={confirmRevocation}
@@ -54,11 +54,11 @@ export function EventBookingCard({booking}: {booking: EventBooking}) {
   return (
     <Card padding="rows">
       <PlayerRow player={booking.player} subtitle={subtitle} />
-      {payment && <PaymentActions payment={payment} className="pb-3" />}
       <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between border-t border-line">
         <BookingBadge booking={booking} className="my-2" />
         {ACTIVE_BOOKING_STATUSES.includes(booking.status) && <RevokeButton booking={booking} />}
       </View>
+      {payment && <PaymentActions payment={payment} className="pb-3" />}
     </Card>
   );
 }

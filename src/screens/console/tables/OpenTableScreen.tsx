@@ -8,6 +8,7 @@ import {View} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import * as z from 'zod';
 import {FormChipGroup, FormTextField} from '../../../components/FormFields';
+import {QueryState} from '../../../components/QueryState';
 import {Screen} from '../../../components/Screen';
 import {useOpenCashTable} from '../../../hooks/useCashTables';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
@@ -38,10 +39,9 @@ const DEFAULT_VALUES: z.input<typeof tableFormSchema> = {
   turnSeconds: DEFAULT_TURN_SECONDS,
 };
 
-export function OpenTableScreen({route, navigation}: ScreenProps<'OpenTable'>) {
+function TableForm({route, navigation}: ScreenProps<'OpenTable'>) {
   const {t} = useTranslation(['console', 'common', 'events']);
   const {clubId} = route.params;
-  const club = useManagedClub(clubId).data;
   const [tableId] = useState(() => createUuid());
   const openTable = useOpenCashTable(clubId, tableId);
   const form = useForm({resolver: zodResolver(tableFormSchema), defaultValues: DEFAULT_VALUES});
@@ -60,7 +60,7 @@ export function OpenTableScreen({route, navigation}: ScreenProps<'OpenTable'>) {
   }
 
   return (
-    <Screen title={t('tables.newTitle')} subtitle={club?.name}>
+    <>
       <FormTextField
         control={control}
         name="name"
@@ -102,6 +102,16 @@ export function OpenTableScreen({route, navigation}: ScreenProps<'OpenTable'>) {
         }))}
       />
       <SubmitSection label={t('tables.open')} submission={submission} fieldErrors={errors} />
+    </>
+  );
+}
+
+export function OpenTableScreen(props: ScreenProps<'OpenTable'>) {
+  const {t} = useTranslation('console');
+  const clubQuery = useManagedClub(props.route.params.clubId);
+  return (
+    <Screen title={t('tables.newTitle')} subtitle={clubQuery.data?.name}>
+      <QueryState query={clubQuery}>{() => <TableForm {...props} />}</QueryState>
     </Screen>
   );
 }
