@@ -114,7 +114,12 @@ export function RootNavigator() {
 
           {/* Tables */}
           <Stack.Screen name="Table" component={TableScreen} />
-          <Stack.Screen name="SessionHands" component={SessionHandsScreen} />
+          <Stack.Screen
+            name="SessionHands"
+            component={SessionHandsScreen}
+            // On iOS 26 the swipe to the previous hand would otherwise start the back gesture.
+            options={{fullScreenGestureEnabled: false}}
+          />
 
           {/* Invites and notifications */}
           <Stack.Screen name="Invite" component={InviteScreen} />
