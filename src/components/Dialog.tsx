@@ -6,6 +6,7 @@ import {useHardwareBack} from '../hooks/useHardwareBack';
 import {registerOpenOverlay} from '../store/sheets';
 import type {ColorScheme} from '../theme/palettes';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';
+import {useTopClearance} from './bubbles/useTopClearance';
 import {Scrim} from './Scrim';
 import {Text} from './Text';
 
@@ -18,6 +19,11 @@ interface DialogProps {
   /** Defaults to the scheme of the dialog's parent. */
   scheme?: ColorScheme;
   children: ReactNode;
+}
+
+/** Bubbles are drawn above dialogs, and would cover the title of a tall one. */
+function BubbleSpacer() {
+  return <View className="w-0" style={{height: useTopClearance()}} />;
 }
 
 /** A centred dialog above screens and sheets. It hides while its screen is out of focus. */
@@ -36,12 +42,13 @@ export function Dialog({visible, onClose, title, message, scheme, children}: Dia
       <ThemeScope scheme={scheme ?? theme.scheme} className="flex-1">
         <KeyboardAvoidingView behavior="padding" className="flex-1 justify-center">
           <Scrim onPress={onClose} />
+          <BubbleSpacer />
           <View
             role="dialog"
             aria-modal
             aria-label={title}
             onAccessibilityEscape={onClose}
-            className="mx-6 max-h-[85%] rounded-sheet border border-line bg-card">
+            className="mx-6 my-2 max-h-[85%] shrink rounded-sheet border border-line bg-card">
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
