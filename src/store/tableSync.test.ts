@@ -150,3 +150,13 @@ describe('a purchase', () => {
     expect(server.handleIntent).not.toHaveBeenCalled();
   });
 });
+
+test('a delayed message does not leave the clock behind', async () => {
+  const {main, server} = connectTwoTables();
+  const {info, view} = getLiveTable('main');
+
+  server.emit('table:snapshot', {table: info, view, serverTime: main.now - 3000});
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getServerTime()).toBe(main.now);
+});

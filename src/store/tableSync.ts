@@ -4,9 +4,9 @@ import {AppState} from 'react-native';
 import {ApiError} from '../services/apiError';
 import {getSocket} from '../services/socket';
 import {requestSeats, sendIntent} from '../services/tableSocket';
+import {syncClock} from './syncClock';
 import {
   getLiveTable,
-  getServerTime,
   removeLiveTable,
   setLiveTable,
   updateLiveTable,
@@ -14,8 +14,6 @@ import {
   type LiveTable,
 } from './tables';
 
-/** A smaller difference is network jitter, which would make countdowns stutter. */
-const CLOCK_TOLERANCE_MS = 250;
 const SNAPSHOT_RETRY_DELAY_MS = 2000;
 
 type TableEventsListener = (table: LiveTable, previousView: TableView) => void;
@@ -30,12 +28,6 @@ function isWatched(tableId: string): boolean {
 
 function isNeeded(tableId: string): boolean {
   return isWatched(tableId) || Boolean(getLiveTable(tableId)?.view.me);
-}
-
-function syncClock(serverTime: number): void {
-  if (Math.abs(serverTime - getServerTime()) > CLOCK_TOLERANCE_MS) {
-    useTablesStore.setState({clockOffsetMs: serverTime - Date.now()});
-  }
 }
 
 function setWatchError(tableId: string, error: ApiError | undefined): void {

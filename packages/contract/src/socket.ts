@@ -22,6 +22,6 @@ export interface ServerToClientEvents extends TableServerEvents {
 }
 
 export interface ClientToServerEvents extends TableClientEvents {
-  /** Acknowledged immediately, so that a client can tell a live connection from a dead one. */
-  'connection:check': (acknowledge: () => void) => void;
+  /** Acknowledged immediately, so that a client can check its connection and its clock. */
+  'connection:check': (acknowledge: (reply: {serverTime: number}) => void) => void;
 }

@@ -61,7 +61,7 @@ export function registerSocketAuthentication(context: Context): void {
     limitMessageRate(socket, context.clock);
     socket.on('connection:check', acknowledge => {
       if (typeof acknowledge === 'function') {
-        acknowledge();
+        acknowledge({serverTime: context.clock.now()});
       }
     });
   });

@@ -68,7 +68,11 @@ export function connectFakeTableServer(drivers: Record<string, TableDriver>, use
   }
   jest
     .spyOn(socket, 'emitWithAck')
-    .mockImplementation((_eventName, intent) => server.handleIntent(intent));
+    .mockImplementation(async (eventName, intent) =>
+      eventName === 'connection:check'
+        ? {serverTime: Object.values(drivers)[0].now}
+        : server.handleIntent(intent),
+    );
   startTableSync();
   server.connect();
   return server;
