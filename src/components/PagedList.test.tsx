@@ -1,5 +1,6 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
+import '../services/i18n';
 import {PagedList} from './PagedList';
 
 function NameList({names}) {
