@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CARD_COLORS, PALETTES} from '../../../theme/palettes';
@@ -31,6 +32,11 @@ const CardPair = memo(function CardPairView({width, inward}: {width: number; inw
   );
 });
 
+/** The other props only configure the entrance, which runs on mount. */
+function hasSamePosition(previous: CardBacksProps, next: CardBacksProps): boolean {
+  return isEqual(previous.layout.avatar, next.layout.avatar);
+}
+
 /** Two face-down cards behind an avatar, which mark a live hand in any game. */
 export const CardBacks = memo(function CardBacksView({
   layout,
@@ -52,7 +58,7 @@ export const CardBacks = memo(function CardBacksView({
       </Entrance>
     </Slot>
   );
-});
+}, hasSamePosition);
 
 const styles = StyleSheet.create({
   back: {
