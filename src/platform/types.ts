@@ -103,6 +103,8 @@ export interface Platform {
   photoPicker: PhotoPicker;
   share: ShareService;
   clipboard: ClipboardService;
+  /** Prevents the auto-lock until the returned function is called. Absent in browsers. */
+  keepScreenAwake?: () => () => void;
   /** Opens the app's page in the system settings. Absent in browsers. */
   openSettings?: () => Promise<void>;
   /** Sets the browser tab's title; null restores the default. Absent on phones. */

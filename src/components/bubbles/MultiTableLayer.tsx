@@ -1,4 +1,5 @@
 import {useAutoSwitch} from '../../hooks/useAutoSwitch';
+import {useKeepScreenAwake} from '../../hooks/useKeepScreenAwake';
 import {useResumeTable} from '../../hooks/useResumeTable';
 import {useTournamentSeats} from '../../hooks/useTournamentSeats';
 import {BubbleOverlay} from './BubbleOverlay';
@@ -9,6 +10,7 @@ export function MultiTableLayer() {
   useResumeTable();
   useAutoSwitch();
   useTournamentSeats();
+  useKeepScreenAwake();
   return (
     <>
       <TurnAlerts />

@@ -3,6 +3,7 @@ import {Linking} from 'react-native';
 import {createSoundPlayer} from '../createSoundPlayer';
 import type {Platform} from '../types';
 import {haptics} from './haptics';
+import {keepScreenAwake} from './keepScreenAwake';
 import {locationService} from './location';
 import {GoogleMap} from './map/GoogleMap';
 import {photoPicker} from './photoPicker';
@@ -28,6 +29,7 @@ export function createNativePlatform({serverUrl, linkDomain}: BuildSettings): Pl
     photoPicker,
     share: shareService,
     clipboard: {copyText: async text => Clipboard.setString(text)},
+    keepScreenAwake,
     openSettings: () => Linking.openSettings(),
   };
 }

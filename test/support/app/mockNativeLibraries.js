@@ -5,6 +5,7 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 );
 jest.mock('@react-native-community/geolocation', () => ({}));
 jest.mock('expo-audio', () => ({setAudioModeAsync: jest.fn()}));
+jest.mock('expo-keep-awake', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({
