@@ -3,7 +3,7 @@ import {useEffect, type ReactNode} from 'react';
 import {Keyboard, KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {Portal} from 'react-native-portalize';
 import {useHardwareBack} from '../hooks/useHardwareBack';
-import {registerOpenOverlay} from '../store/sheets';
+import {registerOpenOverlay} from '../store/overlays';
 import type {ColorScheme} from '../theme/palettes';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';
 import {useTopClearance} from './bubbles/useTopClearance';

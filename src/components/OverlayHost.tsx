@@ -2,7 +2,7 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {Host as PortalHost} from 'react-native-portalize';
-import {useSheetsStore} from '../store/sheets';
+import {useOverlaysStore} from '../store/overlays';
 import {ConfirmationHost} from './ConfirmationHost';
 import {ToastHost} from './Toast';
 
@@ -22,7 +22,7 @@ function Layer({isCovered, children}: PropsWithChildren<{isCovered: boolean}>) {
 
 /** Stacks, from bottom to top: `children`, sheets, dialogs and toasts. */
 export function OverlayHost({children}: PropsWithChildren) {
-  const {openSheetCount, openDialogCount} = useSheetsStore();
+  const {openSheetCount, openDialogCount} = useOverlaysStore();
   return (
     <>
       <PortalHost>

@@ -10,7 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useConfirmDiscard} from '../hooks/useConfirm';
 import {useHardwareBack} from '../hooks/useHardwareBack';
 import {useSeatedTableIds} from '../hooks/useLiveTables';
-import {registerOpenOverlay} from '../store/sheets';
+import {registerOpenOverlay} from '../store/overlays';
 import {SCREEN_MARGIN} from '../theme/layout';
 import {BUBBLE_ROW_HEIGHT} from '../theme/tableLayout';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';

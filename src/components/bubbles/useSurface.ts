@@ -1,8 +1,8 @@
-import {useSheetsStore} from '../../store/sheets';
+import {useOverlaysStore} from '../../store/overlays';
 import type {Surface} from '../../utils/bubbleLayout';
 
 export function useSurface(tableIdInView: string | null): Surface {
-  const isSheetOpen = useSheetsStore(state => state.openSheetCount > 0);
+  const isSheetOpen = useOverlaysStore(state => state.openSheetCount > 0);
   if (isSheetOpen) {
     return 'sheet';
   }
