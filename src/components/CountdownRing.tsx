@@ -9,7 +9,7 @@ import {useTheme} from '../theme/ThemeScope';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** A ring moves about a point in this time. All rings step together, so they share one repaint. */
-const STEP_MS = 100;
+const STEP_MS = 200;
 
 interface CountdownRingProps {
   /** Epoch milliseconds on the server's clock. */
