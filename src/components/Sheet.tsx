@@ -1,11 +1,7 @@
-import {
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import {BottomSheetScrollView, type BottomSheetBackdropProps} from '@gorhom/bottom-sheet';
 import {NavigationContext, useIsFocused} from '@react-navigation/native';
 import {useCallback, useContext, useEffect, useRef, type ReactNode} from 'react';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useConfirmDiscard} from '../hooks/useConfirm';
 import {useHardwareBack} from '../hooks/useHardwareBack';
@@ -14,6 +10,7 @@ import {registerOpenOverlay} from '../store/overlays';
 import {SCREEN_MARGIN} from '../theme/layout';
 import {BUBBLE_ROW_HEIGHT} from '../theme/tableLayout';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';
+import {SheetModal} from './SheetModal';
 import {SheetBackdrop, SheetBackground, SheetHandle, SheetHeader} from './SheetParts';
 
 const TOP_GAP = 24;
@@ -56,8 +53,6 @@ export function Sheet({
   const navigation = useContext(NavigationContext);
   const confirmDiscard = useConfirmDiscard();
   const isShown = useIsFocused() && visible;
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresented = useRef(false);
 
   async function requestClose() {
     if (!isDirty || (await confirmDiscard())) {
@@ -66,7 +61,6 @@ export function Sheet({
   }
 
   function handleDismiss() {
-    isPresented.current = false;
     if (visible) {
       onClose();
     }
@@ -75,19 +69,6 @@ export function Sheet({
   useHardwareBack(isShown, requestClose);
   // The bubbles move to a row above an open sheet, which `topInset` leaves free.
   useEffect(() => (isShown ? registerOpenOverlay('openSheetCount') : undefined), [isShown]);
-
-  useEffect(() => {
-    if (isShown === isPresented.current) {
-      return;
-    }
-    isPresented.current = isShown;
-    Keyboard.dismiss();
-    if (isShown) {
-      modalRef.current?.present();
-    } else {
-      modalRef.current?.dismiss();
-    }
-  }, [isShown]);
 
   // A new backdropComponent remounts the backdrop, so it reads the latest handler from a ref.
   const requestCloseRef = useRef(requestClose);
@@ -125,8 +106,8 @@ export function Sheet({
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
+    <SheetModal
+      isShown={isShown}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + (isSeated ? BUBBLE_ROW_HEIGHT : TOP_GAP)}
@@ -151,6 +132,6 @@ export function Sheet({
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
       )}
-    </BottomSheetModal>
+    </SheetModal>
   );
 }
