@@ -55,8 +55,12 @@ function LiveSeatCard({tableId}: {tableId: string}) {
         <MiniHand cards={seat.cards} status={seat.status} variant="full" />
       </ThemeScope>
       <View className="flex-1">
-        <Text weight="semibold" numberOfLines={1}>{seat.tableName}</Text>
-        <Text variant="detail" color="soft" numberOfLines={1}>{formatStakes(view.settings)}</Text>
+        <Text weight="semibold" numberOfLines={1}>
+          {seat.tableName}
+        </Text>
+        <Text variant="detail" color="soft" numberOfLines={1}>
+          {formatStakes(view.settings)}
+        </Text>
         <View className="mt-0.5 flex-row items-center gap-2">
           <Text weight="bold">{formatChips(seat.stack)}</Text>
           <StatusBadge seat={seat} actorName={actor?.name} />
