@@ -11,10 +11,7 @@ import {
   getTableHeading,
 } from '../support/tablePage';
 
-test("acceptance 10: another table's bubble pulses on its turn, and a tap opens it", async ({
-  server,
-  openApp,
-}) => {
+test("another table's bubble pulses on its turn, and a tap opens it", async ({server, openApp}) => {
   const {ana, ben, tableIds} = await startTables(server, TWO_TABLES);
   const page = await openApp({user: ana, path: `/tables/${tableIds[0]}`});
   const bubble = getBubble(page, 'Omaha Night');
@@ -33,7 +30,7 @@ test("acceptance 10: another table's bubble pulses on its turn, and a tap opens 
   await expect(getBubble(page, 'Main Game')).toBeVisible();
 });
 
-test('acceptance 11: reopening the app mid-hand opens the table with the current board and stacks', async ({
+test('reopening the app mid-hand opens the table with the current board and stacks', async ({
   server,
   openApp,
 }) => {
