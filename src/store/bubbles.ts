@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import type {Point} from '../utils/bubbleLayout';
+import type {Point} from '../types/point';
 import {assignSlots, type BubbleSlots} from '../utils/bubbleSlots';
 import {onSessionEnd} from './session';
 

@@ -1,3 +1,4 @@
+import type {Point} from '../types/point';
 import {
   BUBBLE_CORNER_AREA,
   BUBBLE_ROW_HEIGHT,
@@ -23,11 +24,6 @@ const COLUMN_GAP = 8;
 const ROW_TOPS: Record<Surface, number> = {table: TABLE_HEADER_HEIGHT, screen: 66, sheet: 0};
 /** From the top inset to below the tallest header. */
 const SCREEN_COLUMN_TOP = 150;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface Bounds {
   min: Point;

@@ -3,7 +3,8 @@ import {Gesture} from 'react-native-gesture-handler';
 import {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {dropBubble} from '../../store/bubbles';
-import {clampPoint, type Bounds, type Point} from '../../utils/bubbleLayout';
+import {clampPoint, type Bounds} from '../../utils/bubbleLayout';
+import type {Point} from '../../types/point';
 
 /** A touch that travels less than this is a tap. */
 const MIN_DRAG_DISTANCE = 8;

@@ -4,7 +4,8 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {PlayingCard, type CardEmphasis} from '../../../components/PlayingCard';
 import {CARD_ASPECT_RATIO} from '../../../theme/tableLayout';
-import type {Point, Rect} from '../layout/rect';
+import type {Point} from '../../../types/point';
+import type {Rect} from '../layout/rect';
 import {Entrance} from './Entrance';
 import {Slot} from './Slot';
 

@@ -6,7 +6,7 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import type {Point} from '../layout/rect';
+import type {Point} from '../../../types/point';
 
 const DURATION_MS = 260;
 

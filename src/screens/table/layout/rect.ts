@@ -1,14 +1,11 @@
+import type {Point} from '../../../types/point';
+
 /** Named like the style properties, so that a Rect positions an absolute view. */
 export interface Rect {
   left: number;
   top: number;
   width: number;
   height: number;
-}
-
-export interface Point {
-  x: number;
-  y: number;
 }
 
 export function createCenteredRect(
