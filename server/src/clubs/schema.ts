@@ -49,15 +49,20 @@ export const clubs = pgTable(
   ],
 );
 
+/** The columns of a row that belongs to one user at one club. */
+export const memberKeyColumns = {
+  clubId: uuid()
+    .notNull()
+    .references(() => clubs.id),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id),
+};
+
 export const memberships = pgTable(
   'memberships',
   {
-    clubId: uuid()
-      .notNull()
-      .references(() => clubs.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ...memberKeyColumns,
     role: text({enum: MEMBER_ROLES}).notNull(),
     status: text({enum: MEMBERSHIP_STATUSES}).notNull(),
     /** `normalizeSearchText` of the user's display name. */

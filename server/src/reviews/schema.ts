@@ -9,19 +9,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {users} from '../accounts/schema';
-import {clubs} from '../clubs/schema';
+import {memberKeyColumns} from '../clubs/schema';
 import {sequentialPrimaryKey, timestamptz} from '../database/columns';
 
 export const reviews = pgTable(
   'reviews',
   {
     id: sequentialPrimaryKey(),
-    clubId: uuid()
-      .notNull()
-      .references(() => clubs.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ...memberKeyColumns,
     stars: integer().notNull(),
     text: text().notNull(),
     createdAt: timestamptz().notNull(),

@@ -2,30 +2,25 @@ import {CHIP_REQUEST_STATUSES, LEDGER_KINDS} from '@feltside/contract';
 import {sql} from 'drizzle-orm';
 import {check, index, pgTable, primaryKey, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 import {users} from '../accounts/schema';
-import {clubs} from '../clubs/schema';
+import {memberKeyColumns} from '../clubs/schema';
 import {amount, sequentialPrimaryKey, timestamptz, uuidPrimaryKey} from '../database/columns';
 
-const ownerColumns = {
-  clubId: uuid()
-    .notNull()
-    .references(() => clubs.id),
-  userId: uuid()
-    .notNull()
-    .references(() => users.id),
-};
-
 /** The first ledger entry creates the row. A member without one has a balance of 0. */
-export const wallets = pgTable('wallets', {...ownerColumns, balance: amount().notNull()}, table => [
-  primaryKey({columns: [table.clubId, table.userId]}),
-  check('wallets_balance_not_negative', sql`${table.balance} >= 0`),
-]);
+export const wallets = pgTable(
+  'wallets',
+  {...memberKeyColumns, balance: amount().notNull()},
+  table => [
+    primaryKey({columns: [table.clubId, table.userId]}),
+    check('wallets_balance_not_negative', sql`${table.balance} >= 0`),
+  ],
+);
 
 /** Append-only: a trigger refuses updates and deletes, except for clearing `note`. */
 export const ledgerEntries = pgTable(
   'ledger_entries',
   {
     id: sequentialPrimaryKey(),
-    ...ownerColumns,
+    ...memberKeyColumns,
     kind: text({enum: LEDGER_KINDS}).notNull(),
     /** Negative when chips leave the wallet. */
     amount: amount().notNull(),
@@ -53,7 +48,7 @@ export const chipRequests = pgTable(
   'chip_requests',
   {
     id: uuidPrimaryKey(),
-    ...ownerColumns,
+    ...memberKeyColumns,
     amount: amount().notNull(),
     status: text({enum: CHIP_REQUEST_STATUSES}).notNull(),
     createdAt: timestamptz().notNull(),
