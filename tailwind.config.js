@@ -31,21 +31,9 @@ module.exports = {
   content: {relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}']},
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  corePlugins: {
-    ...Object.fromEntries(VARIABLE_BASED_PLUGINS.map(name => [name, false])),
-    // Each weight of Poppins is its own family, so `font-bold` sets the family, not the weight.
-    fontWeight: false,
-  },
+  corePlugins: Object.fromEntries(VARIABLE_BASED_PLUGINS.map(name => [name, false])),
   theme: {
     colors: {...colors, transparent: 'transparent', white: '#ffffff', black: '#000000'},
-    extend: {
-      borderRadius: {field: '16px', card: '24px', sheet: '32px'},
-      fontFamily: {
-        regular: ['Poppins-Regular', 'sans-serif'],
-        medium: ['Poppins-Medium', 'sans-serif'],
-        semibold: ['Poppins-SemiBold', 'sans-serif'],
-        bold: ['Poppins-Bold', 'sans-serif'],
-      },
-    },
+    extend: {borderRadius: {field: '16px', card: '24px', sheet: '32px'}},
   },
 };

@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import {memo, type ComponentType} from 'react';
 import {View} from 'react-native';
 import type {ColorToken} from '../theme/palettes';
 import {useTheme} from '../theme/ThemeScope';
@@ -20,11 +20,16 @@ interface IconProps {
 }
 
 /** A decorative icon. Its parent carries the accessible name. */
-export function Icon({icon: GlyphComponent, color = 'ink', size = 22, bold = false}: IconProps) {
+export const Icon = memo(function IconView({
+  icon: GlyphComponent,
+  color = 'ink',
+  size = 22,
+  bold = false,
+}: IconProps) {
   const {colors} = useTheme();
   return (
     <View aria-hidden>
       <GlyphComponent color={colors[color]} size={size} variant={bold ? 'Bold' : 'Linear'} />
     </View>
   );
-}
+});

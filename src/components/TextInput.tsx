@@ -6,6 +6,7 @@ import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+import {FONT_STYLES} from '../theme/fonts';
 import {useTheme} from '../theme/ThemeScope';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'className'> {
@@ -42,7 +43,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 44,
     padding: 0,
-    fontFamily: 'Poppins-Regular',
+    ...FONT_STYLES.regular,
     fontSize: 16,
     // Poppins' font padding is uneven, which would raise the text on Android.
     includeFontPadding: false,

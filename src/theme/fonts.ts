@@ -1,4 +1,19 @@
-import {Platform} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
+
+/** A browser would fall back to a serif font, while Poppins loads and for scripts that it lacks. */
+function createFontStyle(family: string) {
+  return {fontFamily: Platform.select({web: `${family}, sans-serif`, default: family})};
+}
+
+/** Each weight of Poppins is its own family. */
+export const FONT_STYLES = StyleSheet.create({
+  regular: createFontStyle('Poppins-Regular'),
+  medium: createFontStyle('Poppins-Medium'),
+  semibold: createFontStyle('Poppins-SemiBold'),
+  bold: createFontStyle('Poppins-Bold'),
+});
+
+export type FontWeight = keyof typeof FONT_STYLES;
 
 /** On iOS, SVG text takes the family's face for `fontWeight`, whichever face `fontFamily` names. */
 export const SVG_BOLD_FONT = {fontFamily: 'Poppins-Bold', fontWeight: 'bold'};

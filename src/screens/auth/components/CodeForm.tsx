@@ -10,6 +10,7 @@ import {Text} from '../../../components/Text';
 import {showToast} from '../../../components/Toast';
 import {useSendSignInCode, useSignIn} from '../../../hooks/useAccount';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {FONT_STYLES} from '../../../theme/fonts';
 
 const codeFormSchema = accountRoutes.signIn.body.pick({code: true});
 
@@ -78,7 +79,7 @@ export function CodeForm({email}: {email: string}) {
 const styles = StyleSheet.create({
   code: {
     minHeight: 64,
-    fontFamily: 'Poppins-SemiBold',
+    ...FONT_STYLES.semibold,
     fontSize: 28,
     letterSpacing: 10,
     textAlign: 'center',

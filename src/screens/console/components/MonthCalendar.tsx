@@ -8,6 +8,7 @@ import DateTimePicker, {type DatePickerBaseProps} from 'react-native-ui-datepick
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {useLanguage} from '../../../hooks/useLanguage';
+import {FONT_STYLES} from '../../../theme/fonts';
 import {useTheme} from '../../../theme/ThemeScope';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
@@ -16,7 +17,7 @@ const EARLIEST_UTC_OFFSET = '-12:00';
 
 function useCalendarStyles(): DatePickerBaseProps['styles'] {
   const {colors} = useTheme();
-  const label = {fontFamily: 'Poppins-Medium', fontSize: 15, color: colors.ink};
+  const label = {...FONT_STYLES.medium, fontSize: 15, color: colors.ink};
   return {
     weekday_label: {...label, fontSize: 12, color: colors.soft},
     day: {borderRadius: 16},

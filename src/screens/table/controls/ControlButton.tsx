@@ -1,4 +1,4 @@
-import {Pressable, View, type PressableProps} from 'react-native';
+import {Pressable, StyleSheet, View, type PressableProps} from 'react-native';
 import {CheckGlyph} from '../../../components/glyphs';
 import {Icon} from '../../../components/Icon';
 import {Spinner} from '../../../components/Spinner';
@@ -14,17 +14,14 @@ const TONES = {
   checked: {surface: 'border-accent bg-accent/10', color: 'accent'},
 } as const;
 
-const SHAPES = {
-  action: {corners: 'rounded-full', font: {fontSize: 15, lineHeight: 19, paddingHorizontal: 6}},
-  option: {corners: 'rounded-field', font: {fontSize: 13, lineHeight: 16, paddingHorizontal: 2}},
-};
+const CORNERS = {action: 'rounded-full', option: 'rounded-field'};
 
 interface ControlButtonProps extends Omit<PressableProps, 'children' | 'onPress' | 'role'> {
   label: string;
   /** Shown under the label, and read after it. */
   amount?: number;
   tone?: keyof typeof TONES;
-  shape?: keyof typeof SHAPES;
+  shape?: keyof typeof CORNERS;
   role?: 'button' | 'checkbox' | 'radio';
   isChecked?: boolean;
   isBusy?: boolean;
@@ -48,10 +45,9 @@ export function ControlButton({
   ...pressableProps
 }: ControlButtonProps) {
   const {surface, color} = TONES[isChecked ? 'checked' : tone];
-  const {corners, font} = SHAPES[shape];
   const hasAmount = amount !== undefined;
   const lockedOpacity = isLocked ? 'opacity-80' : 'opacity-100';
-  const textProps = {color, ...FIXED_HEIGHT_TEXT_PROPS, className: 'text-center'};
+  const textProps = {color, ...FIXED_HEIGHT_TEXT_PROPS};
   return (
     <Pressable
       role={role}
@@ -61,7 +57,7 @@ export function ControlButton({
       {...pressableProps}
       disabled={disabled || isLocked || isBusy}
       onPress={() => onPress()}
-      className={`flex-1 items-center justify-center border active:opacity-60 ${corners} ${surface} ${disabled ? 'opacity-40' : lockedOpacity}`}>
+      className={`flex-1 items-center justify-center border active:opacity-60 ${CORNERS[shape]} ${surface} ${disabled ? 'opacity-40' : lockedOpacity}`}>
       {isBusy ? (
         <Spinner color={color} />
       ) : (
@@ -69,12 +65,12 @@ export function ControlButton({
           {...textProps}
           weight="semibold"
           numberOfLines={hasAmount ? 1 : 2}
-          style={hasAmount ? {fontSize: 12, lineHeight: 15} : font}>
+          style={hasAmount ? styles.amountLabel : styles[shape]}>
           {label}
         </Text>
       )}
       {hasAmount && !isBusy && (
-        <Text {...textProps} weight="bold" numberOfLines={1} style={{fontSize: 16, lineHeight: 20}}>
+        <Text {...textProps} weight="bold" numberOfLines={1} style={styles.amount}>
           {formatChipsWithin(amount, 7)}
         </Text>
       )}
@@ -86,3 +82,10 @@ export function ControlButton({
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  action: {fontSize: 15, lineHeight: 19, paddingHorizontal: 6, textAlign: 'center'},
+  option: {fontSize: 13, lineHeight: 16, paddingHorizontal: 2, textAlign: 'center'},
+  amountLabel: {fontSize: 12, lineHeight: 15},
+  amount: {fontSize: 16, lineHeight: 20},
+});

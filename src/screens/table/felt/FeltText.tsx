@@ -1,10 +1,12 @@
 import {memo} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {PALETTES, type ColorToken} from '../../../theme/palettes';
+import {FONT_STYLES, type FontWeight} from '../../../theme/fonts';
+import type {ColorToken} from '../../../theme/palettes';
+import {TEXT_COLOR_STYLES} from '../../../theme/textColors';
 
-interface FeltTextProps extends TextProps {
+export interface FeltTextProps extends TextProps {
   size: number;
-  weight?: keyof typeof styles;
+  weight?: FontWeight;
   color?: ColorToken;
 }
 
@@ -23,18 +25,16 @@ export const FeltText = memo(function FeltTextView({
       numberOfLines={1}
       {...textProps}
       style={[
-        styles[weight],
-        {fontSize: size, lineHeight: size * 1.35, color: PALETTES.dark[color]},
+        styles.text,
+        FONT_STYLES[weight],
+        TEXT_COLOR_STYLES.dark[color],
+        {fontSize: size, lineHeight: size * 1.35},
         style,
       ]}
     />
   );
 });
 
-const BASE_STYLE = {flexShrink: 1, textAlign: 'center', includeFontPadding: false} as const;
-
 const styles = StyleSheet.create({
-  medium: {...BASE_STYLE, fontFamily: 'Poppins-Medium'},
-  semibold: {...BASE_STYLE, fontFamily: 'Poppins-SemiBold'},
-  bold: {...BASE_STYLE, fontFamily: 'Poppins-Bold'},
+  text: {flexShrink: 1, textAlign: 'center', includeFontPadding: false},
 });
