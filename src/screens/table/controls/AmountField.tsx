@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TextInput} from '../../../components/TextInput';
-import {FIXED_HEIGHT_TEXT_PROPS} from '../../../theme/fonts';
+import {FIXED_HEIGHT_TEXT_PROPS, FONT_STYLES} from '../../../theme/fonts';
 import {formatChips} from '../../../utils/chips';
+import {translateTable as t} from '../../../utils/translateTable';
 import type {RaiseAmount} from './raiseAmount';
 
 const MAX_TEXT_LENGTH = 16;
@@ -17,7 +17,6 @@ interface AmountFieldProps {
 
 /** The keyboard's Done key only closes the keyboard: a bet always takes the Raise button. */
 export function AmountField({amount, isEditable, className, onChangeText}: AmountFieldProps) {
-  const {t} = useTranslation('table');
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'border-link' : 'border-soft/40';
 
@@ -53,5 +52,5 @@ export function AmountField({amount, isEditable, className, onChangeText}: Amoun
 
 const styles = StyleSheet.create({
   // The negative margin extends the touch target over the border.
-  input: {marginVertical: -1, textAlign: 'center', fontFamily: 'Poppins-Bold'},
+  input: {marginVertical: -1, textAlign: 'center', ...FONT_STYLES.bold},
 });

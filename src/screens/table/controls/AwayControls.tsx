@@ -1,10 +1,10 @@
 import {getMySeat} from '@feltside/poker';
-import {useTranslation} from 'react-i18next';
 import {useShallow} from 'zustand/react/shallow';
 import {useCountdown} from '../../../hooks/useCountdown';
 import {useTapGuard} from '../../../hooks/useTapGuard';
 import {listSeatedTables, useTablesStore, type TablesState} from '../../../store/tables';
 import {formatCountdown} from '../../../utils/dates';
+import {translateTable as t} from '../../../utils/translateTable';
 import {useIntent} from '../hooks/useIntent';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage, OptionRow} from './ControlRow';
@@ -18,7 +18,6 @@ function listAwayTableIds(state: TablesState): string[] {
 
 /** For a player who is sitting out, or who leaves when the hand is over. */
 export function AwayControls({table: {info, view}, seat}: SeatedControlsProps) {
-  const {t} = useTranslation('table');
   const {send, isSending} = useIntent();
   const isLocked = useTapGuard() || isSending;
   const seconds = useCountdown(seat.deadline);

@@ -1,12 +1,12 @@
 import type {LegalActions, PlayerAction} from '@feltside/poker';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {showErrorToast} from '../../../components/Toast';
 import {useTapGuard} from '../../../hooks/useTapGuard';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {sendBettingIntent} from '../../../store/tableBetting';
 import type {LiveTable} from '../../../store/tables';
+import {translateTable as t} from '../../../utils/translateTable';
 import {ControlButton} from './ControlButton';
 import {ActionRow} from './ControlRow';
 import {FoldDialog} from './FoldDialog';
@@ -22,7 +22,6 @@ interface BetBarProps {
 }
 
 export function BetBar({table, legalActions, turn}: BetBarProps) {
-  const {t} = useTranslation('table');
   const {haptics} = usePlatform();
   const [isConfirmingFold, setIsConfirmingFold] = useState(false);
   const {callAmount, raise, isOpeningBet} = legalActions;

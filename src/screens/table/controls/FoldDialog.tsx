@@ -1,7 +1,7 @@
 import type {PlayerAction} from '@feltside/poker';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
+import {translateTable as t} from '../../../utils/translateTable';
 
 interface FoldDialogProps {
   onChoose: (action: PlayerAction) => void;
@@ -10,7 +10,6 @@ interface FoldDialogProps {
 
 /** The bet bar owns it, so it closes when the turn ends or another table comes into view. */
 export function FoldDialog({onChoose, onClose}: FoldDialogProps) {
-  const {t} = useTranslation('table');
   return (
     <Dialog
       visible

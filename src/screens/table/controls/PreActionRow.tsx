@@ -1,9 +1,9 @@
 import type {Hand, PreAction} from '@feltside/poker';
-import {useTranslation} from 'react-i18next';
 import {showErrorToast} from '../../../components/Toast';
 import {useTapGuard} from '../../../hooks/useTapGuard';
 import {sendBettingIntent} from '../../../store/tableBetting';
 import type {LiveTable} from '../../../store/tables';
+import {translateTable as t} from '../../../utils/translateTable';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage} from './ControlRow';
 import {getCallLabelKey} from './getCallLabelKey';
@@ -16,7 +16,6 @@ interface PreActionRowProps {
 
 /** Each choice lies where the bet bar has the same action, and nothing lies where Raise will. */
 export function PreActionRow({table, hand, preActions}: PreActionRowProps) {
-  const {t} = useTranslation('table');
   const {info, view, pendingIntent} = table;
   const selectedPreAction =
     pendingIntent?.type === 'setPreAction' ? pendingIntent.preAction : view.me?.preAction;

@@ -1,12 +1,12 @@
 import {clampRaise, listRaisePresets, type RaiseRange} from '@feltside/poker';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {updateLiveTable, type LiveTable} from '../../../store/tables';
 import {formatChips} from '../../../utils/chips';
+import {translateTable as t} from '../../../utils/translateTable';
 import {useControlsLayout} from '../hooks/useControlsLayout';
 import {AmountField} from './AmountField';
 import {ControlButton} from './ControlButton';
@@ -37,7 +37,6 @@ function AmountError({message}: {message: string}) {
 }
 
 export function RaiseSizing({table, range, amount, isLocked}: RaiseSizingProps) {
-  const {t} = useTranslation('table');
   const {isTall, rowGap} = useControlsLayout();
   const presets = listRaisePresets(table.view);
   const setText = (typedAmount: string) => updateLiveTable(table.info.id, {typedAmount});

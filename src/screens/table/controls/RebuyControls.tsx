@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useTapGuard} from '../../../hooks/useTapGuard';
+import {translateTable as t} from '../../../utils/translateTable';
 import {RebuyDialog} from '../panels/RebuyDialog';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage, OptionRow} from './ControlRow';
@@ -8,7 +8,6 @@ import type {SeatedControlsProps} from './controlsProps';
 
 /** For a player without chips. The dialog opens by itself, and the button brings it back. */
 export function RebuyControls({table, seat}: SeatedControlsProps) {
-  const {t} = useTranslation('table');
   const [isDialogOpen, setIsDialogOpen] = useState(true);
   const isGuarded = useTapGuard();
   return (

@@ -1,12 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {useTapGuard} from '../../../hooks/useTapGuard';
+import {translateTable as t} from '../../../utils/translateTable';
 import {useIntent} from '../hooks/useIntent';
 import {ControlButton} from './ControlButton';
 import {OptionRow} from './ControlRow';
 import type {ControlsProps} from './controlsProps';
 
 export function SeatOptions({table: {info, view}, openPanel}: ControlsProps) {
-  const {t} = useTranslation('table');
   const {send, isSending} = useIntent();
   const isGuarded = useTapGuard();
   const {sitsOutNextHand = false, pendingTopUp = 0} = view.me ?? {};

@@ -1,7 +1,7 @@
 import {listPreActions, listSeats, MIN_SEATS, type Seat, type TableView} from '@feltside/poker';
-import {useTranslation} from 'react-i18next';
 import {useTapGuard} from '../../../hooks/useTapGuard';
 import type {LiveTable} from '../../../store/tables';
+import {translateTable as t} from '../../../utils/translateTable';
 import {useIntent} from '../hooks/useIntent';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage} from './ControlRow';
@@ -10,7 +10,6 @@ import {PreActionRow} from './PreActionRow';
 import {SeatOptions} from './SeatOptions';
 
 function BigBlindChoice({table: {info, view}}: {table: LiveTable}) {
-  const {t} = useTranslation('table');
   const {send, isSending} = useIntent();
   const isGuarded = useTapGuard();
   return (
@@ -45,7 +44,6 @@ function getWaitingReason(view: TableView, seat: Seat) {
 }
 
 function WaitingActions({table, seat}: SeatedControlsProps) {
-  const {t} = useTranslation('table');
   const {view} = table;
   const preActions = listPreActions(view);
   if (view.hand && preActions.length > 0) {

@@ -1,9 +1,9 @@
 import {getBuyInRange} from '@feltside/poker';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {useTapGuard} from '../../../hooks/useTapGuard';
 import {useWallet} from '../../../hooks/useWallets';
 import {formatChips} from '../../../utils/chips';
+import {translateTable as t} from '../../../utils/translateTable';
 import {useOpenPlayTab} from '../hooks/useOpenPlayTab';
 import {ControlButton} from './ControlButton';
 import {ActionRow, ControlMessage, OptionRow} from './ControlRow';
@@ -17,7 +17,6 @@ interface NextAction {
 
 /** Why the user has no seat, and the next step. */
 function useNextAction({table, openPanel}: ControlsProps): NextAction {
-  const {t} = useTranslation('table');
   const navigation = useNavigation();
   const openPlayTab = useOpenPlayTab();
   const {info, view} = table;
@@ -56,7 +55,6 @@ function useNextAction({table, openPanel}: ControlsProps): NextAction {
 }
 
 export function WatcherControls(props: ControlsProps) {
-  const {t} = useTranslation('table');
   const {message, ...button} = useNextAction(props);
   const isGuarded = useTapGuard();
   const {view, endedSession} = props.table;

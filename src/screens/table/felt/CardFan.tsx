@@ -1,7 +1,7 @@
 import type {Card} from '@feltside/poker';
 import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {PlayingCard, type CardEmphasis} from '../../../components/PlayingCard';
 import {CARD_ASPECT_RATIO} from '../../../theme/tableLayout';
 import type {Point} from '../../../types/point';
@@ -10,7 +10,6 @@ import {Entrance} from './Entrance';
 import {Slot} from './Slot';
 
 const STAGGER_MS = 70;
-const HIGHLIGHT_OFFSET = 3;
 
 interface CardFanProps {
   cards: Card[];
@@ -44,7 +43,7 @@ export const CardFan = memo(function CardFanView({
   const cardWidth = rect.height / CARD_ASPECT_RATIO;
   const step = (rect.width - cardWidth) / (capacity - 1);
   return (
-    <Slot rect={rect} testID={testID}>
+    <Slot rect={rect} testID={testID} style={styles.fan}>
       {cards.length > 0 &&
         Array.from({length: capacity - cards.length}, (_, index) => (
           <View
@@ -53,17 +52,22 @@ export const CardFan = memo(function CardFanView({
             style={{right: index * step, width: cardWidth}}
           />
         ))}
-      {cards.map((card, index) => {
-        const emphasis = getCardEmphasis(card, highlightedCards);
-        const top = emphasis === 'highlighted' ? -HIGHLIGHT_OFFSET : 0;
-        return (
-          <View key={index} style={{position: 'absolute', left: index * step, top}}>
-            <Entrance isAnimated={isAnimated} origin={dealOrigin} delayMs={index * STAGGER_MS}>
-              <PlayingCard card={card} width={cardWidth} emphasis={emphasis} />
-            </Entrance>
-          </View>
-        );
-      })}
+      {cards.map((card, index) => (
+        <Entrance
+          key={index}
+          isAnimated={isAnimated}
+          origin={dealOrigin}
+          delayMs={index * STAGGER_MS}>
+          <PlayingCard
+            card={card}
+            width={cardWidth}
+            emphasis={getCardEmphasis(card, highlightedCards)}
+            marginRight={step - cardWidth}
+          />
+        </Entrance>
+      ))}
     </Slot>
   );
 }, isEqual);
+
+const styles = StyleSheet.create({fan: {flexDirection: 'row', justifyContent: 'flex-start'}});

@@ -3,19 +3,18 @@ import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import VolumeHigh from 'iconsax-react-nativejs/dist/esm/VolumeHigh';
 import VolumeSlash from 'iconsax-react-nativejs/dist/esm/VolumeSlash';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Touchable} from '../../../components/Touchable';
 import {useTapGuard} from '../../../hooks/useTapGuard';
 import {updatePreferences, usePreferencesStore} from '../../../store/preferences';
+import {translateTable as t} from '../../../utils/translateTable';
 import {useIntent} from '../hooks/useIntent';
 import {FeltText} from './FeltText';
 
 const EXTRA_SECONDS = EXTRA_TIME_MS / 1000;
 
 export function ExtraTimeButton(turn: {tableId: string; handNumber: number; turnNumber: number}) {
-  const {t} = useTranslation('table');
   const {send, isSending} = useIntent();
   const isGuarded = useTapGuard();
   return (
@@ -31,7 +30,6 @@ export function ExtraTimeButton(turn: {tableId: string; handNumber: number; turn
 }
 
 export const SoundButton = memo(function SoundButtonView() {
-  const {t} = useTranslation('table');
   const soundsEnabled = usePreferencesStore(state => state.soundsEnabled);
   return (
     <IconButton

@@ -1,14 +1,13 @@
 import type {TableView} from '@feltside/poker';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CARD_COLORS} from '../../../theme/palettes';
 import {formatPlayerName} from '../../../utils/playerNames';
+import {translateTable as t} from '../../../utils/translateTable';
 import type {FeltLayout} from '../layout/feltLayout';
 import {FeltText} from './FeltText';
 import {Slot} from './Slot';
 
 export function DealerButton({view, layout}: {view: TableView; layout: FeltLayout}) {
-  const {t} = useTranslation('table');
   const rect = layout.seats[view.buttonIndex]?.dealerButton;
   const seat = view.seats[view.buttonIndex];
   // An opponent's shown cards can take the button's position.

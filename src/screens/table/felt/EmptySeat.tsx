@@ -1,9 +1,9 @@
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
+import {translateTable as t} from '../../../utils/translateTable';
 import type {SeatLayout} from '../layout/feltLayout';
 import {createCenteredRect, getCenter} from '../layout/rect';
 import type {OpenPanel} from '../panels/usePanel';
@@ -25,7 +25,6 @@ export const EmptySeat = memo(function EmptySeatView({
   action,
   openPanel,
 }: EmptySeatProps) {
-  const {t} = useTranslation('table');
   const size = 56 * scale;
   return (
     <Touchable

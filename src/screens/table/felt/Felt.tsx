@@ -15,6 +15,7 @@ import {PotLabel} from './PotLabel';
 import {getPresentedPot} from './presentedPot';
 import {Seats} from './Seats';
 import {Slot} from './Slot';
+import {TurnRing} from './TurnRing';
 
 /** It stays mounted when `table` becomes another table, which keeps a switch cheap. */
 export function Felt({table, openPanel}: {table: LiveTable; openPanel: OpenPanel}) {
@@ -39,6 +40,7 @@ export function Felt({table, openPanel}: {table: LiveTable; openPanel: OpenPanel
         {...cardProps}
       />
       <FeltCaption view={view} club={info.club} layout={layout} />
+      {hand?.turn && <TurnRing turn={hand.turn} layout={layout} />}
       <Seats dealKey={dealKey} view={view} layout={layout} openPanel={openPanel} {...cardProps} />
       <DealerButton view={view} layout={layout} />
       <MyCards dealKey={dealKey} view={view} layout={layout} {...cardProps} />

@@ -1,13 +1,14 @@
 import {findBestHand, getMySeat, hasLiveHand, type Card, type TableView} from '@feltside/poker';
 import {useMemo} from 'react';
 import {View} from 'react-native';
+import {PALETTES} from '../../../theme/palettes';
 import {formatHandName} from '../../../utils/pokerNames';
 import {sortHoleCards} from '../../../utils/sortHoleCards';
 import type {CardMotion} from '../hooks/useCardMotion';
 import type {FeltLayout} from '../layout/feltLayout';
 import {getOffset} from '../layout/rect';
 import {CardFan} from './CardFan';
-import {FeltText} from './FeltText';
+import {FeltPill} from './FeltPill';
 import {Slot} from './Slot';
 
 interface MyCardsProps extends CardMotion {
@@ -45,9 +46,12 @@ export function MyCards({view, layout, highlightedCards, isAnimated, dealKey}: M
       {isLive && (
         <Slot rect={myHandName} style={{alignItems: 'flex-start'}}>
           <View className="h-full max-w-full items-center" style={{minWidth: myCards.width}}>
-            <View className="h-full max-w-full justify-center rounded-full bg-line px-1.5">
-              <FeltText size={10 * scale}>{formatHandName(bestHand)}</FeltText>
-            </View>
+            <FeltPill
+              height={myHandName.height}
+              size={10 * scale}
+              backgroundColor={PALETTES.dark.line}>
+              {formatHandName(bestHand)}
+            </FeltPill>
           </View>
         </Slot>
       )}

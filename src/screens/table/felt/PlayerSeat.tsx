@@ -1,12 +1,11 @@
 import {hasLiveHand, type Seat, type Turn} from '@feltside/poker';
 import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {CountdownRing} from '../../../components/CountdownRing';
 import {PALETTES} from '../../../theme/palettes';
 import {formatChips, formatChipsWithin} from '../../../utils/chips';
 import {formatPlayerName} from '../../../utils/playerNames';
+import {translateTable as t} from '../../../utils/translateTable';
 import type {SeatLayout} from '../layout/feltLayout';
 import {ChipAmount} from './ChipAmount';
 import {FeltText} from './FeltText';
@@ -14,8 +13,6 @@ import {SeatAvatar} from './SeatAvatar';
 import {getSeatStatus} from './seatStatus';
 import {SeatTag} from './SeatTag';
 import {Slot} from './Slot';
-
-const RING_MARGIN = 5;
 
 interface PlayerSeatProps {
   seat: Seat;
@@ -45,7 +42,6 @@ export const PlayerSeat = memo(function PlayerSeatView({
   wonAmount,
   isHandRunning,
 }: PlayerSeatProps) {
-  const {t} = useTranslation('table');
   const status = getSeatStatus(seat, {isActing: turn !== null, hasWon: wonAmount > 0});
   const isHighlighted = status === 'turn' || status === 'won';
   const isInactive = isHandRunning ? !hasLiveHand(seat) : seat.state !== 'active';
@@ -64,15 +60,6 @@ export const PlayerSeat = memo(function PlayerSeatView({
         photoUrl={seat.photoUrl}
         isInactive={isInactive}
       />
-      {turn && (
-        <Slot rect={layout.avatar}>
-          <CountdownRing
-            deadline={turn.deadline}
-            durationMs={turn.durationMs}
-            size={layout.avatar.width + 2 * RING_MARGIN}
-          />
-        </Slot>
-      )}
       <Slot
         accessible
         role="group"

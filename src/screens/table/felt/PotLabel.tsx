@@ -1,16 +1,16 @@
 import type {AwardedPot, TableView} from '@feltside/poker';
-import type {TFunction} from 'i18next';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {PALETTES} from '../../../theme/palettes';
 import {formatChips, formatChipsWithin} from '../../../utils/chips';
 import {formatPlayerName} from '../../../utils/playerNames';
+import {translateTable as t} from '../../../utils/translateTable';
 import type {FeltLayout} from '../layout/feltLayout';
-import {FeltText} from './FeltText';
+import {FeltPill} from './FeltPill';
 import {getPresentedPot} from './presentedPot';
 import {Slot} from './Slot';
 
 /** Leaves room for a seven-digit amount after the name. */
 const MAX_WINNER_NAME_LENGTH = 10;
+const POT_BACKGROUND = 'rgba(0, 0, 0, 0.45)';
 
 function shortenName(name: string): string {
   const characters = Array.from(name);
@@ -22,7 +22,7 @@ function shortenName(name: string): string {
     : name;
 }
 
-function describeResult(t: TFunction<'table'>, view: TableView, pot: AwardedPot): string {
+function describeResult(view: TableView, pot: AwardedPot): string {
   const amount = formatChips(pot.amount);
   if (pot.winners.length > 1) {
     return t('result.split', {amount});
@@ -38,28 +38,28 @@ function describeResult(t: TFunction<'table'>, view: TableView, pot: AwardedPot)
 
 /** The pot while a hand is played, and then who won each pot. */
 export function PotLabel({view, layout}: {view: TableView; layout: FeltLayout}) {
-  const {t} = useTranslation('table');
   const {scale} = layout;
   const presentedPot = getPresentedPot(view);
   if (presentedPot) {
     return (
       <Slot rect={layout.result} role="status" aria-live="polite">
-        <View className="h-full max-w-full justify-center rounded-full bg-accent px-3">
-          <FeltText size={12.5 * scale} weight="bold" color="on-accent">
-            {describeResult(t, view, presentedPot)}
-          </FeltText>
-        </View>
+        <FeltPill
+          height={layout.result.height}
+          size={12.5 * scale}
+          weight="bold"
+          color="on-accent"
+          backgroundColor={PALETTES.dark.accent}>
+          {describeResult(view, presentedPot)}
+        </FeltPill>
       </Slot>
     );
   }
   return (
     view.hand && (
       <Slot rect={layout.pot}>
-        <View className="h-full max-w-full justify-center rounded-full bg-black/45 px-2">
-          <FeltText size={12.5 * scale}>
-            {t('pot', {amount: formatChipsWithin(view.hand.totalPot, 6)})}
-          </FeltText>
-        </View>
+        <FeltPill height={layout.pot.height} size={12.5 * scale} backgroundColor={POT_BACKGROUND}>
+          {t('pot', {amount: formatChipsWithin(view.hand.totalPot, 6)})}
+        </FeltPill>
       </Slot>
     )
   );

@@ -1,14 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useCountdown} from '../../../hooks/useCountdown';
 import {PALETTES, type ColorToken} from '../../../theme/palettes';
 import {formatChipsWithin} from '../../../utils/chips';
 import {formatCountdown} from '../../../utils/dates';
 import {TURN_WARNING_SECONDS} from '../../../utils/seatSummary';
+import {translateTable as t} from '../../../utils/translateTable';
 import type {Rect} from '../layout/rect';
-import {FeltText} from './FeltText';
+import {FeltPill} from './FeltPill';
 import type {SeatStatus} from './seatStatus';
 import {Slot} from './Slot';
 
@@ -39,26 +38,23 @@ export const SeatTag = memo(function SeatTagView({
   rect,
   scale,
 }: SeatTagProps) {
-  const {t} = useTranslation('table');
   const isTimer = status === 'turn' || status === 'rebuy';
   const seconds = useCountdown(isTimer ? deadline : null);
   const color =
     status === 'turn' && seconds <= TURN_WARNING_SECONDS ? 'danger' : BRIGHT_COLORS[status];
   return (
     <Slot rect={rect} aria-hidden={!isTimer}>
-      <View
-        className="h-full max-w-full justify-center rounded-full"
-        style={{paddingHorizontal: 5 * scale, backgroundColor: PALETTES.dark[color ?? 'line']}}>
-        <FeltText
-          role={isTimer ? 'timer' : undefined}
-          size={9.5 * scale}
-          color={color ? 'on-accent' : 'ink'}>
-          {t(`seat.tags.${status}`, {
-            time: formatCountdown(seconds * 1000),
-            amount: formatChipsWithin(wonAmount, 6),
-          })}
-        </FeltText>
-      </View>
+      <FeltPill
+        role={isTimer ? 'timer' : undefined}
+        height={rect.height}
+        size={9.5 * scale}
+        color={color ? 'on-accent' : 'ink'}
+        backgroundColor={PALETTES.dark[color ?? 'line']}>
+        {t(`seat.tags.${status}`, {
+          time: formatCountdown(seconds * 1000),
+          amount: formatChipsWithin(wonAmount, 6),
+        })}
+      </FeltPill>
     </Slot>
   );
 }, isEqual);
