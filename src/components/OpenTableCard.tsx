@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Button} from './Button';
 import {Card} from './Card';
 import {Text} from './Text';
-import {openTable} from '../services/tableNavigation';
+import {openTable} from '../store/tableInView';
 import {formatStakes} from '../utils/stakes';
 import {SeatMap} from './SeatMap';
 

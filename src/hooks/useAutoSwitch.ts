@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {getTableIdInView, openTable} from '../services/tableNavigation';
+import {getTableIdInView, openTable} from '../store/tableInView';
 import {findMostUrgentTableId} from '../store/pendingTurns';
 import {usePreferencesStore} from '../store/preferences';
 import {useTablesStore, type LiveTable} from '../store/tables';

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {navigationRef} from '../services/navigationRef';
-import {openTable} from '../services/tableNavigation';
+import {openTable} from '../store/tableInView';
 import {wasOpenedByLink} from '../store/links';
 import {listSeatedTables, useTablesStore} from '../store/tables';
 

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {getTableIdInView, openTable} from '../services/tableNavigation';
+import {getTableIdInView, openTable} from '../store/tableInView';
 import {listSeatedTables, useTablesStore, type LiveTable, type TablesState} from '../store/tables';
 
 function shouldOpenSeat({info}: LiveTable, isStart: boolean, {tables}: TablesState): boolean {

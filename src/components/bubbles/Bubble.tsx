@@ -1,11 +1,11 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Platform, Pressable, StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {useMySeat} from '../../hooks/useMySeat';
 import {useTapGuard} from '../../hooks/useTapGuard';
-import {openTable} from '../../services/tableNavigation';
+import {openTable} from '../../store/tableInView';
 import {BUBBLE_SIZES, type Bounds, type BubbleVariant} from '../../utils/bubbleLayout';
 import type {Point} from '../../types/point';
 import {BubbleFace} from './BubbleFace';
@@ -39,6 +39,14 @@ function BubbleButton({
     return null;
   }
   const label = formatSeatLabel(seat);
+  const onPress = isGuarded ? undefined : onOpen;
+
+  // A browser reports a touch as a press only after emulating a mouse, and not at all after a fling.
+  function handleBrowserTouchEnd(event: GestureResponderEvent) {
+    event.preventDefault();
+    onPress?.();
+  }
+
   // The guard is on a wrapper: disabling the focused button would force two layouts in a browser.
   return (
     <View
@@ -50,7 +58,8 @@ function BubbleButton({
         testID="bubble"
         aria-label={isMostUrgent ? t('mostUrgent', {label}) : label}
         accessibilityHint={t('hint')}
-        onPress={isGuarded ? undefined : onOpen}
+        onTouchEnd={Platform.OS === 'web' ? handleBrowserTouchEnd : undefined}
+        onPress={onPress}
         className="flex-1 active:opacity-80">
         <BubbleFace seat={seat} variant={variant} isMostUrgent={isMostUrgent} />
       </Pressable>

@@ -44,7 +44,8 @@ export const BubbleFace = memo(function BubbleFaceView({
   const Tags = isFull ? FullTags : CompactTags;
 
   return (
-    <View aria-hidden className="flex-1 items-center justify-center">
+    // A touch must not target a part that can unmount, or the button would miss its end.
+    <View aria-hidden className="pointer-events-none flex-1 items-center justify-center">
       <View style={{width: diameter, height: diameter}}>
         {isTurn && color && <TurnPulse color={color} isMostUrgent={isMostUrgent} />}
         <View

@@ -1,6 +1,6 @@
 import {useLayoutEffect, useMemo} from 'react';
 import {useSeatedTableIds} from '../../hooks/useLiveTables';
-import {useTableIdInView} from '../../hooks/useTableIdInView';
+import {useRouteTableId} from '../../hooks/useRouteTableId';
 import {setBubbleTables, useBubblesStore} from '../../store/bubbles';
 import {findMostUrgentTableId} from '../../store/pendingTurns';
 import {useTablesStore} from '../../store/tables';
@@ -34,7 +34,7 @@ function useOccupiedSlots(tableIdInView: string | null) {
 
 /** One bubble for each of the user's seats, except the table in view. */
 export function BubbleOverlay() {
-  const tableIdInView = useTableIdInView();
+  const tableIdInView = useRouteTableId();
   const occupiedSlots = useOccupiedSlots(tableIdInView);
   const droppedCenters = useBubblesStore(state => state.droppedCenters);
   const mostUrgentTableId = useTablesStore(state =>

@@ -7,7 +7,7 @@ import {useIsDueWithin} from '../../hooks/useCountdown';
 import {useIsInBackground} from '../../hooks/useIsInBackground';
 import {useSeatedTableIds} from '../../hooks/useLiveTables';
 import {usePlatform} from '../../platform/PlatformContext';
-import {getTableIdInView} from '../../services/tableNavigation';
+import {getTableIdInView} from '../../store/tableInView';
 import {listTablesToAct} from '../../store/pendingTurns';
 import {usePreferencesStore} from '../../store/preferences';
 import {registerPush} from '../../store/pushPermission';

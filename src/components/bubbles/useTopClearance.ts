@@ -1,11 +1,11 @@
 import {useSeatedTableIds} from '../../hooks/useLiveTables';
-import {useTableIdInView} from '../../hooks/useTableIdInView';
+import {useRouteTableId} from '../../hooks/useRouteTableId';
 import {getTopClearance} from '../../utils/bubbleLayout';
 import {useSafeArea} from './useSafeArea';
 import {useSurface} from './useSurface';
 
 export function useTopClearance(): number {
-  const tableIdInView = useTableIdInView();
+  const tableIdInView = useRouteTableId();
   return getTopClearance({
     area: useSafeArea(),
     bubbleCount: useSeatedTableIds().filter(tableId => tableId !== tableIdInView).length,

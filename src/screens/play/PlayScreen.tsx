@@ -13,7 +13,7 @@ import {Screen} from '../../components/Screen';
 import {useSeatedTableIds} from '../../hooks/useLiveTables';
 import {useOpenTables} from '../../hooks/useOpenTables';
 import {useRegistrations} from '../../hooks/useTournaments';
-import {openTable} from '../../services/tableNavigation';
+import {openTable} from '../../store/tableInView';
 import {ClubBalanceHeading} from './components/ClubBalanceHeading';
 import {MyRegistrations} from './components/MyRegistrations';
 import {MySeats} from './components/MySeats';

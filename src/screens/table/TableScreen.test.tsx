@@ -2,11 +2,15 @@ import {act, screen, within} from '@testing-library/react-native';
 import {renderTable, switchTable} from '../../../test/support/app/renderTable';
 import {stackDeck} from '../../../test/support/stackedDeck';
 import {TableDriver} from '../../../test/support/TableDriver';
+import {applyLanguage} from '../../services/i18n';
 import {updatePreferences} from '../../store/preferences';
 
 jest.useFakeTimers();
 
-beforeEach(() => updatePreferences({soundsEnabled: true}));
+beforeEach(async () => {
+  updatePreferences({soundsEnabled: true});
+  await applyLanguage('en');
+});
 
 /** The short stack's aces win the main pot of 600, and p1's kings the side pot of 400. */
 function dealThreeWayAllIn() {
@@ -105,4 +109,12 @@ describe('sounds', () => {
 
     expect(platform.sounds.play).not.toHaveBeenCalled();
   });
+});
+
+test('the seats follow a change of language', async () => {
+  await renderTable(TableDriver.deal([400, 400]));
+
+  await act(() => applyLanguage('pt'));
+
+  expect(screen.getByText('Você')).toBeOnTheScreen();
 });

@@ -1,62 +1,28 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
-import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useLiveTable} from '../../hooks/useLiveTables';
-import {watchTable} from '../../store/tableSync';
+import {useTableSwitchStore} from '../../store/tableInView';
 import {ThemeScope} from '../../theme/ThemeScope';
 import type {ScreenProps} from '../../types/navigation';
-import {TableControls} from './controls/TableControls';
-import {Felt} from './felt/Felt';
-import {useTableSounds} from './hooks/useTableSounds';
-import {TablePanel} from './panels/TablePanel';
-import {usePanel} from './panels/usePanel';
-import {ReconnectingOverlay} from './ReconnectingOverlay';
-import {TableHeader} from './TableHeader';
-import {TablePlaceholder} from './TablePlaceholder';
-import {FinishDialog} from './tournament/FinishDialog';
-import {TournamentStrip} from './tournament/TournamentStrip';
+import {TableContent} from './TableContent';
+
+function TableInView({routeTableId}: {routeTableId: string}) {
+  const tableId = useTableSwitchStore(state => state.pendingTableId ?? routeTableId);
+  return <TableContent tableId={tableId} />;
+}
 
 /** One screen serves every table: a switch changes `tableId` and keeps the screen mounted. */
 export function TableScreen({route}: ScreenProps<'Table'>) {
-  const {tableId} = route.params;
+  const {i18n} = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const table = useLiveTable(tableId);
-  const isTournament = table?.view.settings.mode === 'tournament';
-  const {panel, openPanel, closePanel} = usePanel(tableId);
-  useEffect(() => watchTable(tableId), [tableId]);
-  useTableSounds(tableId);
-
   return (
     <ThemeScope scheme="dark" className="flex-1 bg-ground">
       <View style={{height: insets.top}} />
       {isFocused && <StatusBar barStyle="light-content" />}
-      <TableHeader table={table} openPanel={openPanel} />
-      {table ? (
-        // The keyboard slides the felt up with the bet bar, so the board and the cards stay in view.
-        <KeyboardAvoidingView
-          behavior="position"
-          keyboardVerticalOffset={-insets.bottom}
-          style={styles.viewport}
-          contentContainerStyle={styles.content}>
-          <Felt table={table} openPanel={openPanel} />
-          {isTournament && (
-            <TournamentStrip eventId={table.info.eventId} handNumber={table.view.hand?.number} />
-          )}
-          <TableControls table={table} openPanel={openPanel} isPanelOpen={!!panel?.isOpen} />
-          {table.isStale && <ReconnectingOverlay isSeated={table.view.me !== null} />}
-        </KeyboardAvoidingView>
-      ) : (
-        <TablePlaceholder tableId={tableId} />
-      )}
-      {table && panel && <TablePanel table={table} panel={panel} onClose={closePanel} />}
-      {isTournament && table.endedSession && <FinishDialog eventId={table.info.eventId} />}
+      {/* The key renews the texts of `translateTable`, which does not subscribe to the language. */}
+      <TableInView key={i18n.language} routeTableId={route.params.tableId} />
     </ThemeScope>
   );
 }
-
-const styles = StyleSheet.create({
-  viewport: {flex: 1, overflow: 'hidden'},
-  content: {flex: 1},
-});

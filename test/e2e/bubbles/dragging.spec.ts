@@ -22,6 +22,13 @@ test('a bubble stays where a finger drops it, and then opens with a tap', async 
   await expect(getTableHeading(bubble.page(), 'Main Game')).toBeVisible();
 });
 
+test('a touch drag is not a tap', async ({bubble}) => {
+  await dragWithTouch(bubble, TARGET);
+
+  await expect.poll(() => getBubbleCenter(bubble)).toEqual(TARGET);
+  await expect(bubble.page()).toHaveURL('/play');
+});
+
 test('a mouse drag that ends where it began is not a tap', async ({bubble}) => {
   const start = await getBubbleCenter(bubble);
 

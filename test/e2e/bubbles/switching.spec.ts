@@ -80,6 +80,27 @@ test('after several switches, Back leads to the screen before the tables', async
   await expect(getBubbles(page)).toHaveCount(2);
 });
 
+test('a reload after a switch opens the table that was in view', async ({server, openApp}) => {
+  const {ana, tableIds} = await startTables(server, TWO_TABLES);
+  const page = await openApp({user: ana, path: `/tables/${tableIds[0]}`, hasTouch: true});
+  await getBubble(page, 'Omaha Night').tap();
+  await expect(getBubble(page, 'Main Game')).toBeVisible();
+
+  await page.reload();
+
+  await expect(getTableHeading(page, 'Omaha Night')).toBeVisible();
+});
+
+test('the Enter key opens a focused bubble', async ({server, openApp}) => {
+  const {ana, tableIds} = await startTables(server, TWO_TABLES);
+  const page = await openApp({user: ana, path: `/tables/${tableIds[0]}`});
+  await expect(getBubble(page, 'Omaha Night')).toBeEnabled();
+
+  await getBubble(page, 'Omaha Night').press('Enter');
+
+  await expect(getTableHeading(page, 'Omaha Night')).toBeVisible();
+});
+
 test('each table keeps its typed amount', async ({server, openApp}) => {
   const {ana, ben, tableIds} = await startTables(server, TWO_TABLES);
   ben.player.startAutoPlay();

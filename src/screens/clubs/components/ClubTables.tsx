@@ -6,7 +6,7 @@ import {OpenTableCard} from '../../../components/OpenTableCard';
 import {Section} from '../../../components/Section';
 import {useSeatedTableIds} from '../../../hooks/useLiveTables';
 import {useOpenTables} from '../../../hooks/useOpenTables';
-import {openTable} from '../../../services/tableNavigation';
+import {openTable} from '../../../store/tableInView';
 import {ExpandableList} from './ExpandableList';
 
 function ClubTable({table, isMember}: {table: TableSummary; isMember: boolean}) {

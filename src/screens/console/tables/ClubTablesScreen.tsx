@@ -15,7 +15,7 @@ import {useCloseCashTable} from '../../../hooks/useCashTables';
 import {useConfirm} from '../../../hooks/useConfirm';
 import {useManagedClub} from '../../../hooks/useManagedClub';
 import {useOpenTables} from '../../../hooks/useOpenTables';
-import {openTable} from '../../../services/tableNavigation';
+import {openTable} from '../../../store/tableInView';
 import type {ScreenProps} from '../../../types/navigation';
 import {formatStakes} from '../../../utils/stakes';
 

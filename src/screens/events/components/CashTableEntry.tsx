@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {openTable} from '../../../services/tableNavigation';
+import {openTable} from '../../../store/tableInView';
 
 /** An online cash event has the id of its table. */
 export function CashTableEntry({event}: {event: EventDetail}) {

@@ -10,7 +10,7 @@ import {QueryState} from '../../../components/QueryState';
 import {SkeletonList} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
 import {useEntrants} from '../../../hooks/useTournaments';
-import {openTable} from '../../../services/tableNavigation';
+import {openTable} from '../../../store/tableInView';
 import {formatChips, formatSignedChips} from '../../../utils/chips';
 import {formatPlayerName} from '../../../utils/playerNames';
 

@@ -4,7 +4,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {DetailRow} from '../../../components/DetailRow';
 import {useTournamentLevel} from '../../../hooks/useTournamentLevel';
-import {openTable} from '../../../services/tableNavigation';
+import {openTable} from '../../../store/tableInView';
 import {formatChips} from '../../../utils/chips';
 import {formatPlace} from '../../../utils/places';
 import {formatBlinds} from '../../../utils/stakes';

@@ -9,7 +9,7 @@ import {Text} from '../../../components/Text';
 import {useCountdown} from '../../../hooks/useCountdown';
 import {useLiveTable} from '../../../hooks/useLiveTables';
 import {useMySeat, type MySeat} from '../../../hooks/useMySeat';
-import {openTable} from '../../../services/tableNavigation';
+import {openTable} from '../../../store/tableInView';
 import {ThemeScope} from '../../../theme/ThemeScope';
 import {formatChips} from '../../../utils/chips';
 import {formatSeatStatus} from '../../../utils/seatStatusText';

@@ -2,7 +2,7 @@ import {getMySeat} from '@feltside/poker';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../../components/Toast';
 import {navigationRef} from '../../../services/navigationRef';
-import {getTableIdInView} from '../../../services/tableNavigation';
+import {getTableIdInView} from '../../../store/tableInView';
 import {getLiveTable, type LiveTable} from '../../../store/tables';
 import {formatChips} from '../../../utils/chips';
 import {useIntent} from './useIntent';

@@ -1,0 +1,54 @@
+import {memo, useEffect} from 'react';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLiveTable} from '../../hooks/useLiveTables';
+import {watchTable} from '../../store/tableSync';
+import {TableControls} from './controls/TableControls';
+import {Felt} from './felt/Felt';
+import {useTableSounds} from './hooks/useTableSounds';
+import {TablePanel} from './panels/TablePanel';
+import {usePanel} from './panels/usePanel';
+import {ReconnectingOverlay} from './ReconnectingOverlay';
+import {TableHeader} from './TableHeader';
+import {TablePlaceholder} from './TablePlaceholder';
+import {FinishDialog} from './tournament/FinishDialog';
+import {TournamentStrip} from './tournament/TournamentStrip';
+
+export const TableContent = memo(function TableContentView({tableId}: {tableId: string}) {
+  const insets = useSafeAreaInsets();
+  const table = useLiveTable(tableId);
+  const isTournament = table?.view.settings.mode === 'tournament';
+  const {panel, openPanel, closePanel} = usePanel(tableId);
+  useEffect(() => watchTable(tableId), [tableId]);
+  useTableSounds(tableId);
+
+  return (
+    <>
+      <TableHeader table={table} openPanel={openPanel} />
+      {table ? (
+        // The keyboard slides the felt up with the bet bar, so the board and the cards stay in view.
+        <KeyboardAvoidingView
+          behavior="position"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.viewport}
+          contentContainerStyle={styles.content}>
+          <Felt table={table} openPanel={openPanel} />
+          {isTournament && (
+            <TournamentStrip eventId={table.info.eventId} handNumber={table.view.hand?.number} />
+          )}
+          <TableControls table={table} openPanel={openPanel} isPanelOpen={!!panel?.isOpen} />
+          {table.isStale && <ReconnectingOverlay isSeated={table.view.me !== null} />}
+        </KeyboardAvoidingView>
+      ) : (
+        <TablePlaceholder tableId={tableId} />
+      )}
+      {table && panel && <TablePanel table={table} panel={panel} onClose={closePanel} />}
+      {isTournament && table.endedSession && <FinishDialog eventId={table.info.eventId} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  viewport: {flex: 1, overflow: 'hidden'},
+  content: {flex: 1},
+});
