@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {Image, View} from 'react-native';
+import {Image, View, type StyleProp, type ViewStyle} from 'react-native';
 import {resolveImageUrl} from '../services/apiClient';
 import {AVATAR_COLORS} from '../theme/palettes';
 import {Text} from './Text';
@@ -8,6 +8,7 @@ interface AvatarProps {
   name: string;
   photoUrl?: string | null;
   size?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 function pickColor(characters: string[]): string | undefined {
@@ -16,13 +17,13 @@ function pickColor(characters: string[]): string | undefined {
 }
 
 /** A person's photo. The initial underneath shows while it loads, or if there is none. */
-export const Avatar = memo(function AvatarView({name, photoUrl, size = 44}: AvatarProps) {
+export const Avatar = memo(function AvatarView({name, photoUrl, size = 44, style}: AvatarProps) {
   const characters = Array.from(name.trim());
   return (
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
-      style={{width: size, height: size, backgroundColor: pickColor(characters)}}>
+      style={[{width: size, height: size, backgroundColor: pickColor(characters)}, style]}>
       <Text
         weight="bold"
         color="on-accent"

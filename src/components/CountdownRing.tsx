@@ -1,6 +1,11 @@
 import {memo, useEffect} from 'react';
 import {View} from 'react-native';
-import Animated, {clamp, useAnimatedProps, useSharedValue} from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedProps,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
 import {getServerTime} from '../store/tables';
 import type {ColorToken} from '../theme/palettes';
@@ -11,42 +16,30 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 /** A ring moves about a point in this time. All rings step together, so they share one repaint. */
 const STEP_MS = 200;
 
-interface CountdownRingProps {
-  /** Epoch milliseconds on the server's clock. */
-  deadline: number;
-  durationMs: number;
+interface RingProps {
   /** The outer diameter. */
   size: number;
   strokeWidth?: number;
   color?: ColorToken;
 }
 
-/** A ring that empties towards `deadline`. It moves without re-rendering. */
-export const CountdownRing = memo(function CountdownRingView({
-  deadline,
-  durationMs,
+interface CountdownRingProps extends RingProps {
+  /** Epoch milliseconds on the server's clock. */
+  deadline: number;
+  durationMs: number;
+}
+
+const Ring = memo(function RingView({
+  remainingRatio,
   size,
   strokeWidth = 3,
   color = 'accent',
-}: CountdownRingProps) {
+}: RingProps & {remainingRatio: SharedValue<number>}) {
   const {colors} = useTheme();
-  const remainingMs = useSharedValue(deadline - getServerTime());
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
-
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    function handleStep() {
-      const now = getServerTime();
-      remainingMs.set(Math.max(0, deadline - now));
-      timer = setTimeout(handleStep, STEP_MS - (now % STEP_MS));
-    }
-    handleStep();
-    return () => clearTimeout(timer);
-  }, [deadline, remainingMs]);
-
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - clamp(remainingMs.get() / durationMs, 0, 1)),
+    strokeDashoffset: circumference * (1 - remainingRatio.get()),
   }));
 
   const circle = {cx: size / 2, cy: size / 2, r: radius, stroke: colors[color], strokeWidth};
@@ -65,3 +58,24 @@ export const CountdownRing = memo(function CountdownRingView({
     </View>
   );
 });
+
+function getRemainingRatio(deadline: number, durationMs: number): number {
+  return clamp((deadline - getServerTime()) / durationMs, 0, 1);
+}
+
+/** A ring that empties towards `deadline`. It moves without re-rendering. */
+export function CountdownRing({deadline, durationMs, ...ringProps}: CountdownRingProps) {
+  const remainingRatio = useSharedValue(getRemainingRatio(deadline, durationMs));
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function handleStep() {
+      remainingRatio.set(getRemainingRatio(deadline, durationMs));
+      timer = setTimeout(handleStep, STEP_MS - (getServerTime() % STEP_MS));
+    }
+    handleStep();
+    return () => clearTimeout(timer);
+  }, [deadline, durationMs, remainingRatio]);
+
+  return <Ring remainingRatio={remainingRatio} {...ringProps} />;
+}

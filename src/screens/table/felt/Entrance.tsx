@@ -36,8 +36,11 @@ function Motion({origin, delayMs, children}: MotionProps) {
   return <Animated.View style={style}>{children}</Animated.View>;
 }
 
-/** Deals or turns over a card. Only the first value of `isAnimated` counts. */
+/** Deals or turns over a card that mounts while `isAnimated`. The motion ends if that turns false. */
 export function Entrance({isAnimated, ...motionProps}: MotionProps & {isAnimated: boolean}) {
-  const [wasAnimatedOnMount] = useState(isAnimated);
-  return wasAnimatedOnMount ? <Motion {...motionProps} /> : motionProps.children;
+  const [hasMotion, setHasMotion] = useState(isAnimated);
+  if (hasMotion && !isAnimated) {
+    setHasMotion(false);
+  }
+  return hasMotion ? <Motion {...motionProps} /> : motionProps.children;
 }

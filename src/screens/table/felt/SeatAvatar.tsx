@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {PALETTES} from '../../../theme/palettes';
 import type {Rect} from '../layout/rect';
@@ -13,6 +13,10 @@ interface SeatAvatarProps {
   isInactive: boolean;
 }
 
+const AvatarFrame = memo(function AvatarFrameView(rect: Rect) {
+  return <Slot rect={rect} style={styles.frame} />;
+});
+
 export const SeatAvatar = memo(function SeatAvatarView({
   rect,
   name,
@@ -20,11 +24,15 @@ export const SeatAvatar = memo(function SeatAvatarView({
   isInactive,
 }: SeatAvatarProps) {
   return (
-    <Slot rect={rect} style={styles.frame}>
-      <View style={isInactive && styles.inactive}>
-        <Avatar name={name} photoUrl={photoUrl} size={rect.width} />
-      </View>
-    </Slot>
+    <>
+      <AvatarFrame {...rect} />
+      <Avatar
+        name={name}
+        photoUrl={photoUrl}
+        size={rect.width}
+        style={[styles.avatar, rect, isInactive && styles.inactive]}
+      />
+    </>
   );
 }, isEqual);
 
@@ -34,5 +42,6 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTES.dark.ground,
     boxShadow: `0 0 0 2px ${PALETTES.dark.ground}`,
   },
+  avatar: {position: 'absolute'},
   inactive: {opacity: 0.4},
 });

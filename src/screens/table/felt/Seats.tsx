@@ -3,6 +3,7 @@ import {Fragment} from 'react';
 import {sortHoleCards} from '../../../utils/sortHoleCards';
 import type {CardMotion} from '../hooks/useCardMotion';
 import type {FeltLayout} from '../layout/feltLayout';
+import {rotateLeft} from '../layout/rotateLeft';
 import type {OpenPanel} from '../panels/usePanel';
 import {CardBacks} from './CardBacks';
 import {CardFan} from './CardFan';
@@ -30,13 +31,16 @@ export function Seats({
   const winners = getPresentedPot(view)?.winners;
   const isJoinable = view.settings.mode === 'cash' && view.status === 'open';
 
-  return layout.seats.map((seatLayout, seatIndex) => {
+  // In order of position on the felt, so that a switch changes a seat's content and moves no view.
+  const seatEntries = rotateLeft([...layout.seats.entries()], me?.seatIndex ?? 0);
+
+  return seatEntries.map(([seatIndex, seatLayout], position) => {
     const seat = view.seats[seatIndex];
     if (!seat) {
       return (
         isJoinable && (
           <EmptySeat
-            key={seatIndex}
+            key={position}
             seatIndex={seatIndex}
             layout={seatLayout}
             scale={layout.scale}
@@ -48,7 +52,7 @@ export function Seats({
     }
     const isMe = seatIndex === me?.seatIndex;
     return (
-      <Fragment key={seatIndex}>
+      <Fragment key={position}>
         {!isMe && hasLiveHand(seat) && !seat.shownCards && (
           <CardBacks
             key={dealKey}

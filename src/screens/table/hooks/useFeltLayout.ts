@@ -6,6 +6,7 @@ import {useColumnSize} from '../../../hooks/useScreenLayout';
 import {listSeatedTables, useTablesStore, type LiveTable} from '../../../store/tables';
 import {MAX_CORNER_BUBBLES, TABLE_HEADER_HEIGHT} from '../../../theme/tableLayout';
 import {computeFeltLayout} from '../layout/feltLayout';
+import {rotateLeft} from '../layout/rotateLeft';
 import {useControlsLayout} from './useControlsLayout';
 
 /** The felt's size: estimated for the first frame, and measured from then on. */
@@ -47,11 +48,7 @@ export function useFeltLayout({view}: LiveTable) {
       isSeated,
       hasBubbleRow,
     });
-    const firstSeatPosition = seatCount - bottomSeatIndex;
-    return {
-      ...parts,
-      seats: [...seats.slice(firstSeatPosition), ...seats.slice(0, firstSeatPosition)],
-    };
+    return {...parts, seats: rotateLeft(seats, seatCount - bottomSeatIndex)};
   }, [width, height, seatCount, holeCardCount, isSeated, hasBubbleRow, bottomSeatIndex]);
 
   return {layout, onLayout};
