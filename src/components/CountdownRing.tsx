@@ -10,11 +10,9 @@ import Svg, {Circle} from 'react-native-svg';
 import {getServerTime} from '../store/tables';
 import type {ColorToken} from '../theme/palettes';
 import {useTheme} from '../theme/ThemeScope';
+import {onClockTick} from '../utils/clockTicks';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-
-/** A ring moves about a point in this time. All rings step together, so they share one repaint. */
-const STEP_MS = 200;
 
 interface RingProps {
   /** The outer diameter. */
@@ -68,13 +66,9 @@ export function CountdownRing({deadline, durationMs, ...ringProps}: CountdownRin
   const remainingRatio = useSharedValue(getRemainingRatio(deadline, durationMs));
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    function handleStep() {
-      remainingRatio.set(getRemainingRatio(deadline, durationMs));
-      timer = setTimeout(handleStep, STEP_MS - (getServerTime() % STEP_MS));
-    }
-    handleStep();
-    return () => clearTimeout(timer);
+    const updateRatio = () => remainingRatio.set(getRemainingRatio(deadline, durationMs));
+    updateRatio();
+    return onClockTick(updateRatio);
   }, [deadline, durationMs, remainingRatio]);
 
   return <Ring remainingRatio={remainingRatio} {...ringProps} />;

@@ -1,37 +1,15 @@
-import {useCallback, useSyncExternalStore} from 'react';
-import {getServerTime, onClockOffsetChange} from '../store/tables';
+import {useSyncExternalStore} from 'react';
+import {getServerTime} from '../store/tables';
+import {onClockTick} from '../utils/clockTicks';
 
-function subscribeToSeconds(deadline: number, onChange: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function handleTick() {
-    clearTimeout(timer);
-    const remainingMs = deadline - getServerTime();
-    if (remainingMs > 0) {
-      timer = setTimeout(handleTick, remainingMs % 1000 || 1000);
-    }
-    onChange();
-  }
-
-  handleTick();
-  const unsubscribe = onClockOffsetChange(handleTick);
-  return () => {
-    clearTimeout(timer);
-    unsubscribe();
-  };
-}
+const skipSubscription = () => () => {};
 
 function getSecondsLeft(deadline: number | null): number {
   return deadline === null ? 0 : Math.max(0, Math.ceil((deadline - getServerTime()) / 1000));
 }
 
 function useTickingValue<Value>(deadline: number | null, getValue: () => Value): Value {
-  const subscribe = useCallback(
-    (onChange: () => void) =>
-      deadline === null ? () => {} : subscribeToSeconds(deadline, onChange),
-    [deadline],
-  );
-  return useSyncExternalStore(subscribe, getValue);
+  return useSyncExternalStore(deadline === null ? skipSubscription : onClockTick, getValue);
 }
 
 /** The seconds until `deadline` on the server's clock, rounded up. Returns 0 for null. */

@@ -75,12 +75,3 @@ export function removeLiveTable(tableId: string): void {
 export function getServerTime(): number {
   return Date.now() + useTablesStore.getState().clockOffsetMs;
 }
-
-/** Returns a function that unsubscribes. */
-export function onClockOffsetChange(listener: () => void): () => void {
-  return useTablesStore.subscribe((state, previousState) => {
-    if (state.clockOffsetMs !== previousState.clockOffsetMs) {
-      listener();
-    }
-  });
-}

@@ -10,7 +10,9 @@ import {useTapGuard} from '../../../hooks/useTapGuard';
 import {updatePreferences, usePreferencesStore} from '../../../store/preferences';
 import {translateTable as t} from '../../../utils/translateTable';
 import {useIntent} from '../hooks/useIntent';
+import type {Rect} from '../layout/rect';
 import {FeltText} from './FeltText';
+import {Slot} from './Slot';
 
 const EXTRA_SECONDS = EXTRA_TIME_MS / 1000;
 
@@ -29,16 +31,18 @@ export function ExtraTimeButton(turn: {tableId: string; handNumber: number; turn
   );
 }
 
-export const SoundButton = memo(function SoundButtonView() {
+export const SoundButton = memo(function SoundButtonView(rect: Rect) {
   const soundsEnabled = usePreferencesStore(state => state.soundsEnabled);
   return (
-    <IconButton
-      role="switch"
-      aria-checked={soundsEnabled}
-      variant="plain"
-      icon={soundsEnabled ? VolumeHigh : VolumeSlash}
-      label={t('sounds')}
-      onPress={() => updatePreferences({soundsEnabled: !soundsEnabled})}
-    />
+    <Slot rect={rect}>
+      <IconButton
+        role="switch"
+        aria-checked={soundsEnabled}
+        variant="plain"
+        icon={soundsEnabled ? VolumeHigh : VolumeSlash}
+        label={t('sounds')}
+        onPress={() => updatePreferences({soundsEnabled: !soundsEnabled})}
+      />
+    </Slot>
   );
 });

@@ -55,9 +55,7 @@ export function Felt({table, openPanel}: {table: LiveTable; openPanel: OpenPanel
           />
         </Slot>
       )}
-      <Slot rect={layout.soundButton}>
-        <SoundButton />
-      </Slot>
+      <SoundButton {...layout.soundButton} />
     </View>
   );
 }

@@ -1,10 +1,13 @@
 import type {TableInfo} from '@feltside/contract';
 import type {TableView} from '@feltside/poker';
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ClubLogo} from '../../../components/ClubLogo';
 import {formatChipsWithin} from '../../../utils/chips';
 import {formatHandName, formatPotName} from '../../../utils/pokerNames';
 import type {FeltLayout} from '../layout/feltLayout';
+import type {Rect} from '../layout/rect';
 import {FeltText} from './FeltText';
 import {getPresentedPot} from './presentedPot';
 import {Slot} from './Slot';
@@ -32,6 +35,23 @@ function describePots(view: TableView): string {
   return labels.map(label => label.replaceAll(' ', '\u00a0')).join('\u2003');
 }
 
+interface ClubCaptionProps {
+  club: TableInfo['club'];
+  rect: Rect;
+  scale: number;
+}
+
+const ClubCaption = memo(function ClubCaptionView({club, rect, scale}: ClubCaptionProps) {
+  return (
+    <Slot aria-hidden rect={rect} style={styles.logo}>
+      <ClubLogo logoUrl={club.logoUrl} size={24 * scale} />
+      <FeltText size={10.5 * scale} weight="bold" style={styles.clubName}>
+        {club.name}
+      </FeltText>
+    </Slot>
+  );
+}, isEqual);
+
 interface FeltCaptionProps {
   view: TableView;
   club: TableInfo['club'];
@@ -53,14 +73,7 @@ export function FeltCaption({view, club, layout}: FeltCaptionProps) {
       </Slot>
     );
   }
-  return (
-    <Slot aria-hidden rect={caption} style={styles.logo}>
-      <ClubLogo logoUrl={club.logoUrl} size={24 * scale} />
-      <FeltText size={10.5 * scale} weight="bold" style={styles.clubName}>
-        {club.name}
-      </FeltText>
-    </Slot>
-  );
+  return <ClubCaption club={club} rect={caption} scale={scale} />;
 }
 
 const styles = StyleSheet.create({
