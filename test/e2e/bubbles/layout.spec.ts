@@ -1,6 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 import {EIGHT_TABLES, startTables, TWO_TABLES} from '../../support/multiTableScenario';
 import {connectMember} from '../../support/tableScenarios';
+import {registerUser} from '../../support/tournamentScenarios';
 import {getBubbles, switchToTable} from '../support/bubbles';
 import {expect, test} from '../support/fixtures';
 import {getTableHeading, leaveTable} from '../support/tablePage';
@@ -28,12 +29,35 @@ function listCoveredElements(scope: Page | Locator) {
   });
 }
 
-for (const bubbleCount of [2, 7]) {
+async function startSitAndGo(server, club, entrants) {
+  const event = await server.createEvent(club, {
+    type: 'sitgo',
+    mode: 'online',
+    seatsTotal: entrants.length,
+    buyIn: 100,
+    startingStack: 1000,
+    blindMinutes: 5,
+  });
+  for (const entrant of entrants) {
+    await registerUser(entrant, event);
+  }
+}
+
+// Tournament seats have no limit, so they can fill a second row of bubbles.
+for (const {cashCount, tournamentCount} of [
+  {cashCount: 2, tournamentCount: 0},
+  {cashCount: 7, tournamentCount: 0},
+  {cashCount: 7, tournamentCount: 3},
+]) {
+  const bubbleCount = cashCount + tournamentCount;
   test(`${bubbleCount} bubbles cover nothing at a full nine-seat table`, async ({
     server,
     openApp,
   }) => {
-    const {club, ana} = await startTables(server, EIGHT_TABLES.slice(0, bubbleCount));
+    const {club, ana, ben} = await startTables(server, EIGHT_TABLES.slice(0, cashCount));
+    for (let index = 0; index < tournamentCount; index += 1) {
+      await startSitAndGo(server, club, [ana, ben]);
+    }
     const table = await server.createTable(club, {name: 'Nine Seats', maxSeats: 9});
     await ana.player.sit(table.id, 400);
     for (let seatIndex = 1; seatIndex < 9; seatIndex += 1) {

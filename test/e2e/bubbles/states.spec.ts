@@ -12,9 +12,7 @@ test('a bubble shows the table, the stack and all six Omaha cards', async ({serv
   await expect(bubble).toHaveAccessibleName(
     'Six Card, Waiting, stack 390, Ace of hearts, King of diamonds, Queen of spades, Jack of clubs, Ten of hearts, Nine of diamonds',
   );
-  await expect(bubble.getByRole('img', {includeHidden: true}).filter({visible: true})).toHaveCount(
-    6,
-  );
+  await expect(bubble.getByLabel(/^\w+ of \w+$/).filter({visible: true})).toHaveCount(6);
   await expect(bubble.getByText('Six Card')).toBeVisible();
   await expect(bubble.getByText('390')).toBeVisible();
 });

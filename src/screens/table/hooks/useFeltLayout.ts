@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColumnSize} from '../../../hooks/useScreenLayout';
 import {listSeatedTables, useTablesStore, type LiveTable} from '../../../store/tables';
 import {MAX_CORNER_BUBBLES, TABLE_HEADER_HEIGHT} from '../../../theme/tableLayout';
+import {getBubbleRowsHeight} from '../../../utils/bubbleLayout';
 import {computeFeltLayout} from '../layout/feltLayout';
 import {rotateLeft} from '../layout/rotateLeft';
 import {useControlsLayout} from './useControlsLayout';
@@ -34,7 +35,9 @@ export function useFeltLayout({view}: LiveTable) {
   const {width, height, onLayout} = useFeltSize();
   const seatedTableCount = useTablesStore(state => listSeatedTables(state).length);
   const isSeated = view.me !== null;
-  const hasBubbleRow = seatedTableCount - (isSeated ? 1 : 0) > MAX_CORNER_BUBBLES;
+  const bubbleCount = seatedTableCount - (isSeated ? 1 : 0);
+  const bubbleRowsHeight =
+    bubbleCount > MAX_CORNER_BUBBLES ? getBubbleRowsHeight(bubbleCount, width) : 0;
   const bottomSeatIndex = view.me?.seatIndex ?? 0;
   const seatCount = view.settings.maxSeats;
   const {holeCardCount} = GAME_RULES[view.settings.game];
@@ -46,10 +49,10 @@ export function useFeltLayout({view}: LiveTable) {
       seatCount,
       holeCardCount,
       isSeated,
-      hasBubbleRow,
+      bubbleRowsHeight,
     });
     return {...parts, seats: rotateLeft(seats, seatCount - bottomSeatIndex)};
-  }, [width, height, seatCount, holeCardCount, isSeated, hasBubbleRow, bottomSeatIndex]);
+  }, [width, height, seatCount, holeCardCount, isSeated, bubbleRowsHeight, bottomSeatIndex]);
 
   return {layout, onLayout};
 }

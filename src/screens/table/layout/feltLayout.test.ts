@@ -31,14 +31,14 @@ function listInputs(device, stripHeight) {
   for (const {holeCardCount, maxSeats} of Object.values(GAME_RULES)) {
     for (let seatCount = MIN_SEATS; seatCount <= maxSeats; seatCount++) {
       for (const isSeated of [true, false]) {
-        for (const hasBubbleRow of [true, false]) {
+        for (const bubbleRowCount of [0, 1, 2]) {
           inputs.push({
             width: device.width,
             height,
             seatCount,
             holeCardCount,
             isSeated,
-            hasBubbleRow,
+            bubbleRowsHeight: bubbleRowCount * BUBBLE_ROW_HEIGHT,
           });
         }
       }
@@ -47,9 +47,9 @@ function listInputs(device, stripHeight) {
   return inputs;
 }
 
-function listBubbleAreas({width, hasBubbleRow}) {
-  return hasBubbleRow
-    ? [{left: 0, top: 0, width, height: BUBBLE_ROW_HEIGHT}]
+function listBubbleAreas({width, bubbleRowsHeight}) {
+  return bubbleRowsHeight > 0
+    ? [{left: 0, top: 0, width, height: bubbleRowsHeight}]
     : [0, width - BUBBLE_CORNER_AREA.width].map(left => ({left, top: 0, ...BUBBLE_CORNER_AREA}));
 }
 
@@ -111,8 +111,10 @@ describe.each(DEVICES)('$width x $height with insets $top and $bottom', device =
     expect(clippedParts).toEqual([]);
   });
 
-  test('text keeps at least 90% of its size', () => {
-    const scales = inputs.map(input => computeFeltLayout(input).scale);
+  test('text keeps at least 90% of its size under one row of bubbles', () => {
+    const scales = inputs
+      .filter(input => input.bubbleRowsHeight <= BUBBLE_ROW_HEIGHT)
+      .map(input => computeFeltLayout(input).scale);
     expect(Math.min(...scales)).toBeGreaterThanOrEqual(0.9);
   });
 });

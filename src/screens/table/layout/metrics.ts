@@ -1,6 +1,6 @@
 import {BUBBLE_ROW_HEIGHT, CARD_ASPECT_RATIO, CARD_CORNER_RATIO} from '../../../theme/tableLayout';
 
-/** The smallest area under the bubble row that holds nine seats at a scale of 1. */
+/** The smallest area under the bubble rows that holds nine seats at a scale of 1. */
 const BASE_WIDTH = 360;
 const BASE_HEIGHT = 343;
 /** With this much spare height, photos and the user's cards reach their full size. */
@@ -15,7 +15,8 @@ export interface LayoutInput {
   seatCount: number;
   holeCardCount: number;
   isSeated: boolean;
-  hasBubbleRow: boolean;
+  /** The height of the compact bubbles' rows, or 0 while the bubbles sit in the corners. */
+  bubbleRowsHeight: number;
 }
 
 export type Metrics = ReturnType<typeof computeMetrics>;
@@ -33,9 +34,11 @@ export function computeMetrics({
   height,
   seatCount,
   holeCardCount,
-  hasBubbleRow,
+  bubbleRowsHeight,
 }: LayoutInput) {
-  const usableHeight = height - BUBBLE_ROW_HEIGHT;
+  // One row is always reserved, so that a third bubble moves only the top seats.
+  const reservedHeight = Math.max(BUBBLE_ROW_HEIGHT, bubbleRowsHeight);
+  const usableHeight = height - reservedHeight;
   const scale = Math.max(MIN_SCALE, Math.min(width / BASE_WIDTH, usableHeight / BASE_HEIGHT));
   const spareHeight = Math.max(0, usableHeight - BASE_HEIGHT * scale);
   const growth = Math.min(1, spareHeight / (FULL_GROWTH_HEIGHT * scale));
@@ -53,9 +56,9 @@ export function computeMetrics({
   const shownCards = measureFan(shownCardWidth, holeCardCount, stepRatio);
 
   const bottom = height - Math.max(seatHeight, myCards.height + 13 * scale);
-  const upper = BUBBLE_ROW_HEIGHT + 44 * scale + spareHeight * 0.16;
+  const upper = reservedHeight + 44 * scale + spareHeight * 0.16;
   const lower = bottom - seatHeight - scale - spareHeight * 0.12;
-  const top = hasBubbleRow ? BUBBLE_ROW_HEIGHT + 6 * scale : 14 * scale + spareHeight * 0.12;
+  const top = bubbleRowsHeight > 0 ? reservedHeight + 6 * scale : 14 * scale + spareHeight * 0.12;
   const rows = {top, upper, middle: (upper + lower) / 2, lower, bottom};
 
   return {width, height, scale, avatarSize, seatHeight, myCards, shownCards, rows};
