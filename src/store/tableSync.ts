@@ -1,5 +1,5 @@
 import type {SeatsMessage, TableInfo, TableSnapshot, TableUpdateMessage} from '@feltside/contract';
-import {applyUpdate, type TableEvent, type TableView} from '@feltside/poker';
+import {applyUpdate, getMySeat, type TableEvent, type TableView} from '@feltside/poker';
 import {AppState} from 'react-native';
 import {ApiError} from '../services/apiError';
 import {getSocket} from '../services/socket';
@@ -69,6 +69,10 @@ function isSameTurn(first: TableView, second: TableView): boolean {
   );
 }
 
+function isSameSeatState(first: TableView, second: TableView): boolean {
+  return getMySeat(first)?.state === getMySeat(second)?.state;
+}
+
 function findEndedSession(previous: LiveTable, events: TableEvent[]): LiveTable['endedSession'] {
   const {me} = previous.view;
   if (!me) {
@@ -88,6 +92,8 @@ function storeView(info: TableInfo, view: TableView, events: TableEvent[]): Live
     lastEvents: events,
     isStale: false,
     typedAmount: previous && isSameTurn(previous.view, view) ? previous.typedAmount : null,
+    typedPurchaseAmount:
+      previous && isSameSeatState(previous.view, view) ? previous.typedPurchaseAmount : null,
     pendingIntent: previous?.pendingIntent ?? null,
     endedSession: previous && !view.me ? findEndedSession(previous, events) : null,
   };

@@ -15,6 +15,8 @@ export interface LiveTable {
   isStale: boolean;
   /** The bet bar's text for the current turn, or null if the player has not changed it. */
   typedAmount: string | null;
+  /** The text typed for a rebuy or for adding chips, until it is sent or the seat's state changes. */
+  typedPurchaseAmount: string | null;
   /** Sent, and not yet answered by the server. */
   pendingIntent: BettingIntent | null;
   /** The user's last session at this table, from the release of the seat until they sit again. */

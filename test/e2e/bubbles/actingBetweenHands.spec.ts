@@ -40,6 +40,23 @@ test('chips added during a hand leave the wallet when it is over', async ({serve
   expect(await fetchBalance(ben)).toBe(350);
 });
 
+test('an amount typed for adding chips is kept while the player takes a turn', async ({
+  server,
+  openApp,
+}) => {
+  const {page, tableId, ana} = await openHeadsUpHand({server, openApp}, {viewer: 'ben'});
+  const amountField = page.getByRole('textbox', {name: /^Amount/});
+  await page.getByRole('button', {name: 'Add chips'}).click();
+  await amountField.fill('250');
+  await ana.player.play(tableId, 30);
+  await page.getByRole('button', {name: /Your turn/i}).click();
+  await page.getByRole('button', {name: 'Fold', exact: true}).click();
+
+  await page.getByRole('button', {name: 'Add chips'}).click();
+
+  await expect(amountField).toHaveValue('250');
+});
+
 test('a newcomer who was waiting for the big blind posts one and is dealt in', async ({
   server,
   openApp,

@@ -18,6 +18,12 @@ async function openRebuyDialog({server, openApp}) {
   return {...hand, dialog};
 }
 
+async function sitAtSideGame(server, user) {
+  const otherClub = await server.createClub({name: 'Other Room'});
+  await seedMember(server.context, otherClub.id, user.id, {chips: 400});
+  await user.player.sit((await server.createTable(otherClub, {name: 'Side Game'})).id, 400);
+}
+
 test('the dialog counts down from 2:00, and its expiry frees the seat', async ({
   server,
   openApp,
@@ -55,13 +61,22 @@ test('an approved chip request shows in the open dialog and pays for the rebuy',
 
 test('the dialog belongs to its table and blocks no other', async ({server, openApp}) => {
   const {page, dialog, ben} = await openRebuyDialog({server, openApp});
-  const otherClub = await server.createClub({name: 'Other Room'});
-  await seedMember(server.context, otherClub.id, ben.id, {chips: 400});
-  await ben.player.sit((await server.createTable(otherClub, {name: 'Side Game'})).id, 400);
+  await sitAtSideGame(server, ben);
 
   await switchToTable(page, 'Side Game');
   await expect(dialog).toBeHidden();
 
   await switchToTable(page, 'Main Game');
   await expect(dialog).toBeVisible();
+});
+
+test('the dialog keeps its typed amount across a switch', async ({server, openApp}) => {
+  const {page, dialog, ben} = await openRebuyDialog({server, openApp});
+  await sitAtSideGame(server, ben);
+  await dialog.getByRole('textbox').fill('650');
+
+  await switchToTable(page, 'Side Game');
+  await switchToTable(page, 'Main Game');
+
+  await expect(dialog.getByRole('textbox')).toHaveValue('650');
 });

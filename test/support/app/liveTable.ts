@@ -9,6 +9,7 @@ export function createLiveTable(driver: TableDriver, name = 'Main'): LiveTable {
     lastEvents: [],
     isStale: false,
     typedAmount: null,
+    typedPurchaseAmount: null,
     pendingIntent: null,
     endedSession: null,
   };

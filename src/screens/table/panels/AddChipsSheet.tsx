@@ -7,12 +7,13 @@ import {ChipPurchaseForm} from './ChipPurchaseForm';
 import type {PanelProps} from './panelProps';
 import {TurnReminder} from './TurnReminder';
 
-function TopUpForm({table: {info, view}, onClose}: Omit<PanelProps, 'visible'>) {
+function TopUpForm({table, onClose}: Omit<PanelProps, 'visible'>) {
+  const {view} = table;
   const {t} = useTranslation('errors');
   // Fixed on opening, so that play does not change the amount. The server applies the final cap.
   const [max] = useState(getMaxTopUp(view.settings, getMySeat(view)?.stack ?? 0));
   return max > 0 ? (
-    <ChipPurchaseForm type="addChips" info={info} range={{min: 1, max}} onPurchased={onClose} />
+    <ChipPurchaseForm type="addChips" table={table} range={{min: 1, max}} onPurchased={onClose} />
   ) : (
     <Banner message={t('codes.stack_at_maximum')} />
   );

@@ -16,13 +16,13 @@ import {WalletState} from '../../../components/WalletState';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useRequestChips} from '../../../hooks/useWallets';
 import {sendIntent} from '../../../services/tableSocket';
-import type {LiveTable} from '../../../store/tables';
+import {updateLiveTable, type LiveTable} from '../../../store/tables';
 import {suggestBuyIn} from '../../../utils/buyIns';
 import {formatChips} from '../../../utils/chips';
 
 interface ChipPurchaseFormProps {
   type: 'rebuy' | 'addChips';
-  info: LiveTable['info'];
+  table: LiveTable;
   range: {min: number; max: number};
   disabled?: boolean;
   onPurchased: () => void;
@@ -36,7 +36,7 @@ function useCurrentChipRequest({latestChipRequest: request}: Wallet) {
 
 function PurchaseFields({
   type,
-  info,
+  table: {info, typedPurchaseAmount},
   range,
   disabled,
   onPurchased,
@@ -49,13 +49,15 @@ function PurchaseFields({
   const requestChips = useRequestChips(info.club.id);
   const amountSchema = createChipRangeInputSchema(range);
   const defaultAmount = suggestBuyIn(wallet.balance, range);
+  const [restoredAmount] = useState(typedPurchaseAmount);
   const form = useForm({
     resolver: zodResolver(z.object({amount: amountSchema})),
-    values: {amount: formatChips(defaultAmount)},
+    values: {amount: restoredAmount ?? formatChips(defaultAmount)},
     resetOptions: {keepDirtyValues: true},
   });
   const purchase = useFormSubmit(form, async ({amount}) => {
     await sendIntent({type, tableId: info.id, amount, requestId});
+    updateLiveTable(info.id, {typedPurchaseAmount: null});
     onPurchased();
   });
   const submitRequest = form.handleSubmit(({amount}) => requestChips.mutate(amount));
@@ -75,6 +77,7 @@ function PurchaseFields({
         inputMode="numeric"
         enterKeyHint="done"
         selectTextOnFocus
+        onValueChange={text => updateLiveTable(info.id, {typedPurchaseAmount: text})}
         className="pb-1"
       />
       <ErrorBanner error={purchase.error ?? requestChips.error} />
@@ -103,7 +106,7 @@ function PurchaseFields({
 export function ChipPurchaseForm(props: ChipPurchaseFormProps) {
   return (
     <WalletState
-      clubId={props.info.club.id}
+      clubId={props.table.info.club.id}
       skeleton={<Skeleton className="h-[218px] rounded-card" />}>
       {wallet => <PurchaseFields {...props} wallet={wallet} />}
     </WalletState>

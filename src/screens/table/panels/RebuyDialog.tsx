@@ -50,7 +50,7 @@ export function RebuyDialog({table, deadline, isGuarded, onClose}: RebuyDialogPr
       {deadline !== null && <RebuyCountdown deadline={deadline} tableName={table.info.name} />}
       <ChipPurchaseForm
         type="rebuy"
-        info={table.info}
+        table={table}
         range={getBuyInRange(table.view.settings)}
         disabled={isGuarded}
         onPurchased={onClose}
