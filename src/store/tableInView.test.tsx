@@ -2,13 +2,13 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, render} from '@testing-library/react-native';
 import {navigationRef} from '../services/navigationRef';
-import {getRouteTableId, getTableIdInView, openTable} from './tableInView';
+import {getRouteTableId, getTableIdInView, openTable, openTappedTable} from './tableInView';
 
 jest.useFakeTimers();
 
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
-const finishPaint = () => act(() => jest.runAllTimers());
+const finishFrame = () => act(() => jest.runAllTimers());
 
 beforeEach(() => {
   render(
@@ -25,43 +25,49 @@ beforeEach(() => {
 afterEach(() => jest.runAllTimers());
 
 test('a switch shows the table before its route changes', () => {
-  openTable('second');
+  openTappedTable('second');
 
   expect(getTableIdInView()).toBe('second');
   expect(getRouteTableId()).toBe('first');
 });
 
-test('the route follows a switch after the paint', () => {
-  openTable('second');
+test('the route follows a switch after the frame', () => {
+  openTappedTable('second');
 
-  finishPaint();
+  finishFrame();
 
   expect(getRouteTableId()).toBe('second');
 });
 
 test('of two switches in one frame, the last wins', () => {
-  openTable('second');
-  openTable('third');
+  openTappedTable('second');
+  openTappedTable('third');
 
-  finishPaint();
+  finishFrame();
 
   expect(getRouteTableId()).toBe('third');
 });
 
-test('a link that opens another table during a switch wins', () => {
-  openTable('second');
-  act(() => navigationRef.navigate('Table', {tableId: 'linked'}));
+test.each(['first', 'linked'])('a link to the table %s during a switch wins', tableId => {
+  openTappedTable('second');
+  act(() => navigationRef.navigate('Table', {tableId}));
 
-  finishPaint();
+  finishFrame();
 
-  expect(getTableIdInView()).toBe('linked');
+  expect(getTableIdInView()).toBe(tableId);
 });
 
 test('Back during a switch leaves the table screen', () => {
-  openTable('second');
+  openTappedTable('second');
   act(() => navigationRef.goBack());
 
-  finishPaint();
+  finishFrame();
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({name: 'Tabs', params: undefined});
+});
+
+test('a switch without a tap waits for no frame', () => {
+  act(() => openTable('second'));
+
+  expect(getRouteTableId()).toBe('second');
 });

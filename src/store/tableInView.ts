@@ -21,30 +21,36 @@ export function getTableIdInView(): string | null {
   return routeTableId && (useTableSwitchStore.getState().pendingTableId ?? routeTableId);
 }
 
-function runAfterNextPaint(callback: () => void): void {
+/** Reuses the stack's table screen if there is one, so that switching never grows the stack. */
+export function openTable(tableId: string): void {
+  Keyboard.dismiss();
+  navigationRef.navigate('Table', {tableId}, {pop: true});
+  useTableSwitchStore.setState({pendingTableId: null});
+}
+
+/** A browser has painted by then. A phone has committed, and draws on its UI thread meanwhile. */
+function runAfterNextFrame(callback: () => void): void {
   requestAnimationFrame(() => setTimeout(callback));
 }
 
-/** The route follows after the paint, because changing it re-renders the navigators and bubbles. */
-function switchTable(previousTableId: string, tableId: string): void {
+/**
+ * Like `openTable`, but on the table screen the route follows a frame after the table, because
+ * changing it re-renders the navigators and the bubbles. Only for a tap: a hidden app has no frames.
+ */
+export function openTappedTable(tableId: string): void {
+  if (getRouteTableId() === null) {
+    openTable(tableId);
+    return;
+  }
+  const paramsAtTap = navigationRef.getCurrentRoute()?.params;
+  Keyboard.dismiss();
   useTableSwitchStore.setState({pendingTableId: tableId});
-  runAfterNextPaint(() => {
+  runAfterNextFrame(() => {
     const {pendingTableId} = useTableSwitchStore.getState();
     // Back or a link may have changed the route in the meantime.
-    if (pendingTableId !== null && getRouteTableId() === previousTableId) {
+    if (pendingTableId !== null && navigationRef.getCurrentRoute()?.params === paramsAtTap) {
       navigationRef.setParams({tableId: pendingTableId});
     }
     useTableSwitchStore.setState({pendingTableId: null});
   });
-}
-
-/** Reuses the stack's table screen if there is one, so that switching never grows the stack. */
-export function openTable(tableId: string): void {
-  Keyboard.dismiss();
-  const routeTableId = getRouteTableId();
-  if (routeTableId === null) {
-    navigationRef.navigate('Table', {tableId}, {pop: true});
-  } else {
-    switchTable(routeTableId, tableId);
-  }
 }

@@ -1,15 +1,16 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, Pressable, StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {useMySeat} from '../../hooks/useMySeat';
 import {useTapGuard} from '../../hooks/useTapGuard';
-import {openTable} from '../../store/tableInView';
+import {openTappedTable} from '../../store/tableInView';
 import {BUBBLE_SIZES, type Bounds, type BubbleVariant} from '../../utils/bubbleLayout';
 import type {Point} from '../../types/point';
 import {BubbleFace} from './BubbleFace';
 import {formatSeatLabel} from './formatSeatLabel';
+import {useBrowserTap} from './useBrowserTap';
 import {useBubbleDrag} from './useBubbleDrag';
 
 interface BubbleButtonProps {
@@ -35,18 +36,12 @@ function BubbleButton({
   const seat = useMySeat(tableId);
   // The second tap of a double tap would otherwise open whichever table has arrived under it.
   const isGuarded = useTapGuard(`${tableId} ${x} ${y}`);
+  const onPress = isGuarded ? undefined : onOpen;
+  const browserTapProps = useBrowserTap(onPress);
   if (!seat) {
     return null;
   }
   const label = formatSeatLabel(seat);
-  const onPress = isGuarded ? undefined : onOpen;
-
-  // A browser reports a touch as a press only after emulating a mouse, and not at all after a fling.
-  function handleBrowserTouchEnd(event: GestureResponderEvent) {
-    event.preventDefault();
-    onPress?.();
-  }
-
   // The guard is on a wrapper: disabling the focused button would force two layouts in a browser.
   return (
     <View
@@ -58,7 +53,7 @@ function BubbleButton({
         testID="bubble"
         aria-label={isMostUrgent ? t('mostUrgent', {label}) : label}
         accessibilityHint={t('hint')}
-        onTouchEnd={Platform.OS === 'web' ? handleBrowserTouchEnd : undefined}
+        {...browserTapProps}
         onPress={onPress}
         className="flex-1 active:opacity-80">
         <BubbleFace seat={seat} variant={variant} isMostUrgent={isMostUrgent} />
@@ -76,7 +71,7 @@ export const Bubble = memo(function BubbleView({slotIndex, bounds, ...buttonProp
 
   function handlePress() {
     if (!consumeDrag()) {
-      openTable(tableId);
+      openTappedTable(tableId);
     }
   }
 

@@ -15,7 +15,7 @@ import {Bubble} from './Bubble';
 import {useSafeArea} from './useSafeArea';
 import {useSurface} from './useSurface';
 
-function useOccupiedSlots(tableIdInView: string | null) {
+function useOccupiedSlots(routeTableId: string | null) {
   const seatedTableIds = useSeatedTableIds();
   const hasLoadedSeats = useTablesStore(state => state.hasLoadedSeats);
   const slots = useBubblesStore(state => state.slots);
@@ -23,9 +23,9 @@ function useOccupiedSlots(tableIdInView: string | null) {
   // The stored slots are kept until the seats load, so that each table returns to its bubble.
   useLayoutEffect(() => {
     if (hasLoadedSeats) {
-      setBubbleTables(seatedTableIds.filter(tableId => tableId !== tableIdInView));
+      setBubbleTables(seatedTableIds.filter(tableId => tableId !== routeTableId));
     }
-  }, [hasLoadedSeats, seatedTableIds, tableIdInView]);
+  }, [hasLoadedSeats, seatedTableIds, routeTableId]);
 
   return hasLoadedSeats
     ? slots.flatMap((tableId, slotIndex) => (tableId === null ? [] : {tableId, slotIndex}))
@@ -34,14 +34,14 @@ function useOccupiedSlots(tableIdInView: string | null) {
 
 /** One bubble for each of the user's seats, except the table in view. */
 export function BubbleOverlay() {
-  const tableIdInView = useRouteTableId();
-  const occupiedSlots = useOccupiedSlots(tableIdInView);
+  const routeTableId = useRouteTableId();
+  const occupiedSlots = useOccupiedSlots(routeTableId);
   const droppedCenters = useBubblesStore(state => state.droppedCenters);
   const mostUrgentTableId = useTablesStore(state =>
     findMostUrgentTableId(state, tableId => occupiedSlots.some(slot => slot.tableId === tableId)),
   );
   const area = useSafeArea();
-  const arrangement = {area, bubbleCount: occupiedSlots.length, surface: useSurface(tableIdInView)};
+  const arrangement = {area, bubbleCount: occupiedSlots.length, surface: useSurface(routeTableId)};
   const variant = getBubbleVariant(arrangement);
   const bounds = useMemo(() => getCenterBounds(area, variant), [area, variant]);
 

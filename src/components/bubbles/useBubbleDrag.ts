@@ -7,7 +7,7 @@ import {clampPoint, type Bounds} from '../../utils/bubbleLayout';
 import type {Point} from '../../types/point';
 
 /** A touch that travels less than this is a tap. */
-const MIN_DRAG_DISTANCE = 8;
+export const MIN_DRAG_DISTANCE = 8;
 const MOVE_TIMING = {duration: 220};
 
 /** Drags a bubble on the UI thread. Between drags it moves to `targetCenter`. */

@@ -1,10 +1,10 @@
 import {useOverlaysStore} from '../../store/overlays';
 import type {Surface} from '../../utils/bubbleLayout';
 
-export function useSurface(tableIdInView: string | null): Surface {
+export function useSurface(routeTableId: string | null): Surface {
   const isSheetOpen = useOverlaysStore(state => state.openSheetCount > 0);
   if (isSheetOpen) {
     return 'sheet';
   }
-  return tableIdInView === null ? 'screen' : 'table';
+  return routeTableId === null ? 'screen' : 'table';
 }

@@ -5,10 +5,10 @@ import {useSafeArea} from './useSafeArea';
 import {useSurface} from './useSurface';
 
 export function useTopClearance(): number {
-  const tableIdInView = useRouteTableId();
+  const routeTableId = useRouteTableId();
   return getTopClearance({
     area: useSafeArea(),
-    bubbleCount: useSeatedTableIds().filter(tableId => tableId !== tableIdInView).length,
-    surface: useSurface(tableIdInView),
+    bubbleCount: useSeatedTableIds().filter(tableId => tableId !== routeTableId).length,
+    surface: useSurface(routeTableId),
   });
 }

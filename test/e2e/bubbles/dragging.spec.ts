@@ -29,6 +29,27 @@ test('a touch drag is not a tap', async ({bubble}) => {
   await expect(bubble.page()).toHaveURL('/play');
 });
 
+test('a swipe with two fingers is not a tap', async ({bubble}) => {
+  const page = bubble.page();
+  const devTools = await page.context().newCDPSession(page);
+  const {x, y} = await getBubbleCenter(bubble);
+  const listTouchPoints = (offsetY: number) =>
+    [-10, 10].map((offsetX, id) => ({id, x: x + offsetX, y: y + offsetY}));
+
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: listTouchPoints(0),
+  });
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchMove',
+    touchPoints: listTouchPoints(120),
+  });
+  await devTools.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+
+  expect(await getBubbleCenter(bubble)).toEqual({x, y});
+  await expect(page).toHaveURL('/play');
+});
+
 test('a mouse drag that ends where it began is not a tap', async ({bubble}) => {
   const start = await getBubbleCenter(bubble);
 
