@@ -1,3 +1,4 @@
+import {getCardFace} from '../../../src/utils/cardFace';
 import {startTables, THREE_TABLES, TWO_TABLES} from '../../support/multiTableScenario';
 import {startHeadsUpHand} from '../../support/tableScenarios';
 import {getBubble, getBubbles} from '../support/bubbles';
@@ -13,6 +14,10 @@ test('a bubble shows the table, the stack and all six Omaha cards', async ({serv
     'Six Card, Waiting, stack 390, Ace of hearts, King of diamonds, Queen of spades, Jack of clubs, Ten of hearts, Nine of diamonds',
   );
   await expect(bubble.getByLabel(/^\w+ of \w+$/).filter({visible: true})).toHaveCount(6);
+  await expect(bubble.getByLabel('Ten of hearts').locator('path').first()).toHaveAttribute(
+    'd',
+    getCardFace('Th', 'mini').rankPath,
+  );
   await expect(bubble.getByText('Six Card')).toBeVisible();
   await expect(bubble.getByText('390')).toBeVisible();
 });

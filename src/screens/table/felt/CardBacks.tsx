@@ -32,7 +32,7 @@ const CardPair = memo(function CardPairView({width, inward}: {width: number; inw
   );
 });
 
-/** The other props only configure the entrance, which runs on mount. */
+/** The other props configure the entrance, which may finish after a switch: backs look alike. */
 function hasSamePosition(previous: CardBacksProps, next: CardBacksProps): boolean {
   return isEqual(previous.layout.avatar, next.layout.avatar);
 }

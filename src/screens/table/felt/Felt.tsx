@@ -11,6 +11,7 @@ import {DealerButton} from './DealerButton';
 import {FeltCaption} from './FeltCaption';
 import {FeltSurface} from './FeltSurface';
 import {MyCards} from './MyCards';
+import {OpponentCardBacks} from './OpponentCardBacks';
 import {PotLabel} from './PotLabel';
 import {getPresentedPot} from './presentedPot';
 import {Seats} from './Seats';
@@ -40,8 +41,9 @@ export function Felt({table, openPanel}: {table: LiveTable; openPanel: OpenPanel
         {...cardProps}
       />
       <FeltCaption view={view} club={info.club} layout={layout} />
+      <OpponentCardBacks dealKey={dealKey} view={view} layout={layout} isAnimated={isAnimated} />
       {hand?.turn && <TurnRing turn={hand.turn} layout={layout} />}
-      <Seats dealKey={dealKey} view={view} layout={layout} openPanel={openPanel} {...cardProps} />
+      <Seats view={view} layout={layout} openPanel={openPanel} {...cardProps} />
       <DealerButton view={view} layout={layout} />
       <MyCards dealKey={dealKey} view={view} layout={layout} {...cardProps} />
       <ChipMotion key={info.id} tableId={info.id} layout={layout} />

@@ -1,41 +1,29 @@
-import {hasLiveHand, type Card, type TableView} from '@feltside/poker';
+import type {Card, TableView} from '@feltside/poker';
 import {Fragment} from 'react';
 import {sortHoleCards} from '../../../utils/sortHoleCards';
-import type {CardMotion} from '../hooks/useCardMotion';
 import type {FeltLayout} from '../layout/feltLayout';
-import {rotateLeft} from '../layout/rotateLeft';
 import type {OpenPanel} from '../panels/usePanel';
-import {CardBacks} from './CardBacks';
 import {CardFan} from './CardFan';
 import {EmptySeat} from './EmptySeat';
+import {listSeatsByPosition} from './listSeatsByPosition';
 import {PlayerSeat} from './PlayerSeat';
 import {getPresentedPot} from './presentedPot';
 
-interface SeatsProps extends CardMotion {
+interface SeatsProps {
   view: TableView;
   layout: FeltLayout;
   highlightedCards: Card[] | null;
+  isAnimated: boolean;
   openPanel: OpenPanel;
 }
 
-/** Every seat, with the cards of everyone but the user. */
-export function Seats({
-  view,
-  layout,
-  highlightedCards,
-  isAnimated,
-  dealKey,
-  openPanel,
-}: SeatsProps) {
+/** Every seat, with the cards that opponents have shown. */
+export function Seats({view, layout, highlightedCards, isAnimated, openPanel}: SeatsProps) {
   const {hand, me} = view;
   const winners = getPresentedPot(view)?.winners;
   const isJoinable = view.settings.mode === 'cash' && view.status === 'open';
 
-  // In order of position on the felt, so that a switch changes a seat's content and moves no view.
-  const seatEntries = rotateLeft([...layout.seats.entries()], me?.seatIndex ?? 0);
-
-  return seatEntries.map(([seatIndex, seatLayout], position) => {
-    const seat = view.seats[seatIndex];
+  return listSeatsByPosition(view, layout).map(({seat, seatIndex, seatLayout}, position) => {
     if (!seat) {
       return (
         isJoinable && (
@@ -53,15 +41,6 @@ export function Seats({
     const isMe = seatIndex === me?.seatIndex;
     return (
       <Fragment key={position}>
-        {!isMe && hasLiveHand(seat) && !seat.shownCards && (
-          <CardBacks
-            key={dealKey}
-            layout={seatLayout}
-            seatIndex={seatIndex}
-            dealer={layout.board}
-            isAnimated={isAnimated}
-          />
-        )}
         <PlayerSeat
           seat={seat}
           layout={seatLayout}
