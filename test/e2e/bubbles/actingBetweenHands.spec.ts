@@ -57,6 +57,19 @@ test('an amount typed for adding chips is kept while the player takes a turn', a
   await expect(amountField).toHaveValue('250');
 });
 
+test('an invalid amount typed for adding chips is not kept', async ({server, openApp}) => {
+  const {page} = await openHeadsUpHand({server, openApp}, {viewer: 'ben'});
+  const amountField = page.getByRole('textbox', {name: /^Amount/});
+  await page.getByRole('button', {name: 'Add chips'}).click();
+  await amountField.fill('99999');
+  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await expect(amountField).toBeHidden();
+
+  await page.getByRole('button', {name: 'Add chips'}).click();
+
+  await expect(amountField).toHaveValue('600');
+});
+
 test('a newcomer who was waiting for the big blind posts one and is dealt in', async ({
   server,
   openApp,

@@ -49,10 +49,10 @@ function PurchaseFields({
   const requestChips = useRequestChips(info.club.id);
   const amountSchema = createChipRangeInputSchema(range);
   const defaultAmount = suggestBuyIn(wallet.balance, range);
-  const [restoredAmount] = useState(typedPurchaseAmount);
+  const [restoredAmount] = useState(() => amountSchema.safeParse(typedPurchaseAmount).data);
   const form = useForm({
     resolver: zodResolver(z.object({amount: amountSchema})),
-    values: {amount: restoredAmount ?? formatChips(defaultAmount)},
+    values: {amount: formatChips(restoredAmount ?? defaultAmount)},
     resetOptions: {keepDirtyValues: true},
   });
   const purchase = useFormSubmit(form, async ({amount}) => {
