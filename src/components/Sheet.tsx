@@ -6,10 +6,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useConfirmDiscard} from '../hooks/useConfirm';
 import {useHardwareBack} from '../hooks/useHardwareBack';
 import {useSeatedTableIds} from '../hooks/useLiveTables';
+import {useColumnSize} from '../hooks/useScreenLayout';
 import {registerOpenOverlay} from '../store/overlays';
 import {SCREEN_MARGIN} from '../theme/layout';
-import {BUBBLE_ROW_HEIGHT} from '../theme/tableLayout';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';
+import {getBubbleRowsHeight} from '../utils/bubbleLayout';
 import {SheetModal} from './SheetModal';
 import {SheetBackdrop, SheetBackground, SheetHandle, SheetHeader} from './SheetParts';
 
@@ -49,7 +50,7 @@ export function Sheet({
 }: SheetProps) {
   const {scheme, colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const isSeated = useSeatedTableIds().length > 0;
+  const bubbleRowsHeight = getBubbleRowsHeight(useSeatedTableIds().length, useColumnSize().width);
   const navigation = useContext(NavigationContext);
   const confirmDiscard = useConfirmDiscard();
   const isShown = useIsFocused() && visible;
@@ -67,7 +68,7 @@ export function Sheet({
   }
 
   useHardwareBack(isShown, requestClose);
-  // The bubbles move to a row above an open sheet, which `topInset` leaves free.
+  // The bubbles move to rows above an open sheet, which `topInset` leaves free.
   useEffect(() => (isShown ? registerOpenOverlay('openSheetCount') : undefined), [isShown]);
 
   // A new backdropComponent remounts the backdrop, so it reads the latest handler from a ref.
@@ -110,7 +111,7 @@ export function Sheet({
       isShown={isShown}
       onDismiss={handleDismiss}
       stackBehavior="push"
-      topInset={insets.top + (isSeated ? BUBBLE_ROW_HEIGHT : TOP_GAP)}
+      topInset={insets.top + Math.max(bubbleRowsHeight, TOP_GAP)}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enablePanDownToClose={!isDirty}

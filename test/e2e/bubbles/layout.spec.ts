@@ -1,4 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
+import {BUBBLE_ROW_HEIGHT} from '../../../src/theme/tableLayout';
 import {EIGHT_TABLES, startTables, TWO_TABLES} from '../../support/multiTableScenario';
 import {connectMember} from '../../support/tableScenarios';
 import {registerUser} from '../../support/tournamentScenarios';
@@ -95,6 +96,20 @@ test('bubbles move clear of a sheet, and stay usable above it', async ({server, 
   await expect.poll(() => listCoveredElements(page.getByRole('dialog'))).toEqual([]);
   await switchToTable(page, 'Omaha Night');
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a tall sheet stays clear of two rows of bubbles', async ({server, openApp}) => {
+  const {club, ana, ben, tableIds} = await startTables(server, EIGHT_TABLES);
+  await startSitAndGo(server, club, [ana, ben]);
+  await startSitAndGo(server, club, [ana, ben]);
+  const page = await openApp({user: ana, path: `/tables/${tableIds[0]}`, viewport});
+  const sheet = page.getByRole('dialog');
+
+  await page.getByRole('button', {name: 'Hand history'}).click();
+  await sheet.getByRole('button', {name: 'Close'}).click({trial: true});
+
+  await expect(getBubbles(page)).toHaveCount(9);
+  expect((await sheet.boundingBox()).y).toBeGreaterThanOrEqual(2 * BUBBLE_ROW_HEIGHT);
 });
 
 test('a toast appears clear of the bubbles', async ({server, openApp}) => {

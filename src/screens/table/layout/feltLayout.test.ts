@@ -111,10 +111,13 @@ describe.each(DEVICES)('$width x $height with insets $top and $bottom', device =
     expect(clippedParts).toEqual([]);
   });
 
-  test('text keeps at least 90% of its size under one row of bubbles', () => {
+  test.each([
+    {minScale: 0.9, rowCount: 1},
+    {minScale: 0.7, rowCount: 2},
+  ])('text keeps $minScale of its size under $rowCount rows of bubbles', ({minScale, rowCount}) => {
     const scales = inputs
-      .filter(input => input.bubbleRowsHeight <= BUBBLE_ROW_HEIGHT)
+      .filter(input => input.bubbleRowsHeight <= rowCount * BUBBLE_ROW_HEIGHT)
       .map(input => computeFeltLayout(input).scale);
-    expect(Math.min(...scales)).toBeGreaterThanOrEqual(0.9);
+    expect(Math.min(...scales)).toBeGreaterThanOrEqual(minScale);
   });
 });
