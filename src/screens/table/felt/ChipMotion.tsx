@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {onTableEvents} from '../../../store/tableSync';
-import type {FeltLayout} from '../layout/feltLayout';
+import {findSeatLayout, type FeltLayout} from '../layout/feltLayout';
 import {getOffset, type Rect} from '../layout/rect';
 import {ChipAmount} from './ChipAmount';
 import {listChipMoves, type ChipMove} from './listChipMoves';
@@ -65,7 +65,7 @@ export function ChipMotion({tableId, layout}: {tableId: string; layout: FeltLayo
   );
 
   return batch?.moves.map((move, index) => {
-    const seat = layout.seats[move.seatIndex];
+    const seat = findSeatLayout(layout, move.seatIndex);
     const isBet = move.direction === 'toPot';
     return (
       seat && (

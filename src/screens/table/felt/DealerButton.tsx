@@ -3,12 +3,12 @@ import {StyleSheet} from 'react-native';
 import {CARD_COLORS} from '../../../theme/palettes';
 import {formatPlayerName} from '../../../utils/playerNames';
 import {translateTable as t} from '../../../utils/translateTable';
-import type {FeltLayout} from '../layout/feltLayout';
+import {findSeatLayout, type FeltLayout} from '../layout/feltLayout';
 import {FeltText} from './FeltText';
 import {Slot} from './Slot';
 
 export function DealerButton({view, layout}: {view: TableView; layout: FeltLayout}) {
-  const rect = layout.seats[view.buttonIndex]?.dealerButton;
+  const rect = findSeatLayout(layout, view.buttonIndex)?.dealerButton;
   const seat = view.seats[view.buttonIndex];
   // An opponent's shown cards can take the button's position.
   const isCovered = !!seat?.shownCards && seat.seatIndex !== view.me?.seatIndex;

@@ -2,7 +2,6 @@ import {hasLiveHand, type TableView} from '@feltside/poker';
 import type {CardMotion} from '../hooks/useCardMotion';
 import type {FeltLayout} from '../layout/feltLayout';
 import {CardBacks} from './CardBacks';
-import {listSeatsByPosition} from './listSeatsByPosition';
 
 interface OpponentCardBacksProps extends CardMotion {
   view: TableView;
@@ -10,7 +9,9 @@ interface OpponentCardBacksProps extends CardMotion {
 }
 
 export function OpponentCardBacks({view, layout, isAnimated, dealKey}: OpponentCardBacksProps) {
-  return listSeatsByPosition(view, layout).map(({seat, seatIndex, seatLayout}, position) => {
+  return layout.seats.map((seatLayout, position) => {
+    const {seatIndex} = seatLayout;
+    const seat = view.seats[seatIndex];
     const isMe = seatIndex === view.me?.seatIndex;
     const hasHiddenHand = !!seat && !isMe && hasLiveHand(seat) && !seat.shownCards;
     return (

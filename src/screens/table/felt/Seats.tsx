@@ -5,7 +5,6 @@ import type {FeltLayout} from '../layout/feltLayout';
 import type {OpenPanel} from '../panels/usePanel';
 import {CardFan} from './CardFan';
 import {EmptySeat} from './EmptySeat';
-import {listSeatsByPosition} from './listSeatsByPosition';
 import {PlayerSeat} from './PlayerSeat';
 import {getPresentedPot} from './presentedPot';
 
@@ -23,7 +22,9 @@ export function Seats({view, layout, highlightedCards, isAnimated, openPanel}: S
   const winners = getPresentedPot(view)?.winners;
   const isJoinable = view.settings.mode === 'cash' && view.status === 'open';
 
-  return listSeatsByPosition(view, layout).map(({seat, seatIndex, seatLayout}, position) => {
+  return layout.seats.map((seatLayout, position) => {
+    const {seatIndex} = seatLayout;
+    const seat = view.seats[seatIndex];
     if (!seat) {
       return (
         isJoinable && (

@@ -1,13 +1,13 @@
 import type {Turn} from '@feltside/poker';
 import {CountdownRing} from '../../../components/CountdownRing';
-import type {FeltLayout} from '../layout/feltLayout';
+import {findSeatLayout, type FeltLayout} from '../layout/feltLayout';
 import {Slot} from './Slot';
 
 const RING_MARGIN = 5;
 
 /** One ring moves from seat to seat, which is cheaper than mounting a ring for each turn. */
 export function TurnRing({turn, layout}: {turn: Turn; layout: FeltLayout}) {
-  const avatar = layout.seats[turn.seatIndex]?.avatar;
+  const avatar = findSeatLayout(layout, turn.seatIndex)?.avatar;
   return (
     avatar && (
       <Slot rect={avatar}>

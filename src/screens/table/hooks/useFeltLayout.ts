@@ -7,7 +7,6 @@ import {listSeatedTables, useTablesStore, type LiveTable} from '../../../store/t
 import {MAX_CORNER_BUBBLES, TABLE_HEADER_HEIGHT} from '../../../theme/tableLayout';
 import {getBubbleRowsHeight} from '../../../utils/bubbleLayout';
 import {computeFeltLayout} from '../layout/feltLayout';
-import {rotateLeft} from '../layout/rotateLeft';
 import {useControlsLayout} from './useControlsLayout';
 
 /** The felt's size: estimated for the first frame, and measured from then on. */
@@ -30,7 +29,7 @@ function useFeltSize() {
   return {width: size.width, height: size.height, onLayout};
 }
 
-/** In the returned layout, `seats` is ordered by seat index and the user's seat is at the bottom. */
+/** In the returned layout, the user's seat is at the bottom. */
 export function useFeltLayout({view}: LiveTable) {
   const {width, height, onLayout} = useFeltSize();
   const seatedTableCount = useTablesStore(state => listSeatedTables(state).length);
@@ -42,17 +41,19 @@ export function useFeltLayout({view}: LiveTable) {
   const seatCount = view.settings.maxSeats;
   const {holeCardCount} = GAME_RULES[view.settings.game];
 
-  const layout = useMemo(() => {
-    const {seats, ...parts} = computeFeltLayout({
-      width,
-      height,
-      seatCount,
-      holeCardCount,
-      isSeated,
-      bubbleRowsHeight,
-    });
-    return {...parts, seats: rotateLeft(seats, seatCount - bottomSeatIndex)};
-  }, [width, height, seatCount, holeCardCount, isSeated, bubbleRowsHeight, bottomSeatIndex]);
+  const layout = useMemo(
+    () =>
+      computeFeltLayout({
+        width,
+        height,
+        seatCount,
+        holeCardCount,
+        isSeated,
+        bubbleRowsHeight,
+        bottomSeatIndex,
+      }),
+    [width, height, seatCount, holeCardCount, isSeated, bubbleRowsHeight, bottomSeatIndex],
+  );
 
   return {layout, onLayout};
 }

@@ -36,6 +36,7 @@ function listInputs(device, stripHeight) {
             width: device.width,
             height,
             seatCount,
+            bottomSeatIndex: 0,
             holeCardCount,
             isSeated,
             bubbleRowsHeight: bubbleRowCount * BUBBLE_ROW_HEIGHT,
@@ -120,4 +121,12 @@ describe.each(DEVICES)('$width x $height with insets $top and $bottom', device =
       .map(input => computeFeltLayout(input).scale);
     expect(Math.min(...scales)).toBeGreaterThanOrEqual(minScale);
   });
+});
+
+test('seat indexes run clockwise from the bottom seat', () => {
+  const [input] = listInputs(DEVICES[0], 0);
+
+  const {seats} = computeFeltLayout({...input, seatCount: 6, bottomSeatIndex: 4});
+
+  expect(seats.map(seat => seat.seatIndex)).toEqual([4, 5, 0, 1, 2, 3]);
 });

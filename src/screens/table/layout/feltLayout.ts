@@ -8,6 +8,7 @@ const CORNER_BUTTON_SIZE = 44;
 const CORNER_BUTTON_MARGIN = 10;
 
 export interface SeatLayout extends SeatFrame {
+  seatIndex: number;
   bet: Rect;
   dealerButton: Rect;
 }
@@ -25,7 +26,7 @@ export interface FeltLayout extends CenterLayout {
   /** Multiplies font sizes and other details. */
   scale: number;
   surface: Rect;
-  /** Clockwise from the bottom seat. */
+  /** Clockwise from the bottom seat. Views keyed by this order stay in position across a switch. */
   seats: SeatLayout[];
   myCards: Rect;
   myHandName: Rect;
@@ -138,8 +139,9 @@ export function computeFeltLayout(input: LayoutInput): FeltLayout {
     ...center,
     scale,
     surface: createCenteredRect(width / 2, surfaceTop, width - 44 * scale, surfaceHeight),
-    seats: seats.map(seat => ({
+    seats: seats.map((seat, position) => ({
       ...seat,
+      seatIndex: (input.bottomSeatIndex + position) % input.seatCount,
       dealerButton: computeButtonRect(metrics, seat, obstacles),
     })),
     myCards,
@@ -152,4 +154,8 @@ export function computeFeltLayout(input: LayoutInput): FeltLayout {
     extraTimeButton: {...cornerButton, left: CORNER_BUTTON_MARGIN},
     soundButton: {...cornerButton, left: width - CORNER_BUTTON_MARGIN - CORNER_BUTTON_SIZE},
   };
+}
+
+export function findSeatLayout({seats}: FeltLayout, seatIndex: number): SeatLayout | undefined {
+  return seats.find(seat => seat.seatIndex === seatIndex);
 }

@@ -13,6 +13,7 @@ export interface LayoutInput {
   width: number;
   height: number;
   seatCount: number;
+  bottomSeatIndex: number;
   holeCardCount: number;
   isSeated: boolean;
   /** The height of the compact bubbles' rows, or 0 while the bubbles sit in the corners. */
