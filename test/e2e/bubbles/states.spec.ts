@@ -13,11 +13,12 @@ test('a bubble shows the table, the stack and all six Omaha cards', async ({serv
   await expect(bubble).toHaveAccessibleName(
     'Six Card, Waiting, stack 390, Ace of hearts, King of diamonds, Queen of spades, Jack of clubs, Ten of hearts, Nine of diamonds',
   );
-  await expect(bubble.getByLabel(/^\w+ of \w+$/).filter({visible: true})).toHaveCount(6);
-  await expect(bubble.getByLabel('Ten of hearts').locator('path').first()).toHaveAttribute(
-    'd',
-    getCardFace('Th', 'mini').rankPath,
-  );
+  const cards = bubble.getByLabel(/^\w+ of \w+$/).filter({visible: true});
+  await expect(cards).toHaveCount(6);
+  for (const [index, card] of ['Ah', 'Kd', 'Qs', 'Jc', 'Th', '9d'].entries()) {
+    const rank = cards.nth(index).locator('path').first();
+    await expect(rank).toHaveAttribute('d', getCardFace(card, 'mini').rankPath);
+  }
   await expect(bubble.getByText('Six Card')).toBeVisible();
   await expect(bubble.getByText('390')).toBeVisible();
 });
