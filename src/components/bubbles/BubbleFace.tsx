@@ -69,7 +69,7 @@ export const BubbleFace = memo(function BubbleFaceView({
           )}
         </View>
       </View>
-      <View className="pointer-events-none absolute -inset-x-1 inset-y-0 items-center justify-between">
+      <View className="absolute -inset-x-1 inset-y-0 items-center justify-between">
         <Tags seat={seat} color={color} isMostUrgent={isMostUrgent} />
       </View>
     </View>

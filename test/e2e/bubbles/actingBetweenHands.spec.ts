@@ -2,7 +2,7 @@ import {getMySeat} from '@feltside/poker';
 import {connectMember, fetchBalance, startHeadsUpHand} from '../../support/tableScenarios';
 import {expect, test} from '../support/fixtures';
 import {openHeadsUpHand} from '../support/seatedHand';
-import {getMyCards, getSeat} from '../support/tablePage';
+import {getFoldButton, getMyCards, getSeat} from '../support/tablePage';
 
 test('a player sits out the next hand, then comes back at all tables', async ({
   server,
@@ -50,7 +50,7 @@ test('an amount typed for adding chips is kept while the player takes a turn', a
   await amountField.fill('250');
   await ana.player.play(tableId, 30);
   await page.getByRole('button', {name: /Your turn/i}).click();
-  await page.getByRole('button', {name: 'Fold', exact: true}).click();
+  await getFoldButton(page).click();
 
   await page.getByRole('button', {name: 'Add chips'}).click();
 
