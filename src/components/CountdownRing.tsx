@@ -1,75 +1,66 @@
-import {memo, useEffect} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
-import Animated, {
-  clamp,
-  useAnimatedProps,
-  useSharedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
-import Svg, {Circle} from 'react-native-svg';
-import {getServerTime} from '../store/tables';
+import Svg, {Path} from 'react-native-svg';
+import {useRemainingSteps} from '../hooks/useCountdown';
 import type {ColorToken} from '../theme/palettes';
 import {useTheme} from '../theme/ThemeScope';
-import {onClockTick} from '../utils/clockTicks';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+interface Countdown {
+  /** Epoch milliseconds on the server's clock. */
+  deadline: number;
+  durationMs: number;
+}
 
-interface RingProps {
+interface RemainingArcProps extends Countdown {
+  circlePath: string;
+  circumference: number;
+}
+
+interface CountdownRingProps extends Countdown {
   /** The outer diameter. */
   size: number;
   strokeWidth?: number;
   color?: ColorToken;
 }
 
-interface CountdownRingProps extends RingProps {
-  /** Epoch milliseconds on the server's clock. */
-  deadline: number;
-  durationMs: number;
+/** It shortens by whole points, so a slow countdown skips most clock ticks. */
+function RemainingArc({deadline, durationMs, circlePath, circumference}: RemainingArcProps) {
+  const length = useRemainingSteps(deadline, durationMs, circumference);
+  return (
+    length > 0 && (
+      <Path d={circlePath} strokeDasharray={[length, circumference]} strokeLinecap="round" />
+    )
+  );
 }
 
-const Ring = memo(function RingView({
-  remainingRatio,
+/** A ring that empties towards `deadline`. */
+export const CountdownRing = memo(function CountdownRingView({
   size,
   strokeWidth = 3,
   color = 'accent',
-}: RingProps & {remainingRatio: SharedValue<number>}) {
+  ...countdown
+}: CountdownRingProps) {
   const {colors} = useTheme();
   const radius = (size - strokeWidth) / 2;
-  const circumference = 2 * Math.PI * radius;
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - remainingRatio.get()),
-  }));
-
-  const circle = {cx: size / 2, cy: size / 2, r: radius, stroke: colors[color], strokeWidth};
+  // Clockwise from the top.
+  const circlePath = `M0 ${-radius}A${radius} ${radius} 0 0 1 0 ${radius}A${radius} ${radius} 0 0 1 0 ${-radius}`;
   return (
-    <View aria-hidden style={{pointerEvents: 'none', transform: [{rotate: '-90deg'}]}}>
+    <View aria-hidden>
       {/* Phones truncate a fractional size. The viewBox scales the ring to fit, unclipped. */}
-      <Svg width={size} height={size} viewBox={`0 0 ${size} ${size}`} fill="none">
-        <Circle {...circle} strokeOpacity={0.22} />
-        <AnimatedCircle
-          {...circle}
-          animatedProps={animatedProps}
-          strokeDasharray={[circumference, circumference]}
-          strokeLinecap="round"
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={strokeWidth}>
+        <Path d={circlePath} strokeOpacity={0.22} />
+        <RemainingArc
+          {...countdown}
+          circlePath={circlePath}
+          circumference={Math.ceil(2 * Math.PI * radius)}
         />
       </Svg>
     </View>
   );
 });
-
-function getRemainingRatio(deadline: number, durationMs: number): number {
-  return clamp((deadline - getServerTime()) / durationMs, 0, 1);
-}
-
-/** A ring that empties towards `deadline`. It moves without re-rendering. */
-export function CountdownRing({deadline, durationMs, ...ringProps}: CountdownRingProps) {
-  const remainingRatio = useSharedValue(getRemainingRatio(deadline, durationMs));
-
-  useEffect(() => {
-    const updateRatio = () => remainingRatio.set(getRemainingRatio(deadline, durationMs));
-    updateRatio();
-    return onClockTick(updateRatio);
-  }, [deadline, durationMs, remainingRatio]);
-
-  return <Ring remainingRatio={remainingRatio} {...ringProps} />;
-}
