@@ -1,13 +1,15 @@
-import {getSuit, type Card} from '@feltside/poker';
+import type {Card} from '@feltside/poker';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path, Rect} from 'react-native-svg';
-import {usePreferencesStore} from '../store/preferences';
+import Svg, {Path} from 'react-native-svg';
 import {CARD_COLORS, PALETTES} from '../theme/palettes';
 import {CARD_ASPECT_RATIO} from '../theme/tableLayout';
-import {getCardFace, type CardVariant} from '../utils/cardFace';
+import {CARD_FACE_SIZE, getCardOutline, type CardVariant} from '../utils/cardFace';
 import {formatCardName} from '../utils/pokerNames';
 import {translateTable} from '../utils/translateTable';
+import {CardSymbols} from './CardSymbols';
+
+const VIEW_BOX = `0 0 ${CARD_FACE_SIZE.width} ${CARD_FACE_SIZE.height}`;
 
 export type CardEmphasis = 'highlighted' | 'dimmed';
 
@@ -29,10 +31,6 @@ export const PlayingCard = memo(function PlayingCardView({
   emphasis,
   marginRight,
 }: PlayingCardProps) {
-  const isFourColor = usePreferencesStore(state => state.fourColorDeck);
-  const {rankPath, rankStrokeWidth, suitPath} = getCardFace(card, variant);
-  const suitColors = isFourColor ? CARD_COLORS.fourColorSuits : CARD_COLORS.twoColorSuits;
-  const color = suitColors[getSuit(card)];
   const height = width * CARD_ASPECT_RATIO;
   const isHighlighted = emphasis === 'highlighted';
   const name = formatCardName(card);
@@ -48,19 +46,9 @@ export const PlayingCard = memo(function PlayingCardView({
         {width, height, marginRight, borderRadius: width * 0.14},
       ]}>
       {/* Phones truncate a numeric size, which would leave a gap at a fractional width. */}
-      <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 140">
-        <Path
-          d={rankPath}
-          fill="none"
-          stroke={color}
-          strokeWidth={rankStrokeWidth}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-        <Path d={suitPath} fill={color} />
-        {emphasis === 'dimmed' && (
-          <Rect width={100} height={140} rx={13} fill="black" fillOpacity={0.4} />
-        )}
+      <Svg aria-hidden width="100%" height="100%" viewBox={VIEW_BOX}>
+        <CardSymbols card={card} variant={variant} />
+        {emphasis === 'dimmed' && <Path d={getCardOutline()} fill={CARD_COLORS.dimming} />}
       </Svg>
     </View>
   );

@@ -53,6 +53,7 @@ export const AVATAR_COLORS = ['#f7c965', '#7dcdf7', '#eb9fc2', '#7fdcae', '#b9a5
 export const CARD_COLORS = {
   face: '#ffffff',
   edge: 'rgba(12, 13, 15, 0.35)',
+  dimming: 'rgba(0, 0, 0, 0.4)',
   twoColorSuits: {s: '#17191d', h: '#d62839', d: '#d62839', c: '#17191d'},
   fourColorSuits: {s: '#17191d', h: '#d62839', d: '#1c5fe0', c: '#11833f'},
 };

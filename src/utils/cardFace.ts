@@ -2,6 +2,10 @@ import {getRank, getSuit, type Card} from '@feltside/poker';
 import svgpath from 'svgpath';
 import {RANK_PATHS, RANK_STROKE_WIDTH} from '../assets/rankPaths';
 import {SUIT_PATHS} from '../assets/suitPaths';
+import type {Point} from '../types/point';
+
+export const CARD_FACE_SIZE = {width: 100, height: 140};
+const DEFAULT_ORIGIN = {x: 0, y: 0};
 
 interface Placement {
   x: number;
@@ -9,7 +13,7 @@ interface Placement {
   scale: number;
 }
 
-/** Centres and scales on a face of 100 by 140 units. */
+/** Centres and scales on a face of CARD_FACE_SIZE. */
 const PLACEMENTS = {
   regular: {
     rank: {x: 23, y: 30, scale: 0.34},
@@ -29,22 +33,31 @@ interface CardFace {
   suitPath: string;
 }
 
-/** By card and variant. */
+/** By card, variant and origin. */
 const faceCache = new Map<string, CardFace>();
 
-function transformPath(path: string, {x, y, scale}: Placement): string {
-  return svgpath(path).scale(scale).translate(x, y).round(2).toString();
+function transformPath(path: string, {x, y, scale}: Placement, origin: Point): string {
+  return svgpath(path)
+    .scale(scale)
+    .translate(origin.x + x, origin.y + y)
+    .round(2)
+    .toString();
 }
 
 /** Two plain paths: SVG text and transforms are slow to lay out, and a switch redraws every card. */
-export function getCardFace(card: Card, variant: CardVariant): CardFace {
-  const cacheKey = `${card} ${variant}`;
+export function getCardFace(card: Card, variant: CardVariant, origin = DEFAULT_ORIGIN): CardFace {
+  const cacheKey = `${card} ${variant} ${origin.x} ${origin.y}`;
   const {rank, suits} = PLACEMENTS[variant];
   const face = faceCache.get(cacheKey) ?? {
-    rankPath: transformPath(RANK_PATHS[getRank(card)], rank),
+    rankPath: transformPath(RANK_PATHS[getRank(card)], rank, origin),
     rankStrokeWidth: RANK_STROKE_WIDTH * rank.scale,
-    suitPath: suits.map(suit => transformPath(SUIT_PATHS[getSuit(card)], suit)).join(''),
+    suitPath: suits.map(suit => transformPath(SUIT_PATHS[getSuit(card)], suit, origin)).join(''),
   };
   faceCache.set(cacheKey, face);
   return face;
+}
+
+/** The path of a rounded rectangle of CARD_FACE_SIZE. */
+export function getCardOutline({x, y} = DEFAULT_ORIGIN): string {
+  return `M${x + 14} ${y}h72a14 14 0 0 1 14 14v112a14 14 0 0 1 -14 14h-72a14 14 0 0 1 -14 -14v-112a14 14 0 0 1 14 -14Z`;
 }

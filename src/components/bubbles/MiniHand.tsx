@@ -1,18 +1,20 @@
 import type {Card} from '@feltside/poker';
 import {memo} from 'react';
-import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {CARD_COLORS} from '../../theme/palettes';
 import type {BubbleVariant} from '../../utils/bubbleLayout';
+import {CARD_FACE_SIZE, getCardOutline} from '../../utils/cardFace';
+import {computeMiniHandLayout} from '../../utils/miniHandLayout';
 import type {SeatStatus} from '../../utils/seatSummary';
 import {sortHoleCards} from '../../utils/sortHoleCards';
+import {CardSymbols} from '../CardSymbols';
 import {PlayingCardsGlyph} from '../glyphs';
 import {Icon} from '../Icon';
-import {PlayingCard} from '../PlayingCard';
 
 const CARD_WIDTHS = {
   full: {pair: 23, grid: 14},
   compact: {pair: 15, grid: 11.5},
 };
-const CARD_GAP = 1;
 const DIMMED_STATUSES: SeatStatus[] = ['folded', 'lost', 'away', 'rebuy', 'reconnecting'];
 
 interface MiniHandProps {
@@ -21,28 +23,25 @@ interface MiniHandProps {
   variant: BubbleVariant;
 }
 
-/** Hole cards that fit a bubble. Omaha hands take two rows, so that no rank or suit is covered. */
+/** Hole cards that fit a bubble. They share one Svg, because each Svg adds to a frame's cost. */
 export const MiniHand = memo(function MiniHandView({cards, status, variant}: MiniHandProps) {
   const widths = CARD_WIDTHS[variant];
   if (cards.length === 0) {
     return <Icon icon={PlayingCardsGlyph} color="soft" size={widths.pair + 4} />;
   }
-  const isPair = cards.length === 2;
-  const cardWidth = isPair ? widths.pair : widths.grid;
-  const columnCount = Math.max(2, Math.ceil(cards.length / 2));
+  const scale = (cards.length === 2 ? widths.pair : widths.grid) / CARD_FACE_SIZE.width;
+  const {width, height, origins} = computeMiniHandLayout(cards.length);
+  const outlines = origins.map(getCardOutline).join('');
   return (
-    <View
-      className="flex-row flex-wrap justify-center"
-      style={{width: columnCount * (cardWidth + CARD_GAP), gap: CARD_GAP}}>
+    <Svg
+      width={Math.round(width * scale)}
+      height={Math.round(height * scale)}
+      viewBox={`0 0 ${width} ${height}`}>
+      <Path d={outlines} fill={CARD_COLORS.face} />
       {sortHoleCards(cards).map((card, index) => (
-        <PlayingCard
-          key={index}
-          card={card}
-          width={cardWidth}
-          variant="mini"
-          emphasis={DIMMED_STATUSES.includes(status) ? 'dimmed' : undefined}
-        />
+        <CardSymbols key={index} card={card} variant="mini" origin={origins[index]} />
       ))}
-    </View>
+      {DIMMED_STATUSES.includes(status) && <Path d={outlines} fill={CARD_COLORS.dimming} />}
+    </Svg>
   );
 });
