@@ -1,12 +1,13 @@
 import {hasLiveHand, type Seat, type Turn} from '@feltside/poker';
 import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {PALETTES} from '../../../theme/palettes';
 import {formatChips, formatChipsWithin} from '../../../utils/chips';
 import {formatPlayerName} from '../../../utils/playerNames';
 import {translateTable as t} from '../../../utils/translateTable';
 import type {SeatLayout} from '../layout/feltLayout';
+import {getBottom} from '../layout/rect';
 import {ChipAmount} from './ChipAmount';
 import {FeltText} from './FeltText';
 import {SeatAvatar} from './SeatAvatar';
@@ -52,36 +53,46 @@ export const PlayerSeat = memo(function PlayerSeatView({
     status && t(`seat.statuses.${status}`),
     seat.bet > 0 && t('seat.bet', {amount: formatChips(seat.bet)}),
   ];
+  const {avatar, plate, tag} = layout;
+  const columnFrame = {left: plate.left, top: avatar.top, width: plate.width};
+  const plateFrame = {
+    height: plate.height,
+    marginTop: plate.top - getBottom(avatar),
+    marginBottom: tag.top - getBottom(plate),
+  };
+  // Only the column has a position, so a seat that moves re-renders neither its avatar nor its tag.
   return (
     <>
-      <SeatAvatar
-        rect={layout.avatar}
-        name={seat.name}
-        photoUrl={seat.photoUrl}
-        isInactive={isInactive}
-      />
-      <Slot
-        accessible
-        role="group"
-        aria-label={description.filter(Boolean).join(', ')}
-        rect={layout.plate}
-        style={[styles.plate, isHighlighted && styles.highlightedPlate]}>
-        <FeltText size={9.5 * scale} weight="medium" color="soft" style={styles.name}>
-          {name}
-        </FeltText>
-        <FeltText size={11.5 * scale} weight="bold" color={isInactive ? 'soft' : 'ink'}>
-          {formatChipsWithin(seat.stack, 7)}
-        </FeltText>
-      </Slot>
-      {status && (
-        <SeatTag
-          status={status}
-          deadline={turn?.deadline ?? seat.deadline}
-          wonAmount={wonAmount}
-          rect={layout.tag}
-          scale={scale}
+      <View cssInterop={false} style={[styles.column, columnFrame]}>
+        <SeatAvatar
+          size={avatar.width}
+          name={seat.name}
+          photoUrl={seat.photoUrl}
+          isInactive={isInactive}
         />
-      )}
+        <View
+          cssInterop={false}
+          accessible
+          role="group"
+          aria-label={description.filter(Boolean).join(', ')}
+          style={[styles.plate, isHighlighted && styles.highlightedPlate, plateFrame]}>
+          <FeltText size={9.5 * scale} weight="medium" color="soft" style={styles.name}>
+            {name}
+          </FeltText>
+          <FeltText size={11.5 * scale} weight="bold" color={isInactive ? 'soft' : 'ink'}>
+            {formatChipsWithin(seat.stack, 7)}
+          </FeltText>
+        </View>
+        {status && (
+          <SeatTag
+            status={status}
+            deadline={turn?.deadline ?? seat.deadline}
+            wonAmount={wonAmount}
+            height={tag.height}
+            scale={scale}
+          />
+        )}
+      </View>
       {seat.bet > 0 && (
         <Slot aria-hidden rect={layout.bet} style={{alignItems: getBetAlignment(layout)}}>
           <ChipAmount amount={seat.bet} scale={scale} />
@@ -92,7 +103,10 @@ export const PlayerSeat = memo(function PlayerSeatView({
 }, isEqual);
 
 const styles = StyleSheet.create({
+  column: {position: 'absolute', alignItems: 'center'},
   plate: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
     paddingHorizontal: 3,
     borderRadius: 11,
     borderWidth: 1,

@@ -1,47 +1,38 @@
-import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {PALETTES} from '../../../theme/palettes';
-import type {Rect} from '../layout/rect';
-import {Slot} from './Slot';
 
 interface SeatAvatarProps {
-  rect: Rect;
+  size: number;
   name: string;
   photoUrl: string | null;
   isInactive: boolean;
 }
 
-const AvatarFrame = memo(function AvatarFrameView(rect: Rect) {
-  return <Slot rect={rect} style={styles.frame} />;
-});
-
 export const SeatAvatar = memo(function SeatAvatarView({
-  rect,
+  size,
   name,
   photoUrl,
   isInactive,
 }: SeatAvatarProps) {
   return (
     <>
-      <AvatarFrame {...rect} />
-      <Avatar
-        name={name}
-        photoUrl={photoUrl}
-        size={rect.width}
-        style={[styles.avatar, rect, isInactive && styles.inactive]}
-      />
+      <Avatar name={name} photoUrl={photoUrl} size={size} style={styles.avatar} />
+      {isInactive && (
+        <View cssInterop={false} style={[styles.dimming, {width: size, height: size}]} />
+      )}
     </>
   );
-}, isEqual);
+});
 
 const styles = StyleSheet.create({
-  frame: {
+  avatar: {boxShadow: `0 0 0 2px ${PALETTES.dark.ground}`},
+  dimming: {
+    position: 'absolute',
+    top: 0,
     borderRadius: 999,
     backgroundColor: PALETTES.dark.ground,
-    boxShadow: `0 0 0 2px ${PALETTES.dark.ground}`,
+    opacity: 0.6,
   },
-  avatar: {position: 'absolute'},
-  inactive: {opacity: 0.4},
 });

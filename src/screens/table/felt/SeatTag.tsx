@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
 import {useCountdown} from '../../../hooks/useCountdown';
 import {PALETTES, type ColorToken} from '../../../theme/palettes';
@@ -6,10 +5,8 @@ import {formatChipsWithin} from '../../../utils/chips';
 import {formatCountdown} from '../../../utils/dates';
 import {TURN_WARNING_SECONDS} from '../../../utils/seatSummary';
 import {translateTable as t} from '../../../utils/translateTable';
-import type {Rect} from '../layout/rect';
 import {FeltPill} from './FeltPill';
 import type {SeatStatus} from './seatStatus';
-import {Slot} from './Slot';
 
 /** The other statuses are grey. */
 const BRIGHT_COLORS: Partial<Record<SeatStatus, ColorToken>> = {
@@ -27,7 +24,7 @@ interface SeatTagProps {
   /** The end of the turn or of the rebuy window. */
   deadline: number | null;
   wonAmount: number;
-  rect: Rect;
+  height: number;
   scale: number;
 }
 
@@ -35,7 +32,7 @@ export const SeatTag = memo(function SeatTagView({
   status,
   deadline,
   wonAmount,
-  rect,
+  height,
   scale,
 }: SeatTagProps) {
   const isTimer = status === 'turn' || status === 'rebuy';
@@ -43,18 +40,17 @@ export const SeatTag = memo(function SeatTagView({
   const color =
     status === 'turn' && seconds <= TURN_WARNING_SECONDS ? 'danger' : BRIGHT_COLORS[status];
   return (
-    <Slot rect={rect} aria-hidden={!isTimer}>
-      <FeltPill
-        role={isTimer ? 'timer' : undefined}
-        height={rect.height}
-        size={9.5 * scale}
-        color={color ? 'on-accent' : 'ink'}
-        backgroundColor={PALETTES.dark[color ?? 'line']}>
-        {t(`seat.tags.${status}`, {
-          time: formatCountdown(seconds * 1000),
-          amount: formatChipsWithin(wonAmount, 6),
-        })}
-      </FeltPill>
-    </Slot>
+    <FeltPill
+      aria-hidden={!isTimer}
+      role={isTimer ? 'timer' : undefined}
+      height={height}
+      size={9.5 * scale}
+      color={color ? 'on-accent' : 'ink'}
+      backgroundColor={PALETTES.dark[color ?? 'line']}>
+      {t(`seat.tags.${status}`, {
+        time: formatCountdown(seconds * 1000),
+        amount: formatChipsWithin(wonAmount, 6),
+      })}
+    </FeltPill>
   );
-}, isEqual);
+});
