@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Platform, Pressable, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {useMySeat} from '../../hooks/useMySeat';
@@ -8,6 +8,7 @@ import {useTapGuard} from '../../hooks/useTapGuard';
 import {openTappedTable} from '../../store/tableInView';
 import {BUBBLE_SIZES, type Bounds, type BubbleVariant} from '../../utils/bubbleLayout';
 import type {Point} from '../../types/point';
+import {TapShield} from '../TapShield';
 import {BubbleFace} from './BubbleFace';
 import {formatSeatLabel} from './formatSeatLabel';
 import {useBrowserTap} from './useBrowserTap';
@@ -42,12 +43,8 @@ function BubbleButton({
     return null;
   }
   const label = formatSeatLabel(seat);
-  // The guard is on a wrapper: disabling the focused button would force two layouts in a browser.
   return (
-    <View
-      aria-disabled={isGuarded}
-      pointerEvents={isGuarded ? 'box-only' : 'auto'}
-      className="flex-1">
+    <TapShield isActive={isGuarded} className="flex-1">
       <Pressable
         role="button"
         testID="bubble"
@@ -58,7 +55,7 @@ function BubbleButton({
         className="flex-1 active:opacity-80">
         <BubbleFace seat={seat} variant={variant} isMostUrgent={isMostUrgent} />
       </Pressable>
-    </View>
+    </TapShield>
   );
 }
 
@@ -68,6 +65,7 @@ export const Bubble = memo(function BubbleView({slotIndex, bounds, ...buttonProp
   const {gesture, positionStyle, consumeDrag} = useBubbleDrag(slotIndex, {x, y}, bounds);
   const {width, height} = BUBBLE_SIZES[variant];
   const frame = {width, height, left: -width / 2, top: -height / 2};
+  const stackOrder = {zIndex: isMostUrgent ? 1 : 0};
 
   function handlePress() {
     if (!consumeDrag()) {
@@ -75,18 +73,22 @@ export const Bubble = memo(function BubbleView({slotIndex, bounds, ...buttonProp
     }
   }
 
-  // The gesture is attached to a layer as large as the screen. In browsers, Gesture Handler skips
-  // each move that crosses the edge of its view, and a quick drag would end short of the pointer.
+  const bubble = (
+    <Animated.View collapsable={false} style={[styles.bubble, frame, stackOrder, positionStyle]}>
+      <BubbleButton {...buttonProps} onOpen={handlePress} />
+    </Animated.View>
+  );
+  // In browsers, Gesture Handler skips each move that crosses the edge of its view, so that view is
+  // as large as the screen. Android would not find the gesture on such a `box-none` view.
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        pointerEvents="box-none"
-        style={[StyleSheet.absoluteFill, {zIndex: isMostUrgent ? 1 : 0}]}>
-        <Animated.View style={[styles.bubble, frame, positionStyle]}>
-          <BubbleButton {...buttonProps} onOpen={handlePress} />
-        </Animated.View>
-      </View>
+      {Platform.OS === 'web' ? (
+        <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, stackOrder]}>
+          {bubble}
+        </View>
+      ) : (
+        bubble
+      )}
     </GestureDetector>
   );
 });

@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Dimensions} from 'react-native';
-import {State} from 'react-native-gesture-handler';
+import {GestureDetector, State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {createLiveTable} from '../../../test/support/app/liveTable';
 import {renderScreen} from '../../../test/support/app/renderScreen';
@@ -53,6 +53,14 @@ test('a tap on a bubble that has just appeared does nothing', () => {
   fireEvent.press(getBubble());
 
   expect(onNavigate).not.toHaveBeenCalled();
+});
+
+test('the drag is attached to a view that takes touches itself, as Android requires', () => {
+  renderScreen(BubbleOverlay);
+
+  const gestureView = screen.UNSAFE_getByType(GestureDetector).findAllByType('View')[0];
+
+  expect(gestureView).not.toHaveProp('pointerEvents');
 });
 
 test('a bubble cannot be dropped under the keyboard', async () => {
