@@ -1,4 +1,6 @@
 import {useEffect, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {useKeyboardHeight} from './useKeyboardHeight';
 
 export const TAP_GUARD_MS = 400;
 
@@ -16,4 +18,10 @@ export function useTapGuard(key = ''): boolean {
     return () => clearTimeout(timer);
   }, [key]);
   return guard.isActive;
+}
+
+/** For buttons that the keyboard moves: the guard also restarts when it opens or closes. */
+export function useKeyboardTapGuard(key = ''): boolean {
+  const visibleHeight = useWindowDimensions().height - useKeyboardHeight();
+  return useTapGuard(`${key} ${visibleHeight}`);
 }

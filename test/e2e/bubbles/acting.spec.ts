@@ -43,6 +43,19 @@ test('a tap right after a switch does nothing', async ({server, openApp}) => {
   await expect(getSeat(page, 'You')).toHaveAccessibleName('You, 390 chips, Call, 10 in front');
 });
 
+test('a touch right after a switch does not reach the bet sizes', async ({server, openApp}) => {
+  const hand = await openHeadsUpHand({server, openApp});
+  const {page} = hand;
+  await switchToSideGame(server, hand, hand.ana);
+  await expect(getBubble(page, 'Main Game')).toBeEnabled();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await switchToTable(page, 'Main Game');
+
+  await page.getByRole('radio', {name: 'All-in'}).click({force: true});
+
+  await expect(getAmountField(page)).toHaveValue('20');
+});
+
 test('a tap right after a price change does nothing', async ({server, openApp}) => {
   const {page, tableId, ana} = await openHeadsUpHand({server, openApp}, {viewer: 'ben'});
   await clickOnAppearance(page, 'Call all-in 390');

@@ -11,12 +11,11 @@ const MAX_TEXT_LENGTH = 16;
 interface AmountFieldProps {
   amount: RaiseAmount;
   isEditable: boolean;
-  className: string;
   onChangeText: (text: string) => void;
 }
 
 /** The keyboard's Done key only closes the keyboard: a bet always takes the Raise button. */
-export function AmountField({amount, isEditable, className, onChangeText}: AmountFieldProps) {
+export function AmountField({amount, isEditable, onChangeText}: AmountFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'border-link' : 'border-soft/40';
 
@@ -30,7 +29,7 @@ export function AmountField({amount, isEditable, className, onChangeText}: Amoun
 
   return (
     <View
-      className={`flex-row rounded-field border bg-backdrop ${amount.error ? 'border-danger' : validBorder} ${className}`}>
+      className={`flex-1 flex-row rounded-field border bg-backdrop ${amount.error ? 'border-danger' : validBorder}`}>
       <TextInput
         aria-label={t('bet.amount')}
         accessibilityHint={amount.error}

@@ -1,8 +1,9 @@
 import type {LegalActions, PlayerAction} from '@feltside/poker';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
+import {TapShield} from '../../../components/TapShield';
 import {showErrorToast} from '../../../components/Toast';
-import {useTapGuard} from '../../../hooks/useTapGuard';
+import {useKeyboardTapGuard} from '../../../hooks/useTapGuard';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {sendBettingIntent} from '../../../store/tableBetting';
 import type {LiveTable} from '../../../store/tables';
@@ -26,8 +27,12 @@ export function BetBar({table, legalActions, turn}: BetBarProps) {
   const [isConfirmingFold, setIsConfirmingFold] = useState(false);
   const {callAmount, raise, isOpeningBet} = legalActions;
   const pendingType = table.pendingIntent?.type === 'act' ? table.pendingIntent.action.type : null;
-  const isLocked = useTapGuard() || pendingType !== null || table.isStale;
-  const amount = resolveRaiseAmount(raise, table.typedAmount);
+  const isGuarded = useKeyboardTapGuard(isConfirmingFold ? 'dialog' : 'bar');
+  const isLocked = isGuarded || pendingType !== null || table.isStale;
+  const amount = useMemo(
+    () => resolveRaiseAmount(raise, table.typedAmount),
+    [raise, table.typedAmount],
+  );
   const passiveType = callAmount === 0 ? 'check' : 'call';
   const raiseKey = amount.to === undefined ? 'bet.raise' : 'bet.raiseTo';
   const raiseLabel = t(isOpeningBet ? 'bet.bet' : raiseKey);
@@ -41,7 +46,9 @@ export function BetBar({table, legalActions, turn}: BetBarProps) {
 
   return (
     <>
-      <RaiseSizing table={table} range={raise} amount={amount} isLocked={isLocked} />
+      <TapShield isActive={isLocked} className={isLocked ? 'opacity-80' : 'opacity-100'}>
+        <RaiseSizing table={table} range={raise} amount={amount} />
+      </TapShield>
       <ActionRow>
         <ControlButton
           tone="danger"
@@ -71,7 +78,11 @@ export function BetBar({table, legalActions, turn}: BetBarProps) {
         />
       </ActionRow>
       {isConfirmingFold && (
-        <FoldDialog onChoose={submitAction} onClose={() => setIsConfirmingFold(false)} />
+        <FoldDialog
+          isGuarded={isGuarded}
+          onChoose={submitAction}
+          onClose={() => setIsConfirmingFold(false)}
+        />
       )}
     </>
   );

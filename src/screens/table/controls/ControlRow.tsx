@@ -3,8 +3,8 @@ import {Text} from '../../../components/Text';
 import {FIXED_HEIGHT_TEXT_PROPS} from '../../../theme/fonts';
 import {ACTION_ROW_HEIGHT, CONTROL_ROW_HEIGHT} from '../layout/controlsLayout';
 
-export function OptionRow(viewProps: ViewProps) {
-  return <View cssInterop={false} {...viewProps} style={styles.optionRow} />;
+export function OptionRow({style, ...viewProps}: ViewProps) {
+  return <View cssInterop={false} {...viewProps} style={[styles.optionRow, style]} />;
 }
 
 /** The bottom row, under the thumb. */

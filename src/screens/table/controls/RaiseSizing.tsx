@@ -1,7 +1,8 @@
 import {clampRaise, listRaisePresets, type RaiseRange} from '@feltside/poker';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
-import {View} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {updateLiveTable, type LiveTable} from '../../../store/tables';
@@ -20,7 +21,6 @@ interface RaiseSizingProps {
   table: LiveTable;
   range: RaiseRange | null;
   amount: RaiseAmount;
-  isLocked: boolean;
 }
 
 /** Floats above the field, so that it moves no button. */
@@ -36,11 +36,11 @@ function AmountError({message}: {message: string}) {
   );
 }
 
-export function RaiseSizing({table, range, amount, isLocked}: RaiseSizingProps) {
+export const RaiseSizing = memo(function RaiseSizingView({table, range, amount}: RaiseSizingProps) {
   const {isTall, rowGap} = useControlsLayout();
   const presets = listRaisePresets(table.view);
   const setText = (typedAmount: string) => updateLiveTable(table.info.id, {typedAmount});
-  const isEditable = range !== null && !isLocked;
+  const isEditable = range !== null;
 
   function addBigBlinds(count: number) {
     if (range) {
@@ -49,19 +49,13 @@ export function RaiseSizing({table, range, amount, isLocked}: RaiseSizingProps) 
     }
   }
 
-  const field = (
-    <AmountField
-      amount={amount}
-      isEditable={isEditable}
-      className={isTall ? 'flex-1' : 'w-[90px]'}
-      onChangeText={setText}
-    />
-  );
+  // The field has one parent in both layouts, so it keeps its focus when a browser's keyboard
+  // makes the window short.
   return (
-    <View style={{gap: rowGap}}>
+    <View style={isTall ? {gap: rowGap} : styles.singleRow}>
       {!!amount.error && <AmountError message={amount.error} />}
-      {isTall && (
-        <OptionRow>
+      <OptionRow style={!isTall && styles.narrowField}>
+        {isTall && (
           <IconButton
             variant="card"
             icon={Minus}
@@ -69,7 +63,9 @@ export function RaiseSizing({table, range, amount, isLocked}: RaiseSizingProps) 
             disabled={!isEditable}
             onPress={() => addBigBlinds(-1)}
           />
-          {field}
+        )}
+        <AmountField amount={amount} isEditable={isEditable} onChangeText={setText} />
+        {isTall && (
           <IconButton
             variant="card"
             icon={Add}
@@ -77,9 +73,9 @@ export function RaiseSizing({table, range, amount, isLocked}: RaiseSizingProps) 
             disabled={!isEditable}
             onPress={() => addBigBlinds(1)}
           />
-        </OptionRow>
-      )}
-      <OptionRow>
+        )}
+      </OptionRow>
+      <OptionRow style={!isTall && styles.presetsBesideField}>
         {PRESET_NAMES.map(name => {
           const preset = presets.find(candidate => candidate.name === name);
           return (
@@ -90,14 +86,18 @@ export function RaiseSizing({table, range, amount, isLocked}: RaiseSizingProps) 
               label={t(`bet.presets.${name}`)}
               aria-label={t(`bet.presetLabels.${name}`)}
               isChecked={!!preset && table.typedAmount !== null && preset.to === amount.to}
-              isLocked={isLocked}
               disabled={!preset}
               onPress={() => preset && setText(formatChips(preset.to))}
             />
           );
         })}
-        {!isTall && field}
       </OptionRow>
     </View>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  singleRow: {flexDirection: 'row-reverse', gap: 5},
+  narrowField: {width: 90},
+  presetsBesideField: {flex: 1},
+});

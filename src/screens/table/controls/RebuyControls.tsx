@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTapGuard} from '../../../hooks/useTapGuard';
+import {useKeyboardTapGuard} from '../../../hooks/useTapGuard';
 import {translateTable as t} from '../../../utils/translateTable';
 import {RebuyDialog} from '../panels/RebuyDialog';
 import {ControlButton} from './ControlButton';
@@ -9,7 +9,7 @@ import type {SeatedControlsProps} from './controlsProps';
 /** For a player without chips. The dialog opens by itself, and the button brings it back. */
 export function RebuyControls({table, seat}: SeatedControlsProps) {
   const [isDialogOpen, setIsDialogOpen] = useState(true);
-  const isGuarded = useTapGuard();
+  const isGuarded = useKeyboardTapGuard();
   return (
     <>
       <OptionRow>

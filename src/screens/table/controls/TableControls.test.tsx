@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {advanceTime, renderTable, switchTable} from '../../../../test/support/app/renderTable';
 import {TableDriver} from '../../../../test/support/TableDriver';
 import {TAP_GUARD_MS} from '../../../hooks/useTapGuard';
@@ -72,6 +73,16 @@ describe('the tap guard', () => {
     expect(getButton('Call 5')).toBeDisabled();
   });
 
+  test('restarts when the keyboard closes, which moves the bet bar', async () => {
+    await renderTable(dealHeadsUp());
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}));
+    await advanceTime(TAP_GUARD_MS);
+
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+    expect(getButton('Raise to 20')).toBeDisabled();
+  });
+
   test('restarts when the price of a choice made ahead changes', async () => {
     const driver = TableDriver.deal([400, 400, 400]);
     await renderTable(driver, {userId: 'p2'});
@@ -128,12 +139,12 @@ describe('a choice made ahead', () => {
 });
 
 describe('folding when a check is free', () => {
-  async function pressFold() {
+  async function pressFold(elapsedMs = TAP_GUARD_MS) {
     const driver = dealHeadsUp();
     driver.play('call');
     const {user} = await renderTable(driver, {userId: 'p1'});
     await user.press(getButton('Fold'));
-    await advanceTime(TAP_GUARD_MS);
+    await advanceTime(elapsedMs);
     return {driver, user};
   }
 
@@ -144,6 +155,22 @@ describe('folding when a check is free', () => {
     await user.press(getButton('Fold anyway'));
 
     expect(driver.seats[1].handStatus).toBe('folded');
+  });
+
+  test('takes no confirmation from the second tap of a double tap', async () => {
+    const {driver, user} = await pressFold(0);
+
+    await user.press(getButton('Fold anyway'));
+
+    expect(driver.seats[1].handStatus).toBe('playing');
+  });
+
+  test('guards the bet bar once the question is dismissed', async () => {
+    await pressFold();
+
+    fireEvent(screen.getByText('Fold anyway'), 'accessibilityEscape');
+
+    expect(getButton('Raise to 20')).toBeDisabled();
   });
 
   test('withdraws the question when the turn times out', async () => {
