@@ -26,12 +26,11 @@ export const TableContent = memo(function TableContentView({tableId}: {tableId: 
     <>
       <TableHeader table={table} openPanel={openPanel} />
       {table ? (
-        // The keyboard slides the felt up with the bet bar, so the board and the cards stay in view.
+        // The felt shrinks above the keyboard, so the pot, the board and the cards stay in view.
         <KeyboardAvoidingView
-          behavior="position"
+          behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={styles.viewport}
-          contentContainerStyle={styles.content}>
+          style={styles.viewport}>
           <Felt table={table} openPanel={openPanel} />
           {isTournament && (
             <TournamentStrip eventId={table.info.eventId} handNumber={table.view.hand?.number} />
@@ -49,6 +48,6 @@ export const TableContent = memo(function TableContentView({tableId}: {tableId: 
 });
 
 const styles = StyleSheet.create({
-  viewport: {flex: 1, overflow: 'hidden'},
-  content: {flex: 1},
+  // A felt at its minimum height loses its top, and the controls stay whole.
+  viewport: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden'},
 });

@@ -1,8 +1,9 @@
 import {BOARD_SIZE, isMyTurn} from '@feltside/poker';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import type {LiveTable} from '../../../store/tables';
 import {useFeltLayout} from '../hooks/useFeltLayout';
 import {useCardMotion} from '../hooks/useCardMotion';
+import {MIN_FELT_HEIGHT} from '../layout/metrics';
 import type {OpenPanel} from '../panels/usePanel';
 import {CardFan} from './CardFan';
 import {ChipMotion} from './ChipMotion';
@@ -30,7 +31,7 @@ export function Felt({table, openPanel}: {table: LiveTable; openPanel: OpenPanel
   const cardProps = {highlightedCards: winningCards?.length ? winningCards : null, isAnimated};
 
   return (
-    <View testID="felt" className="flex-1" onLayout={onLayout} onTouchStart={Keyboard.dismiss}>
+    <View testID="felt" style={styles.felt} onLayout={onLayout} onTouchStart={Keyboard.dismiss}>
       <FeltSurface {...layout.surface} />
       <PotLabel view={view} layout={layout} />
       <CardFan
@@ -61,3 +62,5 @@ export function Felt({table, openPanel}: {table: LiveTable; openPanel: OpenPanel
     </View>
   );
 }
+
+const styles = StyleSheet.create({felt: {flex: 1, minHeight: MIN_FELT_HEIGHT}});

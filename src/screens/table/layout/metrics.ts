@@ -6,6 +6,7 @@ const BASE_HEIGHT = 343;
 /** With this much spare height, photos and the user's cards reach their full size. */
 const FULL_GROWTH_HEIGHT = 110;
 const MIN_SCALE = 0.5;
+export const MIN_FELT_HEIGHT = BUBBLE_ROW_HEIGHT + BASE_HEIGHT * MIN_SCALE;
 const SIDE_BY_SIDE_RATIO = 1.06;
 
 export interface LayoutInput {
