@@ -1,10 +1,11 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {get, type FieldValues, type Path, type UseFormReturn} from 'react-hook-form';
+import {showErrorToast} from '../components/Toast';
 import {ApiError} from '../services/apiError';
 
 /**
  * Validates `form`, then runs `save`. The server's field issues go to their fields; any other
- * failure is returned as `error`, for an ErrorBanner.
+ * failure is returned as `error`, for an ErrorBanner. Once the form has closed, it is a toast.
  */
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
@@ -12,8 +13,19 @@ export function useFormSubmit<Input extends FieldValues, Output>(
 ) {
   const [error, setError] = useState<Error | null>(null);
   const {isSubmitting} = form.formState;
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   function showFailure(failure: Error) {
+    if (!isMounted.current) {
+      showErrorToast(failure);
+      return;
+    }
     const issues = failure instanceof ApiError ? failure.issues : [];
     const fieldIssues = issues.filter(issue => get(form.getValues(), issue.path) !== undefined);
     for (const {path, message} of fieldIssues) {

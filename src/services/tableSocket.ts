@@ -39,6 +39,11 @@ export async function sendIntent(intent: TableIntent): Promise<void> {
   }
 }
 
+/** Whether the intent that `sendIntent` rejected with `error` may still have been applied. */
+export function hasUnknownOutcome(error: unknown): boolean {
+  return error instanceof ApiError && UNKNOWN_OUTCOME_CODES.includes(error.code);
+}
+
 /** Asks for `table:seats`. A socket that is reconnecting receives it without asking. */
 export function requestSeats(): void {
   if (getSocket().connected) {

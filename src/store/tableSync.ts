@@ -53,6 +53,12 @@ export function requestSnapshot(tableId: string): void {
   });
 }
 
+/** Marks the table as stale until a new snapshot arrives. */
+export function resyncTable(tableId: string): void {
+  updateLiveTable(tableId, {isStale: true});
+  requestSnapshot(tableId);
+}
+
 function releaseIfUnneeded(tableId: string): void {
   if (!isNeeded(tableId)) {
     removeLiveTable(tableId);
@@ -95,6 +101,7 @@ function storeView(info: TableInfo, view: TableView, events: TableEvent[]): Live
     typedPurchaseAmount:
       previous && isSameSeatState(previous.view, view) ? previous.typedPurchaseAmount : null,
     pendingIntent: previous?.pendingIntent ?? null,
+    isPurchasePending: previous?.isPurchasePending ?? false,
     endedSession: previous && !view.me ? findEndedSession(previous, events) : null,
   };
   setLiveTable(table);
@@ -135,8 +142,7 @@ function handleUpdate(message: TableUpdateMessage): void {
   syncClock(serverTime);
   const view = applyUpdate(previous.view, message);
   if (view === null) {
-    updateLiveTable(tableId, {isStale: true});
-    requestSnapshot(tableId);
+    resyncTable(tableId);
   } else if (view !== previous.view) {
     const table = storeView(previous.info, view, events);
     eventListeners.forEach(listener => listener(table, previous.view));

@@ -11,7 +11,7 @@ export interface LiveTable {
   view: TableView;
   /** The events that led to `view`. Empty after a snapshot. */
   lastEvents: TableEvent[];
-  /** True from a disconnect or a missed update until the next snapshot. */
+  /** True from a disconnect, a missed update or an unanswered top-up until the next snapshot. */
   isStale: boolean;
   /** The bet bar's text for the current turn, or null if the player has not changed it. */
   typedAmount: string | null;
@@ -19,6 +19,8 @@ export interface LiveTable {
   typedPurchaseAmount: string | null;
   /** Sent, and not yet answered by the server. */
   pendingIntent: BettingIntent | null;
+  /** True while a rebuy or a top-up awaits the server's reply. */
+  isPurchasePending: boolean;
   /** The user's last session at this table, from the release of the seat until they sit again. */
   endedSession: {sessionId: string; reason: ReleaseReason | null} | null;
 }

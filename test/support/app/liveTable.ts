@@ -11,6 +11,7 @@ export function createLiveTable(driver: TableDriver, name = 'Main'): LiveTable {
     typedAmount: null,
     typedPurchaseAmount: null,
     pendingIntent: null,
+    isPurchasePending: false,
     endedSession: null,
   };
 }

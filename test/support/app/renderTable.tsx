@@ -18,8 +18,11 @@ export function switchTable(tableId: string) {
 }
 
 /** Shows `driver` as the table `main` to the user `userId`, once the tap guard has ended. */
-export async function renderTable(driver: TableDriver, {userId = 'p0', otherDrivers = {}} = {}) {
-  const rendered = renderScreen(TableScreen, {params: {tableId: 'main'}});
+export async function renderTable(
+  driver: TableDriver,
+  {userId = 'p0', otherDrivers = {}, replies = {}} = {},
+) {
+  const rendered = renderScreen(TableScreen, {params: {tableId: 'main'}, replies});
   const server = await act(async () =>
     connectFakeTableServer({main: driver, ...otherDrivers}, userId),
   );

@@ -5,7 +5,8 @@ import {ControlButton} from './ControlButton';
 import {OptionRow} from './ControlRow';
 import type {ControlsProps} from './controlsProps';
 
-export function SeatOptions({table: {info, view}, openPanel}: ControlsProps) {
+export function SeatOptions({table, openPanel}: ControlsProps) {
+  const {info, view} = table;
   const {send, isSending} = useIntent();
   const isGuarded = useTapGuard();
   const {sitsOutNextHand = false, pendingTopUp = 0} = view.me ?? {};
@@ -29,7 +30,8 @@ export function SeatOptions({table: {info, view}, openPanel}: ControlsProps) {
           label={t(pendingTopUp > 0 ? 'addChips.pending' : 'addChips.title')}
           amount={pendingTopUp || undefined}
           disabled={view.status !== 'open'}
-          isLocked={isGuarded || pendingTopUp > 0}
+          isLocked={isGuarded || table.isStale || pendingTopUp > 0}
+          isBusy={table.isPurchasePending}
           onPress={() => openPanel('addChips')}
         />
       )}

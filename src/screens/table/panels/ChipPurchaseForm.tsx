@@ -15,7 +15,7 @@ import {Skeleton} from '../../../components/Skeleton';
 import {WalletState} from '../../../components/WalletState';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useRequestChips} from '../../../hooks/useWallets';
-import {sendIntent} from '../../../services/tableSocket';
+import {sendPurchase} from '../../../store/tablePurchases';
 import {updateLiveTable, type LiveTable} from '../../../store/tables';
 import {suggestBuyIn} from '../../../utils/buyIns';
 import {formatChips} from '../../../utils/chips';
@@ -56,8 +56,7 @@ function PurchaseFields({
     resetOptions: {keepDirtyValues: true},
   });
   const purchase = useFormSubmit(form, async ({amount}) => {
-    await sendIntent({type, tableId: info.id, amount, requestId});
-    updateLiveTable(info.id, {typedPurchaseAmount: null});
+    await sendPurchase({type, tableId: info.id, amount, requestId});
     onPurchased();
   });
   const submitRequest = form.handleSubmit(({amount}) => requestChips.mutate(amount));
