@@ -88,7 +88,9 @@ module.exports = (env = {}, {mode = 'production'} = {}) => {
         {test: /expo-modules-core[\\/]src[\\/]index\.ts$/, sideEffects: true},
         {test: /\.css$/, use: [MiniCssExtractPlugin.loader, 'css-loader']},
         {test: path.join(__dirname, 'global.css'), use: 'postcss-loader'},
-        {test: /\.(png|jpg|ttf|wav|mp3|m4a)$/, type: 'asset/resource'},
+        {test: /\.(png|jpg|ttf)$/, type: 'asset/resource'},
+        // An audio element never retries a failed download, so the sounds load with their script.
+        {test: /\.wav$/, type: 'asset/inline'},
       ],
     },
     // Whole-program optimizations are not cached, so they run only in a minimized build.

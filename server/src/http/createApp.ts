@@ -35,6 +35,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:', ...getTileOrigins(settings)],
+        mediaSrc: ['data:'],
         connectSrc: ["'self'", 'data:', 'blob:'],
         // TLS ends at the operator's proxy; a plain-HTTP address must keep working.
         upgradeInsecureRequests: null,

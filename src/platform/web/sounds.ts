@@ -2,7 +2,7 @@ import type {SoundPlayer} from '../types';
 
 let player: SoundPlayer | undefined;
 
-/** expo-audio loads with the first sound, which keeps it out of the page's first script. */
+/** expo-audio and all sounds load with the first one, which keeps them out of the page's first script. */
 async function loadPlayer(): Promise<SoundPlayer> {
   const {createSoundPlayer} = await import(/* webpackChunkName: "sounds" */ '../createSoundPlayer');
   player ??= createSoundPlayer();

@@ -1,8 +1,9 @@
 import {startTables, TWO_TABLES} from '../../support/multiTableScenario';
 import {getBubbles} from '../support/bubbles';
-import {installFakeNotifications, setPageVisibility} from '../support/device';
+import {installFakeNotifications, recordStartedSounds, setPageVisibility} from '../support/device';
 import {expect, test as baseTest} from '../support/fixtures';
-import {getTableHeading} from '../support/tablePage';
+import {openHeadsUpHand} from '../support/seatedHand';
+import {getCheckOrCallButton, getTableHeading} from '../support/tablePage';
 
 const test = baseTest.extend({
   /** Ana's turn has begun at Omaha Night, while her tab with Main Game is hidden. */
@@ -38,6 +39,19 @@ test("a hidden tab's title and notice last until the turn ends", async ({hiddenT
 
   await expect(page).toHaveTitle('Feltside');
   await expect.poll(listNotices).toEqual([]);
+});
+
+test('after the first sound, no other sound needs a download', async ({server, openApp}) => {
+  const {page, tableId, ben} = await openHeadsUpHand({server, openApp});
+  const countStartedSounds = await recordStartedSounds(page);
+  await getCheckOrCallButton(page).click();
+  await expect.poll(countStartedSounds).toBeGreaterThan(0);
+  await page.route('**/static/**', route => route.abort());
+  const countBeforeFold = await countStartedSounds();
+
+  await ben.player.play(tableId, 'fold');
+
+  await expect.poll(countStartedSounds).toBeGreaterThanOrEqual(countBeforeFold + 2);
 });
 
 test('denied notifications get a banner under the seats on Play', async ({server, openApp}) => {

@@ -52,3 +52,17 @@ export async function interceptSocket(page: Page) {
     },
   };
 }
+
+/** Returns a function that counts the different sounds whose playback has started since this call. */
+export async function recordStartedSounds(page: Page) {
+  const startedSources = await page.evaluateHandle(() => {
+    const sources = new Set();
+    const {play} = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = async function recordPlay() {
+      await play.call(this);
+      sources.add(this.src);
+    };
+    return sources;
+  });
+  return () => startedSources.evaluate(sources => sources.size);
+}

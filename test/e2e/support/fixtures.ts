@@ -38,7 +38,7 @@ export const test = baseTest.extend<Fixtures>({
         ...contextOptions,
       });
       contexts.push(context);
-      context.on('weberror', webError => pageErrors.push(webError.error().stack));
+      context.on('weberror', webError => pageErrors.push(webError.error()));
       const page = await context.newPage();
       if (path !== null) {
         await page.goto(path);
