@@ -17,8 +17,14 @@ async function playSounds(...names) {
   await waitFor(() => expect(audioPlayer.play).toHaveBeenCalledTimes(names.length));
 }
 
-test('respects silent mode and mixes with other audio', () => {
+test('does not set the audio mode before the first sound', () => {
   createSoundPlayer();
+
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
+});
+
+test('respects silent mode and mixes with other audio', async () => {
+  await playSounds('chips');
 
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: false,

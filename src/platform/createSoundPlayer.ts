@@ -5,12 +5,14 @@ import type {SoundName, SoundPlayer} from './types';
 /** Plays the table sounds on phones and in browsers. Different sounds overlap; a repeat restarts. */
 export function createSoundPlayer(): SoundPlayer {
   const players = new Map<SoundName, AudioPlayer>();
-  const audioModeReady = setAudioModeAsync({
-    playsInSilentMode: false,
-    interruptionMode: 'mixWithOthers',
-  });
+  let audioModeReady: Promise<void> | undefined;
 
   async function playFromStart(name: SoundName) {
+    // On Android this also selects the speaker, so it waits until a sound is needed.
+    audioModeReady ??= setAudioModeAsync({
+      playsInSilentMode: false,
+      interruptionMode: 'mixWithOthers',
+    });
     await audioModeReady;
     // Deactivating the iOS audio session after one sound would delay the next.
     const player =
