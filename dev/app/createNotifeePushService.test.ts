@@ -58,6 +58,13 @@ test('displays a notice immediately', async () => {
   expect(notification).toMatchObject({id: 'turn-1', title: 'Your turn', body: 'Main table'});
 });
 
+test('has Android withdraw a notice after its timeoutMs', async () => {
+  createNotifeePushService().showLocal({...notice, timeoutMs: 20_000});
+  await flushPromises();
+
+  expect(notifee.displayNotification.mock.lastCall[0].android.timeoutAfter).toBe(20_000);
+});
+
 test('displays nothing when the permission is denied', async () => {
   setSystemSettings(AuthorizationStatus.DENIED);
 

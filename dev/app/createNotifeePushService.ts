@@ -24,7 +24,7 @@ function isAuthorized(settings: NotificationSettings): boolean {
   return settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
-async function deliverNotice({id, title, body, link, at}: LocalNotice) {
+async function deliverNotice({id, title, body, link, at, timeoutMs}: LocalNotice) {
   const settings = await notifee.getNotificationSettings();
   if (!isAuthorized(settings)) {
     return;
@@ -39,6 +39,7 @@ async function deliverNotice({id, title, body, link, at}: LocalNotice) {
       channelId: ANDROID_CHANNEL.id,
       smallIcon: 'ic_launcher_foreground',
       pressAction: {id: 'default'},
+      timeoutAfter: timeoutMs,
     },
     ios: {sound: 'default'},
   };

@@ -65,6 +65,8 @@ export interface LocalNotice {
   link: string;
   /** Delivery time in epoch milliseconds. Without it the notice is shown immediately. */
   at?: number;
+  /** Positive. Android withdraws the notice after this long, even if the app is suspended. */
+  timeoutMs?: number;
 }
 
 export interface PushService {

@@ -100,6 +100,15 @@ test('a background notice is withdrawn at the deadline, even without word from t
   expect(withdrawNotice).toHaveBeenCalledTimes(1);
 });
 
+test("a background notice expires with the turn's remaining time", () => {
+  AppState.currentState = 'background';
+  const {push} = renderAlerts();
+
+  startTurn();
+
+  expect(push.showLocal).toHaveBeenCalledWith(expect.objectContaining({timeoutMs: 20_000}));
+});
+
 test('permission to notify is requested only once the user has a seat', () => {
   const {push} = renderAlerts();
   expect(push.register).not.toHaveBeenCalled();

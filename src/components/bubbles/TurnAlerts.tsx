@@ -11,7 +11,7 @@ import {getTableIdInView} from '../../store/tableInView';
 import {listTablesToAct} from '../../store/pendingTurns';
 import {usePreferencesStore} from '../../store/preferences';
 import {registerPush} from '../../store/pushPermission';
-import {useTablesStore, type LiveTable} from '../../store/tables';
+import {getServerTime, useTablesStore, type LiveTable} from '../../store/tables';
 import {TURN_WARNING_SECONDS} from '../../utils/seatSummary';
 
 function getTurnKey({info, view: {hand}}: LiveTable): string {
@@ -42,9 +42,13 @@ const TurnAlert = memo(function TurnAlertEffects({table: {info, view}}: {table: 
   }, [isEnding, tableId, body, sounds, haptics]);
 
   useEffect(() => {
+    if (!needsNotice || deadline === null) {
+      return undefined;
+    }
     const link = buildPath(APP_PATHS.table, {tableId});
-    return needsNotice ? push?.showLocal({id: `turn-${tableId}`, title, body, link}) : undefined;
-  }, [needsNotice, tableId, title, body, push]);
+    const timeoutMs = Math.max(1, deadline - getServerTime());
+    return push?.showLocal({id: `turn-${tableId}`, title, body, link, timeoutMs});
+  }, [needsNotice, deadline, tableId, title, body, push]);
 
   return null;
 });
