@@ -112,14 +112,11 @@ export function RootNavigator() {
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 
-          {/* Tables */}
-          <Stack.Screen name="Table" component={TableScreen} />
-          <Stack.Screen
-            name="SessionHands"
-            component={SessionHandsScreen}
-            // On iOS 26 the swipe to the previous hand would otherwise start the back gesture.
-            options={{fullScreenGestureEnabled: false}}
-          />
+          {/* Tables. On iOS 26 a missed drag or a page swipe would otherwise go back. */}
+          <Stack.Group screenOptions={{fullScreenGestureEnabled: false}}>
+            <Stack.Screen name="Table" component={TableScreen} />
+            <Stack.Screen name="SessionHands" component={SessionHandsScreen} />
+          </Stack.Group>
 
           {/* Invites and notifications */}
           <Stack.Screen name="Invite" component={InviteScreen} />
