@@ -1,7 +1,6 @@
 import type {LegalActions, PlayerAction} from '@feltside/poker';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {TapShield} from '../../../components/TapShield';
 import {showErrorToast} from '../../../components/Toast';
 import {useKeyboardTapGuard} from '../../../hooks/useTapGuard';
 import {usePlatform} from '../../../platform/PlatformContext';
@@ -13,7 +12,6 @@ import {ActionRow} from './ControlRow';
 import {FoldDialog} from './FoldDialog';
 import {getCallLabelKey} from './getCallLabelKey';
 import {resolveRaiseAmount} from './raiseAmount';
-import {RaiseSizing} from './RaiseSizing';
 
 interface BetBarProps {
   table: LiveTable;
@@ -29,10 +27,7 @@ export function BetBar({table, legalActions, turn}: BetBarProps) {
   const pendingType = table.pendingIntent?.type === 'act' ? table.pendingIntent.action.type : null;
   const isGuarded = useKeyboardTapGuard(isConfirmingFold ? 'dialog' : 'bar');
   const isLocked = isGuarded || pendingType !== null || table.isStale;
-  const amount = useMemo(
-    () => resolveRaiseAmount(raise, table.typedAmount),
-    [raise, table.typedAmount],
-  );
+  const amount = resolveRaiseAmount(raise, table.typedAmount);
   const passiveType = callAmount === 0 ? 'check' : 'call';
   const raiseKey = amount.to === undefined ? 'bet.raise' : 'bet.raiseTo';
   const raiseLabel = t(isOpeningBet ? 'bet.bet' : raiseKey);
@@ -46,9 +41,6 @@ export function BetBar({table, legalActions, turn}: BetBarProps) {
 
   return (
     <>
-      <TapShield isActive={isLocked} className={isLocked ? 'opacity-80' : 'opacity-100'}>
-        <RaiseSizing table={table} range={raise} amount={amount} />
-      </TapShield>
       <ActionRow>
         <ControlButton
           tone="danger"

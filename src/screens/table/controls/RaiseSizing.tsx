@@ -1,26 +1,23 @@
-import {clampRaise, listRaisePresets, type RaiseRange} from '@feltside/poker';
-import Add from 'iconsax-react-nativejs/dist/esm/Add';
-import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
-import {memo} from 'react';
+import {clampRaise, listRaisePresets, type LegalActions} from '@feltside/poker';
 import {StyleSheet, View} from 'react-native';
-import {IconButton} from '../../../components/IconButton';
+import useLatestCallback from 'use-latest-callback';
+import {TapShield} from '../../../components/TapShield';
 import {Text} from '../../../components/Text';
+import {useKeyboardTapGuard} from '../../../hooks/useTapGuard';
 import {updateLiveTable, type LiveTable} from '../../../store/tables';
 import {formatChips} from '../../../utils/chips';
-import {translateTable as t} from '../../../utils/translateTable';
 import {useControlsLayout} from '../hooks/useControlsLayout';
 import {AmountField} from './AmountField';
-import {ControlButton} from './ControlButton';
 import {OptionRow} from './ControlRow';
-import type {RaiseAmount} from './raiseAmount';
-
-/** A preset that is not on offer keeps its position, disabled. */
-const PRESET_NAMES = ['third', 'half', 'two_thirds', 'pot', 'all_in'] as const;
+import {resolveRaiseAmount} from './raiseAmount';
+import {PRESET_NAMES, PresetButton, StepButton, type PresetName} from './SizingButtons';
 
 interface RaiseSizingProps {
   table: LiveTable;
-  range: RaiseRange | null;
-  amount: RaiseAmount;
+  /** Null between the user's turns. */
+  legalActions: LegalActions | null;
+  /** A change restarts the tap guard and takes the focus from the field. */
+  guardKey: string;
 }
 
 /** Floats above the field, so that it moves no button. */
@@ -36,67 +33,74 @@ function AmountError({message}: {message: string}) {
   );
 }
 
-export const RaiseSizing = memo(function RaiseSizingView({table, range, amount}: RaiseSizingProps) {
+/** Between turns it is hidden but mounted, so neither a turn nor a switch mounts seven buttons. */
+export function RaiseSizing({table, legalActions, guardKey}: RaiseSizingProps) {
   const {isTall, rowGap} = useControlsLayout();
+  const isLocked = useKeyboardTapGuard(guardKey) || table.pendingIntent?.type === 'act';
+  const range = legalActions?.raise ?? null;
+  const isDisabled = legalActions !== null && range === null;
+  const amount = resolveRaiseAmount(range, table.typedAmount);
   const presets = listRaisePresets(table.view);
+  const findPreset = (name: PresetName) => presets.find(preset => preset.name === name);
   const setText = (typedAmount: string) => updateLiveTable(table.info.id, {typedAmount});
-  const isEditable = range !== null;
 
-  function addBigBlinds(count: number) {
+  const selectPreset = useLatestCallback((name: PresetName) => {
+    const preset = findPreset(name);
+    if (preset) {
+      setText(formatChips(preset.to));
+    }
+  });
+  const addBigBlinds = useLatestCallback((count: number) => {
     if (range) {
       const to = (amount.to ?? 0) + count * table.view.settings.bigBlind;
       setText(formatChips(clampRaise(range, to)));
     }
-  }
+  });
 
   // The field has one parent in both layouts, so it keeps its focus when a browser's keyboard
   // makes the window short.
   return (
-    <View style={isTall ? {gap: rowGap} : styles.singleRow}>
+    <TapShield
+      isActive={isLocked}
+      style={[
+        isTall ? {gap: rowGap} : styles.singleRow,
+        isLocked && styles.locked,
+        !legalActions && styles.hidden,
+      ]}>
       {!!amount.error && <AmountError message={amount.error} />}
       <OptionRow style={!isTall && styles.narrowField}>
-        {isTall && (
-          <IconButton
-            variant="card"
-            icon={Minus}
-            label={t('bet.decrease')}
-            disabled={!isEditable}
-            onPress={() => addBigBlinds(-1)}
+        {isTall && <StepButton bigBlindCount={-1} disabled={isDisabled} onStep={addBigBlinds} />}
+        {legalActions && (
+          <AmountField
+            key={guardKey}
+            amount={amount}
+            isEditable={!isDisabled}
+            onChangeText={setText}
           />
         )}
-        <AmountField amount={amount} isEditable={isEditable} onChangeText={setText} />
-        {isTall && (
-          <IconButton
-            variant="card"
-            icon={Add}
-            label={t('bet.increase')}
-            disabled={!isEditable}
-            onPress={() => addBigBlinds(1)}
-          />
-        )}
+        {isTall && <StepButton bigBlindCount={1} disabled={isDisabled} onStep={addBigBlinds} />}
       </OptionRow>
       <OptionRow style={!isTall && styles.presetsBesideField}>
         {PRESET_NAMES.map(name => {
-          const preset = presets.find(candidate => candidate.name === name);
+          const preset = findPreset(name);
           return (
-            <ControlButton
+            <PresetButton
               key={name}
-              role="radio"
-              shape="option"
-              label={t(`bet.presets.${name}`)}
-              aria-label={t(`bet.presetLabels.${name}`)}
+              name={name}
               isChecked={!!preset && table.typedAmount !== null && preset.to === amount.to}
-              disabled={!preset}
-              onPress={() => preset && setText(formatChips(preset.to))}
+              disabled={legalActions !== null && !preset}
+              onSelect={selectPreset}
             />
           );
         })}
       </OptionRow>
-    </View>
+    </TapShield>
   );
-});
+}
 
 const styles = StyleSheet.create({
+  hidden: {display: 'none'},
+  locked: {opacity: 0.8},
   singleRow: {flexDirection: 'row-reverse', gap: 5},
   narrowField: {width: 90},
   presetsBesideField: {flex: 1},

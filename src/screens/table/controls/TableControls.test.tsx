@@ -51,6 +51,25 @@ describe('the amount field', () => {
   });
 });
 
+describe('the bet sizes', () => {
+  test('are not offered between turns', async () => {
+    await renderTable(dealHeadsUp(), {userId: 'p1'});
+
+    expect(screen.queryByRole('radio', {name: 'All-in'})).not.toBeOnTheScreen();
+  });
+
+  test('apply to the table in view after a switch', async () => {
+    const side = TableDriver.deal([700, 700]);
+    const {user} = await renderTable(dealHeadsUp(), {otherDrivers: {side}});
+    await switchTable('side');
+    await advanceTime(TAP_GUARD_MS);
+
+    await user.press(screen.getByRole('radio', {name: 'All-in'}));
+
+    expect(getAmountField()).toHaveDisplayValue('700');
+  });
+});
+
 describe('the tap guard', () => {
   test('lasts 400 ms after a switch', async () => {
     await renderTable(dealHeadsUp(), {otherDrivers: {side: dealHeadsUp()}});

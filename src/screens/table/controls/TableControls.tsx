@@ -5,6 +5,7 @@ import {useControlsLayout} from '../hooks/useControlsLayout';
 import {AwayControls} from './AwayControls';
 import {BetBar} from './BetBar';
 import type {ControlsProps} from './controlsProps';
+import {RaiseSizing} from './RaiseSizing';
 import {RebuyControls} from './RebuyControls';
 import {WaitingControls} from './WaitingControls';
 import {WatcherControls} from './WatcherControls';
@@ -14,23 +15,11 @@ interface TableControlsProps extends ControlsProps {
   isPanelOpen: boolean;
 }
 
-function CurrentControls({isPanelOpen, ...props}: TableControlsProps) {
+function BetweenTurnsControls(props: ControlsProps) {
   const {view} = props.table;
   const seat = getMySeat(view);
   if (!seat) {
     return <WatcherControls {...props} />;
-  }
-  const legalActions = getLegalActions(view);
-  if (legalActions && view.hand?.turn) {
-    const turn = {handNumber: view.hand.number, turnNumber: view.hand.turn.number};
-    return (
-      <BetBar
-        key={`${turn.handNumber}:${turn.turnNumber}:${isPanelOpen}`}
-        table={props.table}
-        legalActions={legalActions}
-        turn={turn}
-      />
-    );
   }
   if (seat.state === 'rebuy_window') {
     return <RebuyControls {...props} seat={seat} />;
@@ -42,13 +31,29 @@ function CurrentControls({isPanelOpen, ...props}: TableControlsProps) {
 }
 
 /** The area under the felt. A switch, a return to the screen or a reconnect restarts the tap guard. */
-export function TableControls(props: TableControlsProps) {
+export function TableControls({isPanelOpen, ...props}: TableControlsProps) {
   const {height, rowGap, paddingBottom} = useControlsLayout();
   const isFocused = useIsFocused();
-  const {info, isStale} = props.table;
+  const {table} = props;
+  const {hand} = table.view;
+  const legalActions = getLegalActions(table.view);
+  const tableKey = `${table.info.id}:${isFocused}:${table.isStale}`;
+  const turnKey = legalActions
+    ? `${tableKey}:${hand?.number}:${hand?.turn?.number}:${isPanelOpen}`
+    : '';
   return (
     <View className="justify-end px-3" style={{height, paddingBottom, gap: rowGap}}>
-      <CurrentControls key={`${info.id}:${isFocused}:${isStale}`} {...props} />
+      <RaiseSizing table={table} legalActions={legalActions} guardKey={turnKey} />
+      {legalActions && hand?.turn ? (
+        <BetBar
+          key={turnKey}
+          table={table}
+          legalActions={legalActions}
+          turn={{handNumber: hand.number, turnNumber: hand.turn.number}}
+        />
+      ) : (
+        <BetweenTurnsControls key={tableKey} {...props} />
+      )}
     </View>
   );
 }
