@@ -1,10 +1,10 @@
 import type {Card} from '@feltside/poker';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
+import Svg from 'react-native-svg';
 import {CARD_COLORS, PALETTES} from '../theme/palettes';
 import {CARD_ASPECT_RATIO} from '../theme/tableLayout';
-import {CARD_FACE_SIZE, getCardOutline, type CardVariant} from '../utils/cardFace';
+import {CARD_FACE_SIZE, type CardVariant} from '../utils/cardFace';
 import {formatCardName} from '../utils/pokerNames';
 import {translateTable} from '../utils/translateTable';
 import {CardSymbols} from './CardSymbols';
@@ -32,6 +32,7 @@ export const PlayingCard = memo(function PlayingCardView({
   marginRight,
 }: PlayingCardProps) {
   const height = width * CARD_ASPECT_RATIO;
+  const borderRadius = width * 0.14;
   const isHighlighted = emphasis === 'highlighted';
   const name = formatCardName(card);
   return (
@@ -43,18 +44,24 @@ export const PlayingCard = memo(function PlayingCardView({
       style={[
         styles.card,
         isHighlighted && styles.highlightedCard,
-        {width, height, marginRight, borderRadius: width * 0.14},
+        {width, height, marginRight, borderRadius},
       ]}>
       {/* Phones truncate a numeric size, which would leave a gap at a fractional width. */}
       <Svg aria-hidden width="100%" height="100%" viewBox={VIEW_BOX}>
         <CardSymbols card={card} variant={variant} />
-        {emphasis === 'dimmed' && <Path d={getCardOutline()} fill={CARD_COLORS.dimming} />}
       </Svg>
+      {emphasis === 'dimmed' && (
+        <View
+          cssInterop={false}
+          style={[StyleSheet.absoluteFill, styles.dimming, {borderRadius}]}
+        />
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   card: {backgroundColor: CARD_COLORS.face, boxShadow: `0 0 2px 0.5px ${CARD_COLORS.edge}`},
+  dimming: {backgroundColor: CARD_COLORS.dimming},
   highlightedCard: {top: -3, boxShadow: `0 0 0 2.5px ${PALETTES.dark.accent}`},
 });

@@ -58,6 +58,6 @@ export function getCardFace(card: Card, variant: CardVariant, origin = DEFAULT_O
 }
 
 /** The path of a rounded rectangle of CARD_FACE_SIZE. */
-export function getCardOutline({x, y} = DEFAULT_ORIGIN): string {
+export function getCardOutline({x, y}: Point): string {
   return `M${x + 14} ${y}h72a14 14 0 0 1 14 14v112a14 14 0 0 1 -14 14h-72a14 14 0 0 1 -14 -14v-112a14 14 0 0 1 14 -14Z`;
 }
