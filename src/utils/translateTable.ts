@@ -11,9 +11,9 @@ const textCache = new Map<string, string>();
  */
 export function translateTable(
   key: ParseKeys<'table'>,
-  values: Record<string, string | number> = {},
+  values?: Record<string, string | number>,
 ): string {
-  const cacheKey = JSON.stringify([i18next.language, key, values]);
+  const cacheKey = `${i18next.language} ${key} ${values ? JSON.stringify(values) : ''}`;
   const text = textCache.get(cacheKey) ?? i18next.t(key, {...values, ns: 'table'});
   if (textCache.size >= MAX_CACHE_SIZE) {
     textCache.clear();
