@@ -1,15 +1,15 @@
 import {useEffect, useRef, useState} from 'react';
 import {get, type FieldValues, type Path, type UseFormReturn} from 'react-hook-form';
-import {showErrorToast} from '../components/Toast';
 import {ApiError} from '../services/apiError';
 
 /**
  * Validates `form`, then runs `save`. The server's field issues go to their fields; any other
- * failure is returned as `error`, for an ErrorBanner. Once the form has closed, it is a toast.
+ * failure is returned as `error`, for an ErrorBanner. After unmounting, it goes to `onLateFailure`.
  */
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   save: (values: Output) => Promise<unknown>,
+  onLateFailure?: (failure: Error) => void,
 ) {
   const [error, setError] = useState<Error | null>(null);
   const {isSubmitting} = form.formState;
@@ -23,7 +23,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
 
   function showFailure(failure: Error) {
     if (!isMounted.current) {
-      showErrorToast(failure);
+      onLateFailure?.(failure);
       return;
     }
     const issues = failure instanceof ApiError ? failure.issues : [];

@@ -1,8 +1,11 @@
-import {ERROR_STATUSES, VALIDATION_KEYS, type ErrorCode, type FieldIssue} from '@feltside/contract';
+import {ERROR_STATUSES, VALIDATION_KEYS, type FieldIssue} from '@feltside/contract';
 import i18next from 'i18next';
 
-/** `network` and `timeout` mean that no reply arrived, so the request's outcome is unknown. */
-type ApiErrorCode = ErrorCode | 'network' | 'timeout';
+/** The app's own codes. No definite reply arrived, so the request's outcome is unknown. */
+const NO_REPLY_STATUSES = {network: null, timeout: null, top_up_unconfirmed: null};
+const STATUSES = {...ERROR_STATUSES, ...NO_REPLY_STATUSES};
+
+type ApiErrorCode = keyof typeof STATUSES;
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
@@ -13,7 +16,7 @@ export class ApiError extends Error {
   constructor(code: ApiErrorCode, issues: FieldIssue[] = []) {
     super(`Request failed with code ${code}`);
     this.code = code;
-    this.status = code === 'network' || code === 'timeout' ? null : ERROR_STATUSES[code];
+    this.status = STATUSES[code];
     this.issues = issues;
   }
 }

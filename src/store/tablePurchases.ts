@@ -1,4 +1,5 @@
 import type {TableIntent} from '@feltside/contract';
+import {ApiError} from '../services/apiError';
 import {hasUnknownOutcome, sendIntent} from '../services/tableSocket';
 import {updateLiveTable} from './tables';
 import {resyncTable} from './tableSync';
@@ -13,9 +14,11 @@ export async function sendPurchase(intent: PurchaseIntent): Promise<void> {
     await sendIntent(intent);
     updateLiveTable(tableId, {typedPurchaseAmount: null});
   } catch (error) {
-    // The server would refuse a second rebuy but accept a second top-up, so the outcome comes first.
+    // Unlike a second rebuy, a second top-up would be accepted, so the player sees the stack first.
     if (intent.type === 'addChips' && hasUnknownOutcome(error)) {
+      updateLiveTable(tableId, {typedPurchaseAmount: null});
       resyncTable(tableId);
+      throw new ApiError('top_up_unconfirmed');
     }
     throw error;
   } finally {

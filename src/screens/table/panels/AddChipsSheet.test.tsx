@@ -52,14 +52,21 @@ test('another purchase can start after a refusal', async () => {
   expect(getButton('Add chips')).toBeEnabled();
 });
 
-test('after an unknown outcome, a second purchase waits for a snapshot', async () => {
-  const {sendReply} = await startUnansweredPurchase();
+describe('after an unknown outcome', () => {
+  beforeEach(async () => {
+    const {sendReply} = await startUnansweredPurchase();
+    for (let attempt = 0; attempt < 3; attempt += 1) {
+      await sendReply('internal_error');
+    }
+    await advanceTime(TAP_GUARD_MS);
+  });
 
-  for (let attempt = 0; attempt < 3; attempt += 1) {
-    await sendReply('internal_error');
-  }
-  await advanceTime(TAP_GUARD_MS);
+  test('a second purchase waits for a snapshot', () => {
+    expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+    expect(getButton('Add chips')).toBeDisabled();
+  });
 
-  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
-  expect(getButton('Add chips')).toBeDisabled();
+  test('the player is told to check the table, not to try again', () => {
+    expect(screen.getByText(/^Your chips may already be added/)).toBeOnTheScreen();
+  });
 });

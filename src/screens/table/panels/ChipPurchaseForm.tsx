@@ -12,6 +12,7 @@ import {ChipRequestBanner} from '../../../components/ChipRequestBanner';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {FormTextField} from '../../../components/FormFields';
 import {Skeleton} from '../../../components/Skeleton';
+import {showErrorToast} from '../../../components/Toast';
 import {WalletState} from '../../../components/WalletState';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
 import {useRequestChips} from '../../../hooks/useWallets';
@@ -55,10 +56,14 @@ function PurchaseFields({
     values: {amount: formatChips(restoredAmount ?? defaultAmount)},
     resetOptions: {keepDirtyValues: true},
   });
-  const purchase = useFormSubmit(form, async ({amount}) => {
-    await sendPurchase({type, tableId: info.id, amount, requestId});
-    onPurchased();
-  });
+  const purchase = useFormSubmit(
+    form,
+    async ({amount}) => {
+      await sendPurchase({type, tableId: info.id, amount, requestId});
+      onPurchased();
+    },
+    showErrorToast,
+  );
   const submitRequest = form.handleSubmit(({amount}) => requestChips.mutate(amount));
   const amount = amountSchema.safeParse(useWatch({control: form.control, name: 'amount'})).data;
   const isCovered = wallet.balance >= (amount ?? range.min);
