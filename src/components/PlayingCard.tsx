@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {CARD_COLORS, PALETTES} from '../theme/palettes';
-import {CARD_ASPECT_RATIO} from '../theme/tableLayout';
+import {CARD_ASPECT_RATIO, CARD_RADIUS_RATIO} from '../theme/tableLayout';
 import {CARD_FACE_SIZE, type CardVariant} from '../utils/cardFace';
 import {formatCardName} from '../utils/pokerNames';
 import {translateTable} from '../utils/translateTable';
@@ -32,7 +32,7 @@ export const PlayingCard = memo(function PlayingCardView({
   marginRight,
 }: PlayingCardProps) {
   const height = width * CARD_ASPECT_RATIO;
-  const borderRadius = width * 0.14;
+  const borderRadius = width * CARD_RADIUS_RATIO;
   const isHighlighted = emphasis === 'highlighted';
   const name = formatCardName(card);
   return (

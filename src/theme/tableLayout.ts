@@ -8,5 +8,7 @@ export const BUBBLE_ROW_HEIGHT = 68;
 
 /** A playing card's height divided by its width. */
 export const CARD_ASPECT_RATIO = 1.4;
+/** A playing card's border radius divided by its width. */
+export const CARD_RADIUS_RATIO = 0.14;
 /** The share of a card's width that holds its corner, and so stays uncovered when cards overlap. */
 export const CARD_CORNER_RATIO = 0.44;

@@ -2,6 +2,7 @@ import {getRank, getSuit, type Card} from '@feltside/poker';
 import svgpath from 'svgpath';
 import {RANK_PATHS, RANK_STROKE_WIDTH} from '../assets/rankPaths';
 import {SUIT_PATHS} from '../assets/suitPaths';
+import {CARD_RADIUS_RATIO} from '../theme/tableLayout';
 import type {Point} from '../types/point';
 
 export const CARD_FACE_SIZE = {width: 100, height: 140};
@@ -59,5 +60,15 @@ export function getCardFace(card: Card, variant: CardVariant, origin = DEFAULT_O
 
 /** The path of a rounded rectangle of CARD_FACE_SIZE. */
 export function getCardOutline({x, y}: Point): string {
-  return `M${x + 14} ${y}h72a14 14 0 0 1 14 14v112a14 14 0 0 1 -14 14h-72a14 14 0 0 1 -14 -14v-112a14 14 0 0 1 14 -14Z`;
+  const {width, height} = CARD_FACE_SIZE;
+  const radius = width * CARD_RADIUS_RATIO;
+  const [right, bottom] = [x + width, y + height];
+  const arcTo = `A${radius} ${radius} 0 0 1`;
+  return [
+    `M${x + radius} ${y}`,
+    `H${right - radius}${arcTo} ${right} ${y + radius}`,
+    `V${bottom - radius}${arcTo} ${right - radius} ${bottom}`,
+    `H${x + radius}${arcTo} ${x} ${bottom - radius}`,
+    `V${y + radius}${arcTo} ${x + radius} ${y}Z`,
+  ].join('');
 }

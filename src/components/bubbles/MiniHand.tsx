@@ -34,6 +34,7 @@ export const MiniHand = memo(function MiniHandView({cards, status, variant}: Min
   const outlines = origins.map(getCardOutline).join('');
   return (
     <Svg
+      aria-hidden
       width={Math.round(width * scale)}
       height={Math.round(height * scale)}
       viewBox={`0 0 ${width} ${height}`}>
