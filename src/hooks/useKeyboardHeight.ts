@@ -1,9 +1,13 @@
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 
+function getKeyboardHeight(): number {
+  return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
+
 /** Always 0 in a browser, where the keyboard shrinks the window instead. */
 export function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(getKeyboardHeight);
   useEffect(() => {
     // Only iOS reports a keyboard before it has moved.
     const subscriptions = [

@@ -26,7 +26,7 @@ export const TableContent = memo(function TableContentView({tableId}: {tableId: 
     <>
       <TableHeader table={table} openPanel={openPanel} />
       {table ? (
-        // The felt shrinks above the keyboard, so the pot, the board and the cards stay in view.
+        // The felt shrinks above the keyboard, because sliding it up would hide the board.
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}

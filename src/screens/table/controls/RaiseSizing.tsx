@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {TapShield} from '../../../components/TapShield';
 import {Text} from '../../../components/Text';
-import {useKeyboardTapGuard} from '../../../hooks/useTapGuard';
 import {updateLiveTable, type LiveTable} from '../../../store/tables';
 import {formatChips} from '../../../utils/chips';
 import {useControlsLayout} from '../hooks/useControlsLayout';
+import {usePressGuard} from '../hooks/usePressGuard';
 import {AmountField} from './AmountField';
 import {OptionRow} from './ControlRow';
 import {resolveRaiseAmount} from './raiseAmount';
@@ -20,7 +20,7 @@ interface RaiseSizingProps {
   guardKey: string;
 }
 
-/** Floats above the field, so that it moves no button. */
+/** Floats above the rows, so that it moves no button. */
 function AmountError({message}: {message: string}) {
   return (
     <View className="pointer-events-none absolute inset-x-0 bottom-full items-end pb-1">
@@ -33,10 +33,11 @@ function AmountError({message}: {message: string}) {
   );
 }
 
-/** Between turns it is hidden but mounted, so neither a turn nor a switch mounts seven buttons. */
+/** Between turns it is only hidden, so neither a turn nor a switch renders its buttons again. */
 export function RaiseSizing({table, legalActions, guardKey}: RaiseSizingProps) {
   const {isTall, rowGap} = useControlsLayout();
-  const isLocked = useKeyboardTapGuard(guardKey) || table.pendingIntent?.type === 'act';
+  const {isGuarded, onPressIn, acceptPress} = usePressGuard(guardKey);
+  const isLocked = isGuarded || table.pendingIntent?.type === 'act';
   const range = legalActions?.raise ?? null;
   const isDisabled = legalActions !== null && range === null;
   const amount = resolveRaiseAmount(range, table.typedAmount);
@@ -46,19 +47,19 @@ export function RaiseSizing({table, legalActions, guardKey}: RaiseSizingProps) {
 
   const selectPreset = useLatestCallback((name: PresetName) => {
     const preset = findPreset(name);
-    if (preset) {
+    if (acceptPress() && preset) {
       setText(formatChips(preset.to));
     }
   });
   const addBigBlinds = useLatestCallback((count: number) => {
-    if (range) {
+    if (acceptPress() && range) {
       const to = (amount.to ?? 0) + count * table.view.settings.bigBlind;
       setText(formatChips(clampRaise(range, to)));
     }
   });
+  const stepProps = {disabled: isDisabled, onPressIn, onStep: addBigBlinds};
 
-  // The field has one parent in both layouts, so it keeps its focus when a browser's keyboard
-  // makes the window short.
+  // The keyboard changes `isTall`. The field has one parent in both layouts, to keep its focus.
   return (
     <TapShield
       isActive={isLocked}
@@ -68,18 +69,6 @@ export function RaiseSizing({table, legalActions, guardKey}: RaiseSizingProps) {
         !legalActions && styles.hidden,
       ]}>
       {!!amount.error && <AmountError message={amount.error} />}
-      <OptionRow style={!isTall && styles.narrowField}>
-        {isTall && <StepButton bigBlindCount={-1} disabled={isDisabled} onStep={addBigBlinds} />}
-        {legalActions && (
-          <AmountField
-            key={guardKey}
-            amount={amount}
-            isEditable={!isDisabled}
-            onChangeText={setText}
-          />
-        )}
-        {isTall && <StepButton bigBlindCount={1} disabled={isDisabled} onStep={addBigBlinds} />}
-      </OptionRow>
       <OptionRow style={!isTall && styles.presetsBesideField}>
         {PRESET_NAMES.map(name => {
           const preset = findPreset(name);
@@ -89,10 +78,23 @@ export function RaiseSizing({table, legalActions, guardKey}: RaiseSizingProps) {
               name={name}
               isChecked={!!preset && table.typedAmount !== null && preset.to === amount.to}
               disabled={legalActions !== null && !preset}
+              onPressIn={onPressIn}
               onSelect={selectPreset}
             />
           );
         })}
+      </OptionRow>
+      <OptionRow style={!isTall && styles.narrowField}>
+        {isTall && <StepButton bigBlindCount={-1} {...stepProps} />}
+        {legalActions && (
+          <AmountField
+            key={guardKey}
+            amount={amount}
+            isEditable={!isDisabled}
+            onChangeText={setText}
+          />
+        )}
+        {isTall && <StepButton bigBlindCount={1} {...stepProps} />}
       </OptionRow>
     </TapShield>
   );
@@ -101,7 +103,7 @@ export function RaiseSizing({table, legalActions, guardKey}: RaiseSizingProps) {
 const styles = StyleSheet.create({
   hidden: {display: 'none'},
   locked: {opacity: 0.8},
-  singleRow: {flexDirection: 'row-reverse', gap: 5},
+  singleRow: {flexDirection: 'row', gap: 5},
   narrowField: {width: 90},
   presetsBesideField: {flex: 1},
 });

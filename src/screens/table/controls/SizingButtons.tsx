@@ -14,17 +14,18 @@ interface PresetButtonProps {
   name: PresetName;
   isChecked: boolean;
   disabled: boolean;
+  onPressIn: () => void;
   onSelect: (name: PresetName) => void;
 }
 
 export const PresetButton = memo(function PresetButtonView({
   name,
   onSelect,
-  ...state
+  ...buttonProps
 }: PresetButtonProps) {
   return (
     <ControlButton
-      {...state}
+      {...buttonProps}
       role="radio"
       shape="option"
       label={t(`bet.presets.${name}`)}
@@ -37,21 +38,22 @@ export const PresetButton = memo(function PresetButtonView({
 interface StepButtonProps {
   bigBlindCount: 1 | -1;
   disabled: boolean;
+  onPressIn: () => void;
   onStep: (bigBlindCount: number) => void;
 }
 
 export const StepButton = memo(function StepButtonView({
   bigBlindCount,
-  disabled,
   onStep,
+  ...buttonProps
 }: StepButtonProps) {
   const isIncrease = bigBlindCount > 0;
   return (
     <IconButton
+      {...buttonProps}
       variant="card"
       icon={isIncrease ? Add : Minus}
       label={t(isIncrease ? 'bet.increase' : 'bet.decrease')}
-      disabled={disabled}
       onPress={() => onStep(bigBlindCount)}
     />
   );

@@ -8,6 +8,7 @@ jest.useFakeTimers();
 
 const getButton = name => screen.getByRole('button', {name});
 const getAmountField = () => screen.getByLabelText('Bet amount');
+const getAllInPreset = () => screen.getByRole('radio', {name: 'All-in'});
 const dealHeadsUp = (settings = {}) => TableDriver.deal([400, 400], settings);
 
 describe('the amount field', () => {
@@ -37,7 +38,7 @@ describe('the amount field', () => {
     fireEvent.changeText(getAmountField(), '400');
 
     expect(getButton('Raise to 30')).toBeEnabled();
-    expect(screen.getByRole('radio', {name: 'All-in'})).toBeDisabled();
+    expect(getAllInPreset()).toBeDisabled();
   });
 
   test("keeps each table's own text across switches", async () => {
@@ -64,9 +65,29 @@ describe('the bet sizes', () => {
     await switchTable('side');
     await advanceTime(TAP_GUARD_MS);
 
-    await user.press(screen.getByRole('radio', {name: 'All-in'}));
+    await user.press(getAllInPreset());
 
     expect(getAmountField()).toHaveDisplayValue('700');
+  });
+
+  test('ignore a press that began at another table', async () => {
+    await renderTable(dealHeadsUp(), {otherDrivers: {side: dealHeadsUp()}});
+    fireEvent(getAllInPreset(), 'pressIn');
+    await switchTable('side');
+    await advanceTime(TAP_GUARD_MS);
+
+    fireEvent.press(getAllInPreset());
+
+    expect(getAmountField()).toHaveDisplayValue('20');
+  });
+
+  test("ignore a screen reader's press during the tap guard", async () => {
+    await renderTable(dealHeadsUp(), {otherDrivers: {side: dealHeadsUp()}});
+    await switchTable('side');
+
+    fireEvent.press(getAllInPreset());
+
+    expect(getAmountField()).toHaveDisplayValue('20');
   });
 });
 
@@ -93,8 +114,9 @@ describe('the tap guard', () => {
   });
 
   test('restarts when the keyboard closes, which moves the bet bar', async () => {
-    await renderTable(dealHeadsUp());
+    await renderTable(dealHeadsUp(), {otherDrivers: {side: dealHeadsUp()}});
     act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}));
+    await switchTable('side');
     await advanceTime(TAP_GUARD_MS);
 
     act(() => DeviceEventEmitter.emit('keyboardDidHide'));

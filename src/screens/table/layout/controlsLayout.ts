@@ -12,10 +12,10 @@ export interface ControlsLayout {
 }
 
 export function computeControlsLayout(
-  windowHeight: number,
+  visibleHeight: number,
   insets: {top: number; bottom: number},
 ): ControlsLayout {
-  const isTall = windowHeight - insets.top - insets.bottom >= MIN_TALL_HEIGHT;
+  const isTall = visibleHeight - insets.top - insets.bottom >= MIN_TALL_HEIGHT;
   const rowGap = isTall ? 8 : 6;
   const paddingBottom = Math.max(insets.bottom + 4, 2 * rowGap);
   const upperRowsHeight = (isTall ? 2 : 1) * (CONTROL_ROW_HEIGHT + rowGap);
