@@ -1,4 +1,16 @@
+import {memo} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
+
+/** Android passes touches through a disabled view, so the cover itself is not disabled. */
+const Cover = memo(function CoverView({isActive}: {isActive: boolean}) {
+  return (
+    <View
+      collapsable={false}
+      pointerEvents={isActive ? 'auto' : 'none'}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
 
 /**
  * Covers its children while `isActive`, so that no touch reaches them. Disabling them instead would
@@ -8,12 +20,7 @@ export function TapShield({isActive, children, ...viewProps}: ViewProps & {isAct
   return (
     <View {...viewProps} aria-disabled={isActive} collapsable={false}>
       {children}
-      {/* Android passes touches through a disabled view, so the cover itself is not disabled. */}
-      <View
-        collapsable={false}
-        pointerEvents={isActive ? 'auto' : 'none'}
-        style={StyleSheet.absoluteFill}
-      />
+      <Cover isActive={isActive} />
     </View>
   );
 }
