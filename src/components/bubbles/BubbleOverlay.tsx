@@ -45,8 +45,9 @@ export function BubbleOverlay() {
   const variant = getBubbleVariant(arrangement);
   const bounds = useMemo(() => getCenterBounds(area, variant), [area, variant]);
 
+  // Unclipped, a halo at the right edge would let a browser scroll the app sideways.
   return (
-    <ThemeScope scheme="dark" pointerEvents="box-none" className="absolute inset-0">
+    <ThemeScope scheme="dark" pointerEvents="box-none" className="absolute inset-0 overflow-hidden">
       {occupiedSlots.map(({tableId, slotIndex}, index) => (
         <Bubble
           key={slotIndex}
