@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
-import {useKeyboardHeight} from './useKeyboardHeight';
+import {useVisibleHeight} from './useVisibleHeight';
 
 export const TAP_GUARD_MS = 400;
 
@@ -22,6 +21,6 @@ export function useTapGuard(key = ''): boolean {
 
 /** For buttons that the keyboard moves: the guard also restarts when it opens or closes. */
 export function useKeyboardTapGuard(key = ''): boolean {
-  const visibleHeight = useWindowDimensions().height - useKeyboardHeight();
+  const visibleHeight = useVisibleHeight();
   return useTapGuard(`${key} ${visibleHeight}`);
 }

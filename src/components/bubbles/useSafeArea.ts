@@ -1,15 +1,15 @@
 import {useMemo} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {useColumnSize} from '../../hooks/useScreenLayout';
+import {useVisibleHeight} from '../../hooks/useVisibleHeight';
 import type {SafeArea} from '../../utils/bubbleLayout';
 
 export function useSafeArea(): SafeArea {
-  const {width, height} = useColumnSize();
+  const {width} = useColumnSize();
+  const height = useVisibleHeight();
   const {left, top, right, bottom} = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
   return useMemo(
-    () => ({left, top, right: width - right, bottom: height - bottom - keyboardHeight}),
-    [width, height, left, top, right, bottom, keyboardHeight],
+    () => ({left, top, right: width - right, bottom: height - bottom}),
+    [width, height, left, top, right, bottom],
   );
 }
