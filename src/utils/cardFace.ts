@@ -2,10 +2,10 @@ import {getRank, getSuit, type Card} from '@feltside/poker';
 import svgpath from 'svgpath';
 import {RANK_PATHS, RANK_STROKE_WIDTH} from '../assets/rankPaths';
 import {SUIT_PATHS} from '../assets/suitPaths';
-import {CARD_RADIUS_RATIO} from '../theme/tableLayout';
+import {CARD_ASPECT_RATIO, CARD_RADIUS_RATIO} from '../theme/tableLayout';
 import type {Point} from '../types/point';
 
-export const CARD_FACE_SIZE = {width: 100, height: 140};
+export const CARD_FACE_SIZE = {width: 100, height: 100 * CARD_ASPECT_RATIO};
 const DEFAULT_ORIGIN = {x: 0, y: 0};
 
 interface Placement {
