@@ -14,6 +14,8 @@ test('a bubble shows the table, the stack and all six Omaha cards', async ({serv
   await expect(bubble).toHaveAccessibleName(
     'Six Card, Waiting, stack 390, Ace of hearts, King of diamonds, Queen of spades, Jack of clubs, Ten of hearts, Nine of diamonds',
   );
+  const ranks = bubble.locator('path[stroke-linejoin]').filter({visible: true});
+  await expect(ranks).toHaveCount(6);
   const {origins} = computeMiniHandLayout(6);
   for (const [index, card] of ['Ah', 'Kd', 'Qs', 'Jc', 'Th', '9d'].entries()) {
     const {rankPath, suitPath} = getCardFace(card, 'mini', origins[index]);
